@@ -1,0 +1,30 @@
+import concurrently from 'concurrently';
+
+import { DEV_ENVIRONMENT, runPython, SERVER_DIRECTORY } from './python.mjs';
+
+export const API_PORT = Number(process.env.API_PORT ?? 8000);
+
+export function prepareDatabase() {
+  runPython(['-m', 'samaan_dev.database', 'create']);
+  runPython(['manage.py', 'prepare_dev_database']);
+}
+
+/** Starts the API, and Celery when REDIS_URL is set. When one exits, the other is stopped. */
+export function startServerProcesses() {
+  const commands = [
+    {
+      name: 'api',
+      command: `.venv/bin/python -m uvicorn config.asgi:application --host 0.0.0.0 --port ${API_PORT} --lifespan off --no-access-log`,
+    },
+  ];
+  if (process.env.REDIS_URL) {
+    commands.push({
+      name: 'celery',
+      command: '.venv/bin/python -m celery --app config worker --beat --concurrency 1',
+    });
+  }
+  return concurrently(
+    commands.map((command) => ({ ...command, env: DEV_ENVIRONMENT })),
+    { cwd: SERVER_DIRECTORY, killOthersOn: ['failure', 'success'] },
+  );
+}

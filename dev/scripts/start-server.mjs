@@ -1,0 +1,4 @@
+import { prepareDatabase, startServerProcesses } from './server-processes.mjs';
+
+prepareDatabase();
+startServerProcesses().result.catch(() => process.exit(1));

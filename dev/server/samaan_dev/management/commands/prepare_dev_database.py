@@ -1,0 +1,32 @@
+from typing import Any
+
+from django.conf import settings
+from django.core.management import BaseCommand, call_command
+from django.db import transaction
+from django.utils.module_loading import import_string
+
+from samaan_dev.demo.household import create_demo_household, has_demo_users
+
+
+def load_reference_data() -> None:
+    call_command("migrate", verbosity=0)
+
+
+@transaction.atomic
+def load_demo_data() -> None:
+    create_demo_household()
+
+
+def run_periodic_tasks() -> None:
+    for entry in settings.CELERY_BEAT_SCHEDULE.values():
+        import_string(entry["task"])()
+
+
+class Command(BaseCommand):
+    help = "Migrate, load the catalog and the demo household, and run each periodic task once."
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        load_reference_data()
+        if not has_demo_users():
+            load_demo_data()
+        run_periodic_tasks()

@@ -1,0 +1,103 @@
+"""Settings shared by production, tests and the development server."""
+
+from pathlib import Path
+from typing import Any
+
+import environ
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+MEGABYTE = 1024 * 1024
+
+INSTALLED_APPS = [
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "samaan.core",
+    "samaan.accounts",
+    "samaan.households",
+    "samaan.catalog",
+    "samaan.pantry",
+    "samaan.expenses",
+    "samaan.bills",
+    "samaan.nutrition",
+    "samaan.sync",
+    "samaan.privacy",
+    "samaan.imports",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+ASGI_APPLICATION = "config.asgi.application"
+APPEND_SLASH = False
+
+DATABASES = {"default": env.db("DATABASE_URL", default="postgres://localhost/samaan")}
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+USE_I18N = False
+USE_TZ = True
+TIME_ZONE = "UTC"
+
+# Requests
+
+DEFAULT_MAX_BODY_BYTES = 1 * MEGABYTE
+MAX_BODY_BYTES_BY_PATH_PREFIX = {"/bills/extract": 15 * MEGABYTE, "/imports/": 5 * MEGABYTE}
+DATA_UPLOAD_MAX_MEMORY_SIZE = DEFAULT_MAX_BODY_BYTES
+# Django spools a body above this size to disk, and a bill image must stay in memory.
+FILE_UPLOAD_MAX_MEMORY_SIZE = max(MAX_BODY_BYTES_BY_PATH_PREFIX.values())
+FILE_UPLOAD_HANDLERS = ["django.core.files.uploadhandler.MemoryFileUploadHandler"]
+
+# API
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "COERCE_DECIMAL_TO_STRING": False,
+    "DEFAULT_AUTHENTICATION_CLASSES": [
+        "samaan.households.authentication.MembershipTokenAuthentication"
+    ],
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PERMISSION_CLASSES": ["samaan.households.permissions.IsHouseholdMember"],
+    "DEFAULT_RENDERER_CLASSES": ["samaan.core.renderers.CamelCaseJSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "samaan.core.openapi.ErrorResponseSchema",
+    "DEFAULT_THROTTLE_RATES": {"bill_extraction": "60/hour", "failed_invite": "10/hour"},
+    "EXCEPTION_HANDLER": "samaan.core.exception_handler.handle_api_exception",
+    "UNAUTHENTICATED_USER": None,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Samaan API",
+    "VERSION": "1.0.0",
+    "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_NAME_OVERRIDES": {
+        "Category": "samaan.catalog.choices.Category",
+        "Unit": "samaan.catalog.choices.Unit",
+    },
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "samaan.core.openapi.camelize_query_parameters",
+        "drf_spectacular.hooks.postprocess_schema_enums",
+    ],
+}
+
+# Sign-in and bill extraction
+
+GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", default=[])
+ID_TOKEN_VERIFIER = "samaan.accounts.google.verify_google_id_token"
+BILL_EXTRACTOR = "samaan.bills.extractor.extract_bill"
+
+# Background jobs
+
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}

@@ -1,0 +1,29 @@
+from dataclasses import dataclass
+
+from django.conf import settings
+from django.db import transaction
+from django.utils.module_loading import import_string
+
+from samaan.accounts.identity import IdTokenVerifier
+from samaan.accounts.models import MAX_USER_NAME_LENGTH, User
+from samaan.accounts.tokens import issue_token
+
+
+@dataclass(frozen=True)
+class Session:
+    token: str
+    user: User
+
+
+def create_session(id_token: str) -> Session:
+    """Verify `id_token`, find or create its user, and issue a token for this device."""
+    verify_id_token: IdTokenVerifier = import_string(settings.ID_TOKEN_VERIFIER)
+    identity = verify_id_token(id_token)
+    contact_fields = {"email": identity.email, "avatar_url": identity.avatar_url}
+    with transaction.atomic():
+        user, _ = User.objects.update_or_create(
+            auth_subject=identity.subject,
+            defaults=contact_fields,
+            create_defaults={**contact_fields, "name": identity.name[:MAX_USER_NAME_LENGTH]},
+        )
+        return Session(token=issue_token(user), user=user)

@@ -1,0 +1,56 @@
+"""The write transaction of a household.
+
+Every write holds the household's row lock until it commits, so sequence numbers commit in order
+and a sync cursor cannot skip a change.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from samaan.households.errors import NoHouseholdError
+from samaan.households.models import Household
+from samaan.households.publication import publish_cursor
+
+
+@dataclass(frozen=True)
+class HouseholdChange:
+    """An open write transaction. A service that receives one runs under the household's lock."""
+
+    household: Household
+    # When the user acted. For a queued operation this is earlier than the transaction.
+    occurred_at: datetime
+
+    @property
+    def sequence(self) -> int:
+        return self.household.change_sequence
+
+    def mark_ledger_changed(self) -> None:
+        """Make every client refetch its expenses, balances and insights."""
+        self.household.ledger_version = self.sequence
+
+
+@contextmanager
+def begin_change(household_id: UUID) -> Iterator[HouseholdChange]:
+    """Lock the household, allocate the next sequence number and publish it after commit.
+
+    Entry points (views, tasks, commands) call this once and pass the change to services.
+    """
+    with transaction.atomic():
+        try:
+            household = Household.objects.select_for_update(no_key=True).get(pk=household_id)
+        except Household.DoesNotExist:
+            raise NoHouseholdError from None
+        household.change_sequence += 1
+        yield HouseholdChange(household=household, occurred_at=timezone.now())
+        Household.objects.filter(pk=household_id).update(
+            change_sequence=household.change_sequence, ledger_version=household.ledger_version
+        )
+        transaction.on_commit(
+            lambda: publish_cursor(household_id, household.change_sequence), robust=True
+        )
