@@ -81,6 +81,7 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "ExpenseType": "samaan.core.choices.ExpenseType",
         "Category": "samaan.catalog.choices.Category",
         "Unit": "samaan.catalog.choices.Unit",
     },
