@@ -103,6 +103,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateHousehold
+      tags:
+      - households
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateHouseholdRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Household'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /households/invite:
+    post:
+      operationId: regenerateInvite
+      tags:
+      - households
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Household'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /households/join:
     post:
       operationId: joinHousehold
@@ -113,6 +157,76 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/JoinHouseholdRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Household'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /households/leave:
+    post:
+      operationId: leaveHousehold
+      tags:
+      - households
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveHouseholdRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /households/members/{userId}:
+    delete:
+      operationId: removeMember
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - households
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /households/owner:
+    put:
+      operationId: transferOwnership
+      tags:
+      - households
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferOwnershipRequest'
         required: true
       security:
       - tokenAuth: []
@@ -149,6 +263,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateCurrentUser
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateUserRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteCurrentUser
+      parameters:
+      - in: query
+        name: successorId
+        schema:
+          type: string
+          format: uuid
+        description: The user who becomes the owner when the owner leaves.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/export:
+    get:
+      operationId: exportUserData
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataExport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     CreateHouseholdRequest:
@@ -163,6 +343,29 @@ components:
           default: false
       required:
       - name
+    DataExport:
+      type: object
+      properties:
+        exportedAt:
+          type: string
+          format: date-time
+        user:
+          $ref: '#/components/schemas/User'
+        devices:
+          type: array
+          items:
+            type: object
+            additionalProperties: {}
+        households:
+          type: array
+          items:
+            type: object
+            additionalProperties: {}
+      required:
+      - devices
+      - exportedAt
+      - households
+      - user
     ErrorBody:
       type: object
       properties:
@@ -225,6 +428,36 @@ components:
           maxLength: 64
       required:
       - inviteCode
+    LeaveHouseholdRequest:
+      type: object
+      properties:
+        successorId:
+          type: string
+          format: uuid
+          description: The user who becomes the owner when the owner leaves.
+    PatchedUpdateHouseholdRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        isMoneyShared:
+          type: boolean
+    PatchedUpdateUserRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        upiId:
+          oneOf:
+          - type: string
+            maxLength: 100
+            pattern: ^([A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9])?$
+          - type: string
+            maxLength: 0
     Session:
       type: object
       properties:
@@ -235,6 +468,14 @@ components:
       required:
       - token
       - user
+    TransferOwnershipRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     User:
       type: object
       properties:

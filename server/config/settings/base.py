@@ -28,6 +28,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "samaan.core.request_context.RequestContextMiddleware",
     "django.middleware.security.SecurityMiddleware",
 ]
 

@@ -3,6 +3,7 @@ import uuid
 from django.db import models
 
 MAX_USER_NAME_LENGTH = 80
+MAX_UPI_ID_LENGTH = 100
 
 
 class User(models.Model):
@@ -11,7 +12,7 @@ class User(models.Model):
     name = models.CharField(max_length=MAX_USER_NAME_LENGTH)
     email = models.EmailField(blank=True)
     avatar_url = models.TextField(blank=True)
-    upi_id = models.CharField(max_length=100, blank=True)
+    upi_id = models.CharField(max_length=MAX_UPI_ID_LENGTH, blank=True)
     created_at = models.DateTimeField(auto_now_add=True)
 
     # DRF's permissions and throttles read this attribute.

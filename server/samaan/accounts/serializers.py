@@ -2,12 +2,26 @@ from typing import Any
 
 from rest_framework import serializers
 
-from samaan.accounts.models import User
+from samaan.accounts.models import MAX_UPI_ID_LENGTH, MAX_USER_NAME_LENGTH, User
 from samaan.accounts.services import Session
+
+# The empty string removes the UPI ID.
+UPI_ID_PATTERN = r"^([A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9])?$"
 
 
 class GoogleSignInSerializer(serializers.Serializer[Any]):
     id_token = serializers.CharField(max_length=4096)
+
+
+class UpdateUserSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField(max_length=MAX_USER_NAME_LENGTH, required=False)
+    upi_id = serializers.RegexField(
+        UPI_ID_PATTERN,
+        max_length=MAX_UPI_ID_LENGTH,
+        allow_blank=True,
+        required=False,
+        error_messages={"invalid": "Enter a UPI ID like name@bank."},
+    )
 
 
 class UserSerializer(serializers.Serializer[User]):

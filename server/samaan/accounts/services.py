@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from django.conf import settings
 from django.db import transaction
 from django.utils.module_loading import import_string
+from rest_framework.exceptions import NotAuthenticated
 
 from samaan.accounts.identity import IdTokenVerifier
 from samaan.accounts.models import MAX_USER_NAME_LENGTH, User
@@ -27,3 +28,12 @@ def create_session(id_token: str) -> Session:
             create_defaults={**contact_fields, "name": identity.name[:MAX_USER_NAME_LENGTH]},
         )
         return Session(token=issue_token(user), user=user)
+
+
+def lock_user(user: User) -> None:
+    """Serialize this transaction with the user's other joins, profile edits and deletion.
+
+    Call it before locking a household: one lock order prevents deadlocks.
+    """
+    if not User.objects.select_for_update(no_key=True).filter(pk=user.pk).exists():
+        raise NotAuthenticated

@@ -13,8 +13,9 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from samaan.core.request_context import current_request
 from samaan.households.errors import NoHouseholdError
-from samaan.households.models import Household
+from samaan.households.models import Household, Membership
 from samaan.households.publication import publish_cursor
 
 
@@ -35,6 +36,20 @@ class HouseholdChange:
         self.household.ledger_version = self.sequence
 
 
+def recheck_request_membership(locked_household: Household) -> None:
+    """Refuse a caller who was removed between authentication and acquiring the lock."""
+    user = getattr(current_request.get(), "user", None)
+    membership: Membership | None = getattr(user, "membership", None)
+    if membership is None or membership.household_id != locked_household.id:
+        return
+    # Authentication read the membership and the sequence in one query, and a removal increments
+    # the sequence, so an uncontended write needs no second query.
+    if membership.household.change_sequence == locked_household.change_sequence:
+        return
+    if not locked_household.memberships.filter(user_id=membership.user_id).exists():
+        raise NoHouseholdError
+
+
 @contextmanager
 def begin_change(household_id: UUID) -> Iterator[HouseholdChange]:
     """Lock the household, allocate the next sequence number and publish it after commit.
@@ -46,6 +61,7 @@ def begin_change(household_id: UUID) -> Iterator[HouseholdChange]:
             household = Household.objects.select_for_update(no_key=True).get(pk=household_id)
         except Household.DoesNotExist:
             raise NoHouseholdError from None
+        recheck_request_membership(household)
         household.change_sequence += 1
         yield HouseholdChange(household=household, occurred_at=timezone.now())
         Household.objects.filter(pk=household_id).update(

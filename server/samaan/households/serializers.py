@@ -19,6 +19,21 @@ class JoinHouseholdSerializer(serializers.Serializer[Any]):
     invite_code = serializers.CharField(max_length=64)
 
 
+class UpdateHouseholdSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField(max_length=MAX_HOUSEHOLD_NAME_LENGTH, required=False)
+    is_money_shared = serializers.BooleanField(required=False)
+
+
+class TransferOwnershipSerializer(serializers.Serializer[Any]):
+    user_id = serializers.UUIDField()
+
+
+class LeaveHouseholdSerializer(serializers.Serializer[Any]):
+    successor_id = serializers.UUIDField(
+        required=False, help_text="The user who becomes the owner when the owner leaves."
+    )
+
+
 class HouseholdSerializer(serializers.Serializer[Household]):
     id = serializers.UUIDField()
     name = serializers.CharField()

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.exceptions import Throttled
@@ -9,13 +11,20 @@ from rest_framework.views import APIView
 
 from samaan.accounts.authentication import get_user
 from samaan.core.validation import validate_body
+from samaan.households.changes import begin_change
 from samaan.households.errors import InvalidInviteError
 from samaan.households.models import Household
+from samaan.households.permissions import get_membership
 from samaan.households.serializers import (
     CreateHouseholdSerializer,
     HouseholdSerializer,
     JoinHouseholdSerializer,
+    LeaveHouseholdSerializer,
+    TransferOwnershipSerializer,
+    UpdateHouseholdSerializer,
 )
+from samaan.households.services.members import leave_household, remove_member, transfer_ownership
+from samaan.households.services.settings import regenerate_invite, update_household
 from samaan.households.services.setup import create_household, join_household
 from samaan.households.throttles import FailedInviteThrottle
 
@@ -60,3 +69,59 @@ class CurrentHouseholdView(APIView):
     def get(self, request: Request) -> Response:
         household = get_object_or_404(Household, memberships__user=get_user(request))
         return Response(HouseholdSerializer(household).data)
+
+    @extend_schema(
+        operation_id="updateHousehold",
+        request=UpdateHouseholdSerializer,
+        responses=HouseholdSerializer,
+    )
+    def patch(self, request: Request) -> Response:
+        actor = get_membership(request)
+        data = validate_body(UpdateHouseholdSerializer, request)
+        with begin_change(actor.household_id) as change:
+            update_household(change, actor, **data)
+        return Response(HouseholdSerializer(change.household).data)
+
+
+class InviteView(APIView):
+    @extend_schema(operation_id="regenerateInvite", request=None, responses=HouseholdSerializer)
+    def post(self, request: Request) -> Response:
+        actor = get_membership(request)
+        with begin_change(actor.household_id) as change:
+            regenerate_invite(change, actor)
+        return Response(HouseholdSerializer(change.household).data)
+
+
+class OwnerView(APIView):
+    @extend_schema(
+        operation_id="transferOwnership",
+        request=TransferOwnershipSerializer,
+        responses=HouseholdSerializer,
+    )
+    def put(self, request: Request) -> Response:
+        actor = get_membership(request)
+        data = validate_body(TransferOwnershipSerializer, request)
+        with begin_change(actor.household_id) as change:
+            transfer_ownership(change, actor, **data)
+        return Response(HouseholdSerializer(change.household).data)
+
+
+class MemberView(APIView):
+    @extend_schema(operation_id="removeMember", responses={204: None})
+    def delete(self, request: Request, user_id: UUID) -> Response:
+        actor = get_membership(request)
+        with begin_change(actor.household_id) as change:
+            remove_member(change, actor, user_id=user_id)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class LeaveHouseholdView(APIView):
+    @extend_schema(
+        operation_id="leaveHousehold", request=LeaveHouseholdSerializer, responses={204: None}
+    )
+    def post(self, request: Request) -> Response:
+        actor = get_membership(request)
+        data = validate_body(LeaveHouseholdSerializer, request)
+        with begin_change(actor.household_id) as change:
+            leave_household(change, actor, **data)
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -1,5 +1,8 @@
 from django.urls import path
 
-from samaan.privacy.views import CurrentUserView
+from samaan.privacy.views import CurrentUserView, DataExportView
 
-urlpatterns = [path("me", CurrentUserView.as_view())]
+urlpatterns = [
+    path("me", CurrentUserView.as_view()),
+    path("me/export", DataExportView.as_view()),
+]

@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from samaan.accounts.models import User
+from samaan.accounts.services import lock_user
 from samaan.core.errors import ConflictError
 from samaan.households.changes import HouseholdChange, begin_change
 from samaan.households.errors import InvalidInviteError
@@ -28,6 +29,7 @@ def add_member(change: HouseholdChange, user: User) -> Membership:
 
 @transaction.atomic
 def create_household(user: User, *, name: str, is_money_shared: bool = False) -> Household:
+    lock_user(user)
     household = Household(name=name, owner=user, is_money_shared=is_money_shared)
     assign_new_invite(household)
     household.save()
@@ -36,7 +38,9 @@ def create_household(user: User, *, name: str, is_money_shared: bool = False) ->
     return change.household
 
 
+@transaction.atomic
 def join_household(user: User, *, invite_code: str) -> Household:
+    lock_user(user)
     household = Household.objects.filter(
         invite_code=normalize_invite_code(invite_code), invite_expires_at__gt=timezone.now()
     ).first()

@@ -1,0 +1,18 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from samaan.accounts.serializers import UserSerializer
+
+
+class RecordListField(serializers.ListField):
+    """Rows that the app saves to a file without reading their fields."""
+
+    child = serializers.DictField()
+
+
+class DataExportSerializer(serializers.Serializer[Any]):
+    exported_at = serializers.DateTimeField()
+    user = UserSerializer()
+    devices = RecordListField()
+    households = RecordListField()
