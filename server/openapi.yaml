@@ -455,7 +455,7 @@ components:
           oneOf:
           - type: string
             maxLength: 100
-            pattern: ^([A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9])?$
+            pattern: ^[A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9]$
           - type: string
             maxLength: 0
     Session:

@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from celery.schedules import crontab
 
 env = environ.Env()
 
@@ -40,6 +41,8 @@ DATABASES = {"default": env.db("DATABASE_URL", default="postgres://localhost/sam
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    # Seconds that a request waits for a connection before it gets a 503.
+    "timeout": 10,
 }
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -65,12 +68,19 @@ REST_FRAMEWORK: dict[str, Any] = {
         "samaan.households.authentication.MembershipTokenAuthentication"
     ],
     "DEFAULT_METADATA_CLASS": None,
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["samaan.core.parsers.CamelCaseJSONParser"],
     "DEFAULT_PERMISSION_CLASSES": ["samaan.households.permissions.IsHouseholdMember"],
     "DEFAULT_RENDERER_CLASSES": ["samaan.core.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "samaan.core.openapi.ErrorResponseSchema",
-    "DEFAULT_THROTTLE_RATES": {"bill_extraction": "60/hour", "failed_invite": "10/hour"},
+    "DEFAULT_THROTTLE_RATES": {
+        "bill_extraction": "60/hour",
+        "data_export": "10/hour",
+        "failed_invite": "10/hour",
+        "failed_sign_in": "60/minute",
+        "sign_in": "60/minute",
+    },
     "EXCEPTION_HANDLER": "samaan.core.exception_handler.handle_api_exception",
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
     "UNAUTHENTICATED_USER": None,
     "URL_FORMAT_OVERRIDE": None,
 }
@@ -95,11 +105,16 @@ SPECTACULAR_SETTINGS = {
 
 # Sign-in and bill extraction
 
-GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", default=[])
+GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", cast=str.strip, default=[])
 ID_TOKEN_VERIFIER = "samaan.accounts.google.verify_google_id_token"
 BILL_EXTRACTOR = "samaan.bills.extractor.extract_bill"
 
 # Background jobs
 
 CELERY_TASK_IGNORE_RESULT = True
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "prune-expired-tokens": {
+        "task": "samaan.accounts.tasks.prune_expired_tokens",
+        "schedule": crontab(hour=22, minute=0),
+    },
+}

@@ -3,14 +3,23 @@
 from config.settings.base import env
 
 REDIS_URL: str = env.str("REDIS_URL")
+# A request waits this long for Redis before it continues without it.
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
 CACHES = {
-    "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}
+    "default": {
+        "BACKEND": "samaan.core.cache.FallbackRedisCache",
+        "LOCATION": REDIS_URL,
+        "OPTIONS": REDIS_TIMEOUT_OPTIONS,
+    }
 }
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "samaan.core.channel_layer.BackgroundPublishChannelLayer",
         "CONFIG": {"hosts": [REDIS_URL]},
     }
 }
 CELERY_BROKER_URL = REDIS_URL
+# These bound a producer's wait. A worker reconnects indefinitely.
+CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUT_OPTIONS, "max_retries": 0}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None

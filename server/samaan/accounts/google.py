@@ -1,5 +1,5 @@
 import logging
-from functools import cache
+from functools import cache, partial
 
 import requests
 from cachecontrol import CacheControl
@@ -11,6 +11,7 @@ from google.oauth2.id_token import verify_oauth2_token
 from samaan.accounts.identity import Identity, InvalidIdTokenError
 
 CLOCK_SKEW_SECONDS = 10
+CERTIFICATE_TIMEOUT_SECONDS = 5
 
 logger = logging.getLogger(__name__)
 
@@ -26,7 +27,7 @@ def verify_google_id_token(id_token: str) -> Identity:
     try:
         claims = verify_oauth2_token(  # type: ignore[no-untyped-call]
             id_token,
-            get_certificate_transport(),
+            partial(get_certificate_transport(), timeout=CERTIFICATE_TIMEOUT_SECONDS),
             audience=settings.GOOGLE_CLIENT_IDS,
             clock_skew_in_seconds=CLOCK_SKEW_SECONDS,
         )

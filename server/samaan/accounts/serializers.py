@@ -5,8 +5,7 @@ from rest_framework import serializers
 from samaan.accounts.models import MAX_UPI_ID_LENGTH, MAX_USER_NAME_LENGTH, User
 from samaan.accounts.services import Session
 
-# The empty string removes the UPI ID.
-UPI_ID_PATTERN = r"^([A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9])?$"
+UPI_ID_PATTERN = r"^[A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9]$"
 
 
 class GoogleSignInSerializer(serializers.Serializer[Any]):

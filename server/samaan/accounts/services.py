@@ -5,7 +5,7 @@ from django.db import transaction
 from django.utils.module_loading import import_string
 from rest_framework.exceptions import NotAuthenticated
 
-from samaan.accounts.identity import IdTokenVerifier
+from samaan.accounts.identity import Identity, IdTokenVerifier
 from samaan.accounts.models import MAX_USER_NAME_LENGTH, User
 from samaan.accounts.tokens import issue_token
 
@@ -16,10 +16,13 @@ class Session:
     user: User
 
 
-def create_session(id_token: str) -> Session:
-    """Verify `id_token`, find or create its user, and issue a token for this device."""
-    verify_id_token: IdTokenVerifier = import_string(settings.ID_TOKEN_VERIFIER)
-    identity = verify_id_token(id_token)
+def verify_id_token(id_token: str) -> Identity:
+    verifier: IdTokenVerifier = import_string(settings.ID_TOKEN_VERIFIER)
+    return verifier(id_token)
+
+
+def create_session(identity: Identity) -> Session:
+    """Find or create the user of `identity`, and issue a token for this device."""
     contact_fields = {"email": identity.email, "avatar_url": identity.avatar_url}
     with transaction.atomic():
         user, _ = User.objects.update_or_create(

@@ -6,8 +6,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from samaan.accounts.authentication import get_device_token
+from samaan.accounts.identity import InvalidIdTokenError
 from samaan.accounts.serializers import GoogleSignInSerializer, SessionSerializer
-from samaan.accounts.services import create_session
+from samaan.accounts.services import create_session, verify_id_token
+from samaan.accounts.throttles import FailedSignInThrottle, SignInThrottle
+from samaan.core.throttles import enforce_throttle
 from samaan.core.validation import validate_body
 
 
@@ -19,8 +22,13 @@ class GoogleSignInView(APIView):
         operation_id="createSession", request=GoogleSignInSerializer, responses=SessionSerializer
     )
     def post(self, request: Request) -> Response:
-        session = create_session(**validate_body(GoogleSignInSerializer, request))
-        return Response(SessionSerializer(session).data)
+        try:
+            identity = verify_id_token(**validate_body(GoogleSignInSerializer, request))
+        except InvalidIdTokenError:
+            enforce_throttle(FailedSignInThrottle(), self)
+            raise
+        enforce_throttle(SignInThrottle(identity.subject), self)
+        return Response(SessionSerializer(create_session(identity)).data)
 
 
 class SessionView(APIView):

@@ -35,3 +35,8 @@ class PayloadTooLargeError(ServiceError):
 class InvalidInputError(ServiceError):
     status_code = status.HTTP_422_UNPROCESSABLE_ENTITY
     default_code = "invalid"
+
+
+class UnavailableError(ServiceError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "unavailable"

@@ -1,16 +1,20 @@
 """Converts exceptions to the API's error body: `{code, message, fields?}`."""
 
+import logging
 from typing import Any, NotRequired, TypedDict
 
 from django.core.exceptions import RequestDataTooBig, TooManyFieldsSent, TooManyFilesSent
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import status
-from rest_framework.exceptions import APIException, NotFound, ParseError, ValidationError
+from rest_framework.exceptions import APIException, NotFound, ParseError, Throttled, ValidationError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
-from samaan.core.errors import PayloadTooLargeError, ServiceError
+from samaan.core.errors import PayloadTooLargeError, ServiceError, UnavailableError
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorBody(TypedDict):
@@ -39,6 +43,8 @@ def build_error_body(error: APIException) -> ErrorBody:
         fields = flatten_field_errors(error.detail)
         first_messages = next(iter(fields.values()))
         return {"code": "invalid", "message": first_messages[0], "fields": fields}
+    if isinstance(error, Throttled):
+        return {"code": "throttled", "message": "Too many tries. Please wait and try again."}
     body: ErrorBody = {"code": str(error.get_codes()), "message": str(error.detail)}
     if isinstance(error, ServiceError) and error.field:
         body["fields"] = {error.field: [body["message"]]}
@@ -50,6 +56,9 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         error = NotFound()
     elif isinstance(error, RequestDataTooBig | TooManyFieldsSent | TooManyFilesSent):
         error = PayloadTooLargeError("This is too large to send.")
+    elif isinstance(error, OperationalError):
+        logger.error("Database operation failed", exc_info=error)
+        error = UnavailableError("Samaan is unavailable right now. Please try again shortly.")
 
     response = exception_handler(error, context)
     if response is None or not isinstance(error, APIException):

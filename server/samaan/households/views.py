@@ -2,7 +2,6 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.exceptions import Throttled
 from rest_framework.generics import get_object_or_404
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
@@ -10,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from samaan.accounts.authentication import get_user
+from samaan.core.throttles import enforce_throttle
 from samaan.core.validation import validate_body
 from samaan.households.changes import begin_change
 from samaan.households.errors import InvalidInviteError
@@ -51,8 +51,7 @@ class JoinHouseholdView(APIView):
     )
     def post(self, request: Request) -> Response:
         throttle = FailedInviteThrottle()
-        if not throttle.allow_request(request, self):
-            raise Throttled(throttle.wait())
+        enforce_throttle(throttle, self)
         data = validate_body(JoinHouseholdSerializer, request)
         try:
             household = join_household(get_user(request), **data)

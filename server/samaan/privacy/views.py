@@ -3,6 +3,7 @@ from rest_framework import status
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
 from samaan.accounts.authentication import get_user
@@ -40,6 +41,8 @@ class CurrentUserView(APIView):
 
 class DataExportView(APIView):
     permission_classes = [IsAuthenticated]
+    throttle_classes = [ScopedRateThrottle]
+    throttle_scope = "data_export"
 
     @extend_schema(operation_id="exportUserData", responses=DataExportSerializer)
     def get(self, request: Request) -> Response:

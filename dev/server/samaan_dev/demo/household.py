@@ -4,7 +4,7 @@ from datetime import timedelta
 from django.db.models import F
 
 from samaan.accounts.models import User
-from samaan.accounts.services import create_session
+from samaan.accounts.services import create_session, verify_id_token
 from samaan.households.models import Household, Membership, Participant
 from samaan.households.services.setup import create_household, join_household
 
@@ -25,7 +25,7 @@ class DemoHousehold:
 
 
 def create_demo_user(id_token: str, upi_id: str) -> User:
-    user = create_session(id_token).user
+    user = create_session(verify_id_token(id_token)).user
     user.upi_id = upi_id
     user.save(update_fields=["upi_id"])
     return user

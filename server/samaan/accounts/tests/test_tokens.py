@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from samaan.accounts.models import DeviceToken
+from samaan.accounts.tasks import prune_expired_tokens
 from samaan.accounts.tests.factories import UserFactory, create_api_client
 from samaan.accounts.tokens import TOKEN_LIFETIME, issue_token
 
@@ -49,3 +50,14 @@ def test_request_restarts_the_token_lifetime(time_machine):
     time_machine.shift(timedelta(days=2))
 
     assert client.get("/me").status_code == 200
+
+
+def test_pruning_deletes_only_expired_tokens(time_machine):
+    issue_token(UserFactory())
+    time_machine.move_to(timezone.now() + TOKEN_LIFETIME + timedelta(minutes=1))
+    active_user = UserFactory()
+    issue_token(active_user)
+
+    prune_expired_tokens()
+
+    assert DeviceToken.objects.get().user == active_user

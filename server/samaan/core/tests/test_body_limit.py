@@ -1,28 +1,56 @@
+import asyncio
+
 import httpx
 import pytest
-from django.core.asgi import get_asgi_application
 
-from samaan.core.body_limit import BodyLimitMiddleware
+from config import asgi, wsgi
+from config.settings.base import MEGABYTE
 
+MAX_BYTES_BY_PATH = {
+    "/sync": MEGABYTE,
+    "/imports/splitwise/preview": 5 * MEGABYTE,
+    "/bills/extract": 15 * MEGABYTE,
+}
 
-@pytest.fixture
-async def asgi_client():
-    transport = httpx.ASGITransport(BodyLimitMiddleware(get_asgi_application()))
-    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
-        yield client
-
-
-async def test_content_length_above_the_limit_returns_413(asgi_client, settings):
-    response = await asgi_client.post("/sync", content=b" " * (settings.MEGABYTE + 1))
-
-    assert response.status_code == 413
+# Django's handlers close the database connection after each request.
+pytestmark = pytest.mark.django_db(transaction=True)
 
 
-async def test_chunked_body_above_the_limit_returns_413(asgi_client, settings):
-    async def generate_chunks():
-        yield b" " * settings.MEGABYTE
-        yield b" "
+def send_to_wsgi(request):
+    return httpx.Client(transport=httpx.WSGITransport(wsgi.application)).send(request)
 
-    response = await asgi_client.post("/sync", content=generate_chunks())
 
-    assert response.status_code == 413
+def send_to_asgi(request):
+    client = httpx.AsyncClient(transport=httpx.ASGITransport(asgi.application))
+    return asyncio.run(client.send(request))
+
+
+@pytest.fixture(params=[send_to_wsgi, send_to_asgi])
+def send_request(request):
+    return request.param
+
+
+def build_request(path, body, *, is_chunked=False):
+    headers = {"Content-Type": "application/json"}
+    request = httpx.Request("POST", f"http://testserver{path}", headers=headers, content=body)
+    if is_chunked:
+        del request.headers["Content-Length"]
+        request.headers["Transfer-Encoding"] = "chunked"
+    return request
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+@pytest.mark.parametrize(("path", "max_bytes"), MAX_BYTES_BY_PATH.items())
+def test_body_above_the_limit_returns_413(send_request, path, max_bytes, is_chunked):
+    response = send_request(build_request(path, b" " * (max_bytes + 1), is_chunked=is_chunked))
+
+    assert (response.status_code, response.json()["code"]) == (413, "too_large")
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+def test_body_at_the_limit_reaches_the_view(send_request, is_chunked):
+    body = b'{"idToken": ""}'.rjust(MEGABYTE)
+
+    response = send_request(build_request("/auth/google", body, is_chunked=is_chunked))
+
+    assert response.json()["fields"] == {"idToken": ["This field may not be blank."]}

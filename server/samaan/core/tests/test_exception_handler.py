@@ -1,3 +1,4 @@
+import pytest
 from rest_framework.exceptions import ValidationError
 
 from samaan.core.errors import InvalidInputError
@@ -30,7 +31,12 @@ def test_unknown_path_returns_the_error_body(client):
     assert client.get("/unknown").json()["code"] == "not_found"
 
 
-def test_malformed_json_returns_422(client):
-    response = client.post("/auth/google", "{", content_type="application/json")
+@pytest.mark.parametrize(
+    "body",
+    [b"{", b"\xff", b'{"idToken": NaN}', rb'{"idToken": "\ud83d"}', b"[" * 1000 + b"]" * 1000],
+    ids=["truncated", "not UTF-8", "NaN", "unpaired surrogate", "deeply nested"],
+)
+def test_malformed_json_returns_422(client, body):
+    response = client.post("/auth/google", body, content_type="application/json")
 
     assert response.status_code == 422
