@@ -2,12 +2,23 @@ import pytest
 from django.core.cache import cache
 
 from samaan.accounts.tests.factories import create_api_client
+from samaan.catalog.tests.snapshot import restore_catalog
 from samaan.households.tests.factories import create_member, create_owner
 
 
 @pytest.fixture(autouse=True)
 def clear_throttle_cache():
     cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def isolate_photo_directory(settings, tmp_path):
+    settings.PHOTO_DIRECTORY = tmp_path / "photos"
+
+
+@pytest.fixture
+def catalog(db):
+    restore_catalog()
 
 
 @pytest.fixture

@@ -43,6 +43,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /catalog:
+    get:
+      operationId: getProductByBarcode
+      parameters:
+      - in: query
+        name: barcode
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 32
+        required: true
+      tags:
+      - catalog
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogProduct'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /catalog/credits:
+    get:
+      operationId: listPhotoCredits
+      parameters:
+      - in: query
+        name: imageKey
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 80
+      - in: query
+        name: imageUrl
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+      tags:
+      - catalog
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PhotoCredit'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /catalog/search:
+    get:
+      operationId: searchProducts
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 50
+          minimum: 1
+          default: 20
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        required: true
+      tags:
+      - catalog
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CatalogProduct'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: getHealth
@@ -331,6 +430,66 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    CatalogProduct:
+      type: object
+      description: '`barcode` and `packSize` describe the scanned pack, or else the
+        product''s first pack.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        brand:
+          type: string
+          nullable: true
+          readOnly: true
+        category:
+          $ref: '#/components/schemas/Category'
+        defaultUnit:
+          $ref: '#/components/schemas/Unit'
+        barcode:
+          type: string
+          nullable: true
+          readOnly: true
+        packSize:
+          allOf:
+          - $ref: '#/components/schemas/PackSize'
+          nullable: true
+          readOnly: true
+        imageUrl:
+          type: string
+          readOnly: true
+        imageCredit:
+          allOf:
+          - $ref: '#/components/schemas/PhotoCredit'
+          nullable: true
+          readOnly: true
+        isCurated:
+          type: boolean
+      required:
+      - barcode
+      - brand
+      - category
+      - defaultUnit
+      - id
+      - imageCredit
+      - imageUrl
+      - isCurated
+      - name
+      - packSize
+    Category:
+      enum:
+      - staples
+      - dairy
+      - produce
+      - snacks
+      - beverages
+      - spices
+      - household
+      - personal_care
+      - other
+      type: string
     CreateHouseholdRequest:
       type: object
       properties:
@@ -419,6 +578,11 @@ components:
       - name
       - ownerId
       - timeZone
+    ImageCollection:
+      enum:
+      - products
+      - recipes
+      type: string
     JoinHouseholdRequest:
       type: object
       properties:
@@ -435,6 +599,19 @@ components:
           type: string
           format: uuid
           description: The user who becomes the owner when the owner leaves.
+    PackSize:
+      type: object
+      properties:
+        quantity:
+          type: number
+          format: double
+          maximum: 99999
+          minimum: 0.001
+        unit:
+          $ref: '#/components/schemas/Unit'
+      required:
+      - quantity
+      - unit
     PatchedUpdateHouseholdRequest:
       type: object
       properties:
@@ -458,6 +635,31 @@ components:
             pattern: ^[A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9]$
           - type: string
             maxLength: 0
+    PhotoCredit:
+      type: object
+      properties:
+        collection:
+          $ref: '#/components/schemas/ImageCollection'
+        imageKey:
+          type: string
+        imageUrl:
+          type: string
+        subject:
+          type: string
+        author:
+          type: string
+        license:
+          type: string
+        sourceUrl:
+          type: string
+      required:
+      - author
+      - collection
+      - imageKey
+      - imageUrl
+      - license
+      - sourceUrl
+      - subject
     Session:
       type: object
       properties:
@@ -476,6 +678,14 @@ components:
           format: uuid
       required:
       - userId
+    Unit:
+      enum:
+      - pc
+      - g
+      - kg
+      - ml
+      - l
+      type: string
     User:
       type: object
       properties:

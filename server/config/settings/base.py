@@ -94,6 +94,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ExpenseType": "samaan.core.choices.ExpenseType",
         "Category": "samaan.catalog.choices.Category",
+        "ImageCollection": "samaan.catalog.choices.ImageCollection",
         "Unit": "samaan.catalog.choices.Unit",
     },
     "POSTPROCESSING_HOOKS": [
@@ -108,6 +109,10 @@ SPECTACULAR_SETTINGS = {
 GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", cast=str.strip, default=[])
 ID_TOKEN_VERIFIER = "samaan.accounts.google.verify_google_id_token"
 BILL_EXTRACTOR = "samaan.bills.extractor.extract_bill"
+
+# Catalog
+
+PHOTO_DIRECTORY = Path(env.str("PHOTO_DIRECTORY", default=str(BASE_DIR / "media" / "photos")))
 
 # Background jobs
 

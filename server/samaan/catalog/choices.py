@@ -19,3 +19,8 @@ class Unit(models.TextChoices):
     KILOGRAM = "kg"
     MILLILITRE = "ml"
     LITRE = "l"
+
+
+class ImageCollection(models.TextChoices):
+    PRODUCTS = "products"
+    RECIPES = "recipes"

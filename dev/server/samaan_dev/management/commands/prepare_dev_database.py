@@ -10,6 +10,7 @@ from samaan_dev.demo.household import create_demo_household, has_demo_users
 
 def load_reference_data() -> None:
     call_command("migrate", verbosity=0)
+    call_command("load_catalog", verbosity=0)
 
 
 @transaction.atomic
