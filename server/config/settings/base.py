@@ -93,6 +93,13 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "ExpenseType": "samaan.core.choices.ExpenseType",
+        "CartLineSource": "samaan.pantry.choices.CartLineSource",
+        "CartLineStatus": "samaan.pantry.choices.CartLineStatus",
+        "StockEventKind": "samaan.pantry.choices.StockEventKind",
+        "StockEventSource": "samaan.pantry.choices.StockEventSource",
+        "SuggestionReason": "samaan.pantry.choices.SuggestionReason",
+        "OperationStatus": "samaan.sync.models.OperationStatus",
+        "ParticipantStatus": "samaan.households.models.ParticipantStatus",
         "Category": "samaan.catalog.choices.Category",
         "ImageCollection": "samaan.catalog.choices.ImageCollection",
         "Unit": "samaan.catalog.choices.Unit",
@@ -118,6 +125,11 @@ PHOTO_DIRECTORY = Path(env.str("PHOTO_DIRECTORY", default=str(BASE_DIR / "media"
 
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    # Monday 09:00 falls on a quarter hour of UTC in every time zone.
+    "enqueue-weekly-refreshes": {
+        "task": "samaan.pantry.tasks.enqueue_weekly_refreshes",
+        "schedule": crontab(minute="*/15"),
+    },
     "prune-expired-tokens": {
         "task": "samaan.accounts.tasks.prune_expired_tokens",
         "schedule": crontab(hour=22, minute=0),

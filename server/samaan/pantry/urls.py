@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from samaan.pantry.views import BarcodeLookupView, CartLineListView, StockEventListView
+
+urlpatterns = [
+    path("stock-events", StockEventListView.as_view()),
+    path("cart/lines", CartLineListView.as_view()),
+    path("pantry/lookup", BarcodeLookupView.as_view()),
+]
