@@ -43,6 +43,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /balances:
+    get:
+      operationId: getBalances
+      parameters:
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Omit for the household's ledger.
+      tags:
+      - balances
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerBalances'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /cart/lines:
     post:
       operationId: createCartLine
@@ -161,6 +188,250 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/CatalogProduct'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses:
+    get:
+      operationId: listExpenses
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 120
+        description: Words to find in the title, the store or the names of the lines.
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Omit for the household's ledger.
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpensePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createExpense
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/{id}:
+    get:
+      operationId: getExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: updateExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/{id}/restore:
+    post:
+      operationId: restoreExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/deleted:
+    get:
+      operationId: listDeletedExpenses
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Omit for the household's ledger.
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpensePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/export:
+    get:
+      operationId: exportExpenses
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Omit for the household's expenses and those of every trip.
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
           description: ''
         4XX:
           description: The request was refused.
@@ -368,6 +639,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /imports/splitwise:
+    post:
+      operationId: importSplitwiseFile
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/SplitwiseImportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /imports/splitwise/preview:
+    post:
+      operationId: previewSplitwiseImport
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/SplitwiseFileRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /insights:
+    get:
+      operationId: getInsights
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        description: Defaults to the household's current month.
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - household
+          - my_share
+          type: string
+          default: household
+          minLength: 1
+      tags:
+      - insights
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Insights'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: getCurrentUser
@@ -476,6 +835,218 @@ paths:
               schema:
                 $ref: '#/components/schemas/BarcodeLookup'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /prices/{itemId}:
+    get:
+      operationId: listItemPrices
+      description: The item's 24 latest prices, newest first.
+      parameters:
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ItemPrice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recurring-expenses:
+    get:
+      operationId: listRecurringExpenses
+      tags:
+      - recurring-expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecurringOverview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createRecurringExpense
+      tags:
+      - recurring-expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateRecurringExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecurringExpense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recurring-expenses/{id}:
+    put:
+      operationId: updateRecurringExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring-expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateRecurringExpenseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecurringExpense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteRecurringExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recurring-expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /settlements:
+    get:
+      operationId: listSettlements
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+        description: Omit for the household's ledger.
+      tags:
+      - settlements
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SettlementPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createSettlement
+      tags:
+      - settlements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSettlementRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Settlement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /settlements/{id}:
+    delete:
+      operationId: undoSettlement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - settlements
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -597,8 +1168,123 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /trips:
+    post:
+      operationId: createTrip
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTripRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /trips/{id}:
+    put:
+      operationId: updateTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateTripRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Trip'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /trips/summaries:
+    get:
+      operationId: listTripSummaries
+      tags:
+      - trips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TripSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    Balance:
+      type: object
+      properties:
+        participantId:
+          type: string
+          format: uuid
+        amountPaise:
+          type: integer
+          description: Positive when the participant is owed.
+      required:
+      - amountPaise
+      - participantId
     BarcodeLookup:
       type: object
       description: '`itemId` and `product` are both null for an unknown barcode.'
@@ -623,6 +1309,59 @@ components:
       - itemId
       - packSize
       - product
+    BillLineRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        quantity:
+          type: number
+          format: double
+          maximum: 99999
+          minimum: 0.001
+        unit:
+          $ref: '#/components/schemas/Unit'
+        pricePaise:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        addToPantry:
+          type: boolean
+          default: false
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Takes precedence over `productId`.
+        printedText:
+          type: string
+          description: The line's name as extracted. The next bill matches it with
+            this line's item.
+          maxLength: 500
+        isOldStockFinished:
+          type: boolean
+          default: false
+        cartPurchaseId:
+          type: string
+          format: uuid
+          nullable: true
+          description: '"Already added": the `stockEventId` of the cart purchase to
+            update.'
+        packSize:
+          allOf:
+          - $ref: '#/components/schemas/ItemPackSizeRequest'
+          nullable: true
+      required:
+      - name
+      - pricePaise
+      - quantity
+      - unit
     CartLine:
       type: object
       properties:
@@ -755,6 +1494,19 @@ components:
       - personal_care
       - other
       type: string
+    CategoryTotal:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        totalPaise:
+          type: integer
+        previousTotalPaise:
+          type: integer
+      required:
+      - previousTotalPaise
+      - totalPaise
+      - type
     CreateCartLineOperationRequest:
       type: object
       properties:
@@ -807,6 +1559,64 @@ components:
       - quantity
       - source
       - unit
+    CreateExpenseRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amountPaise:
+          type: integer
+          maximum: 100000000
+          minimum: 100
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          maxItems: 50
+          minItems: 1
+        date:
+          type: string
+          format: date
+        store:
+          type: string
+          nullable: true
+          maxLength: 120
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BillLineRequest'
+          maxItems: 300
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        isScanned:
+          type: boolean
+          default: false
+        allowDuplicate:
+          type: boolean
+          default: false
+      required:
+      - amountPaise
+      - date
+      - id
+      - payerId
+      - shares
+      - splitMode
+      - title
+      - type
     CreateHouseholdRequest:
       type: object
       properties:
@@ -895,6 +1705,80 @@ components:
       - name
       - quantity
       - unit
+    CreateRecurringExpenseRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amountPaise:
+          type: integer
+          maximum: 100000000
+          minimum: 100
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          maxItems: 50
+          minItems: 1
+        frequency:
+          $ref: '#/components/schemas/Frequency'
+        startDate:
+          type: string
+          format: date
+          description: The first occurrence; it fixes the day of the rest.
+        isPaused:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+      required:
+      - amountPaise
+      - frequency
+      - id
+      - payerId
+      - shares
+      - splitMode
+      - startDate
+      - title
+      - type
+    CreateSettlementRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromId:
+          type: string
+          format: uuid
+        toId:
+          type: string
+          format: uuid
+        amountPaise:
+          type: integer
+          maximum: 100000000
+          minimum: 1
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        allowDuplicate:
+          type: boolean
+          default: false
+          description: Records a payment that got 409 `duplicate_settlement`.
+      required:
+      - amountPaise
+      - fromId
+      - id
+      - toId
     CreateStockEventOperationRequest:
       type: object
       properties:
@@ -954,6 +1838,45 @@ components:
       - id
       - itemId
       - kind
+    CreateTripRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        cover:
+          $ref: '#/components/schemas/TripCover'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        participantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The members and existing guests to have on the trip.
+          maxItems: 50
+        guestNames:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          description: New guests to add.
+          maxItems: 50
+        id:
+          type: string
+          format: uuid
+      required:
+      - endDate
+      - id
+      - name
+      - participantIds
+      - startDate
     DataExport:
       type: object
       properties:
@@ -1070,6 +1993,281 @@ components:
       required:
       - code
       - message
+    Expense:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+        amountPaise:
+          type: integer
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        store:
+          type: string
+        date:
+          type: string
+          format: date
+        isMoneyShared:
+          type: boolean
+          description: When true, nobody owes their share.
+        createdById:
+          type: string
+          format: uuid
+          description: A participant's id.
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        origin:
+          $ref: '#/components/schemas/ExpenseOrigin'
+        version:
+          type: integer
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/Share'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseLine'
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseHistoryEntry'
+          description: Changes after creation, newest first.
+      required:
+      - amountPaise
+      - createdAt
+      - createdById
+      - date
+      - deletedAt
+      - history
+      - id
+      - isMoneyShared
+      - lines
+      - origin
+      - payerId
+      - shares
+      - splitMode
+      - store
+      - title
+      - tripId
+      - type
+      - version
+    ExpenseAction:
+      enum:
+      - edited
+      - deleted
+      - restored
+      type: string
+    ExpenseField:
+      enum:
+      - title
+      - type
+      - store
+      - amount
+      - date
+      - payer
+      - split
+      - lines
+      type: string
+    ExpenseHistoryEntry:
+      type: object
+      properties:
+        action:
+          $ref: '#/components/schemas/ExpenseAction'
+        actorId:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        changedFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseField'
+        before:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseSnapshot'
+          nullable: true
+        after:
+          allOf:
+          - $ref: '#/components/schemas/ExpenseSnapshot'
+          nullable: true
+      required:
+      - action
+      - actorId
+      - after
+      - at
+      - before
+      - changedFields
+    ExpenseLine:
+      type: object
+      properties:
+        name:
+          type: string
+        quantity:
+          type: number
+          format: double
+        unit:
+          $ref: '#/components/schemas/Unit'
+        pricePaise:
+          type: integer
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - itemId
+      - name
+      - pricePaise
+      - quantity
+      - unit
+    ExpenseOrigin:
+      enum:
+      - manual
+      - scanned
+      - recurring
+      - imported
+      type: string
+    ExpensePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseRow'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        count:
+          type: integer
+          description: Of every page.
+        totalPaise:
+          type: integer
+          description: Of every page.
+      required:
+      - count
+      - next
+      - results
+      - totalPaise
+    ExpenseRow:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+        amountPaise:
+          type: integer
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        store:
+          type: string
+        date:
+          type: string
+          format: date
+        isMoneyShared:
+          type: boolean
+          description: When true, nobody owes their share.
+        createdById:
+          type: string
+          format: uuid
+          description: A participant's id.
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+        mySharePaise:
+          type: integer
+      required:
+      - amountPaise
+      - createdById
+      - date
+      - deletedAt
+      - id
+      - isMoneyShared
+      - mySharePaise
+      - payerId
+      - splitMode
+      - store
+      - title
+      - tripId
+      - type
+    ExpenseSnapshot:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+        amountPaise:
+          type: integer
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        store:
+          type: string
+        date:
+          type: string
+          format: date
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/Share'
+      required:
+      - amountPaise
+      - date
+      - payerId
+      - shares
+      - splitMode
+      - store
+      - title
+      - type
+    ExpenseType:
+      enum:
+      - groceries
+      - utilities
+      - rent
+      - transport
+      - food_out
+      - other
+      type: string
+    Frequency:
+      enum:
+      - weekly
+      - monthly
+      - quarterly
+      - yearly
+      type: string
     GoogleSignInRequest:
       type: object
       properties:
@@ -1112,6 +2310,80 @@ components:
       - products
       - recipes
       type: string
+    ImportPreview:
+      type: object
+      properties:
+        participants:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewParticipant'
+        expenseCount:
+          type: integer
+        settlementCount:
+          type: integer
+        skippedRowCount:
+          type: integer
+          description: Rows that change no balance; the file does not say who paid
+            them.
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+      required:
+      - expenseCount
+      - firstDate
+      - lastDate
+      - participants
+      - settlementCount
+      - skippedRowCount
+    ImportResult:
+      type: object
+      properties:
+        expenseCount:
+          type: integer
+          description: Added by this request.
+        settlementCount:
+          type: integer
+          description: Added by this request.
+        alreadyImportedCount:
+          type: integer
+      required:
+      - alreadyImportedCount
+      - expenseCount
+      - settlementCount
+    Insights:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        totalPaise:
+          type: integer
+        previousTotalPaise:
+          type: integer
+        tripsTotalPaise:
+          type: integer
+          description: Not part of any other total.
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryTotal'
+          description: Types with spending in this month or the previous, largest
+            first.
+        trend:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthTotal'
+          description: Six months, ending with this one.
+      required:
+      - categories
+      - month
+      - previousTotalPaise
+      - totalPaise
+      - trend
+      - tripsTotalPaise
     ItemHistoryPage:
       type: object
       properties:
@@ -1140,6 +2412,29 @@ components:
       required:
       - quantity
       - unit
+    ItemPrice:
+      type: object
+      properties:
+        expenseId:
+          type: string
+          format: uuid
+        store:
+          type: string
+        date:
+          type: string
+          format: date
+        unit:
+          allOf:
+          - $ref: '#/components/schemas/Unit'
+          description: kg, l or pc, after the item's unit.
+        unitPricePaise:
+          type: integer
+      required:
+      - date
+      - expenseId
+      - store
+      - unit
+      - unitPricePaise
     JoinHouseholdRequest:
       type: object
       properties:
@@ -1156,6 +2451,31 @@ components:
           type: string
           format: uuid
           description: The user who becomes the owner when the owner leaves.
+    LedgerBalances:
+      type: object
+      properties:
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/Balance'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+      required:
+      - balances
+      - payments
+    MonthTotal:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        totalPaise:
+          type: integer
+      required:
+      - month
+      - totalPaise
     OperationRequest:
       oneOf:
       - $ref: '#/components/schemas/CreateItemOperationRequest'
@@ -1397,6 +2717,21 @@ components:
             pattern: ^[A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.]*[A-Za-z0-9]$
           - type: string
             maxLength: 0
+    Payment:
+      type: object
+      properties:
+        fromId:
+          type: string
+          format: uuid
+        toId:
+          type: string
+          format: uuid
+        amountPaise:
+          type: integer
+      required:
+      - amountPaise
+      - fromId
+      - toId
     PhotoCredit:
       type: object
       properties:
@@ -1422,6 +2757,93 @@ components:
       - license
       - sourceUrl
       - subject
+    PreviewParticipant:
+      type: object
+      properties:
+        name:
+          type: string
+        balancePaise:
+          type: integer
+        suggestedParticipantId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - balancePaise
+      - name
+      - suggestedParticipantId
+    RecurringExpense:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+        amountPaise:
+          type: integer
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        id:
+          type: string
+          format: uuid
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/Share'
+        frequency:
+          $ref: '#/components/schemas/Frequency'
+        startDate:
+          type: string
+          format: date
+        nextDate:
+          type: string
+          format: date
+          description: Has no meaning while paused.
+        isPaused:
+          type: boolean
+        formerParticipantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: People it names who have left. It stays paused until an edit
+            removes them.
+        createdById:
+          type: string
+          format: uuid
+      required:
+      - amountPaise
+      - createdById
+      - formerParticipantIds
+      - frequency
+      - id
+      - isPaused
+      - nextDate
+      - payerId
+      - shares
+      - splitMode
+      - startDate
+      - title
+      - type
+    RecurringOverview:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecurringExpense'
+        monthlyTotalPaise:
+          type: integer
+          description: The average cost a month of those that are not paused.
+        myMonthlySharePaise:
+          type: integer
+      required:
+      - monthlyTotalPaise
+      - myMonthlySharePaise
+      - results
     RowIdRequest:
       type: object
       properties:
@@ -1440,6 +2862,120 @@ components:
       required:
       - token
       - user
+    Settlement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        fromId:
+          type: string
+          format: uuid
+        toId:
+          type: string
+          format: uuid
+        amountPaise:
+          type: integer
+        at:
+          type: string
+          format: date-time
+        recordedById:
+          type: string
+          format: uuid
+      required:
+      - amountPaise
+      - at
+      - fromId
+      - id
+      - recordedById
+      - toId
+      - tripId
+    SettlementPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Settlement'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    Share:
+      type: object
+      properties:
+        participantId:
+          type: string
+          format: uuid
+        amountPaise:
+          type: integer
+        basisPoints:
+          type: integer
+          nullable: true
+      required:
+      - amountPaise
+      - basisPoints
+      - participantId
+    ShareInputRequest:
+      type: object
+      properties:
+        participantId:
+          type: string
+          format: uuid
+        amountPaise:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          nullable: true
+          description: Read when the split is exact.
+        basisPoints:
+          type: integer
+          maximum: 10000
+          minimum: 0
+          nullable: true
+          description: Hundredths of a percent; read when the split is percent.
+      required:
+      - participantId
+    SplitMode:
+      enum:
+      - equal
+      - exact
+      - percent
+      type: string
+    SplitwiseFileRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    SplitwiseImportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        participantIds:
+          type: array
+          items:
+            type: string
+            pattern: ^(guest|[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})$
+          description: 'One part for each name of the preview, in order: a participant''s
+            id or `guest`.'
+        tripId:
+          type: string
+          format: uuid
+      required:
+      - file
+      - participantIds
     StockCartLineOperationRequest:
       type: object
       properties:
@@ -1645,6 +3181,67 @@ components:
           format: uuid
       required:
       - userId
+    Trip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        cover:
+          $ref: '#/components/schemas/TripCover'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        participantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        isDeleted:
+          type: boolean
+      required:
+      - cover
+      - endDate
+      - id
+      - isDeleted
+      - name
+      - participantIds
+      - startDate
+    TripCover:
+      enum:
+      - hills
+      - beach
+      - city
+      - road
+      type: string
+    TripSummary:
+      type: object
+      properties:
+        tripId:
+          type: string
+          format: uuid
+        totalPaise:
+          type: integer
+        expenseCount:
+          type: integer
+        myBalancePaise:
+          type: integer
+          description: Positive when the caller is owed.
+        isSettled:
+          type: boolean
+          description: Whether every balance is zero.
+      required:
+      - expenseCount
+      - isSettled
+      - myBalancePaise
+      - totalPaise
+      - tripId
     Unit:
       enum:
       - pc
@@ -1698,6 +3295,57 @@ components:
           $ref: '#/components/schemas/CartLineStatus'
       required:
       - id
+    UpdateExpenseRequest:
+      type: object
+      description: An omitted `store` or `lines` is kept. Lines are never stocked
+        by an edit.
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amountPaise:
+          type: integer
+          maximum: 100000000
+          minimum: 100
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          maxItems: 50
+          minItems: 1
+        date:
+          type: string
+          format: date
+        store:
+          type: string
+          nullable: true
+          maxLength: 120
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BillLineRequest'
+          maxItems: 300
+        version:
+          type: integer
+          minimum: 1
+          description: The version that was edited. A newer saved version gives 409
+            `edit_conflict`.
+      required:
+      - amountPaise
+      - date
+      - payerId
+      - shares
+      - splitMode
+      - title
+      - type
     UpdateItemOperationRequest:
       type: object
       properties:
@@ -1771,6 +3419,82 @@ components:
           description: Defaults to `unit`, then to the item's unit.
       required:
       - id
+    UpdateRecurringExpenseRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amountPaise:
+          type: integer
+          maximum: 100000000
+          minimum: 100
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          maxItems: 50
+          minItems: 1
+        frequency:
+          $ref: '#/components/schemas/Frequency'
+        startDate:
+          type: string
+          format: date
+          description: The first occurrence; it fixes the day of the rest.
+        isPaused:
+          type: boolean
+      required:
+      - amountPaise
+      - frequency
+      - payerId
+      - shares
+      - splitMode
+      - startDate
+      - title
+      - type
+    UpdateTripRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        cover:
+          $ref: '#/components/schemas/TripCover'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        participantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The members and existing guests to have on the trip.
+          maxItems: 50
+        guestNames:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          description: New guests to add.
+          maxItems: 50
+      required:
+      - endDate
+      - name
+      - participantIds
+      - startDate
     User:
       type: object
       properties:

@@ -93,6 +93,12 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "ExpenseType": "samaan.core.choices.ExpenseType",
+        "ExpenseAction": "samaan.expenses.choices.ExpenseAction",
+        "ExpenseField": "samaan.expenses.choices.ExpenseField",
+        "ExpenseOrigin": "samaan.expenses.choices.ExpenseOrigin",
+        "Frequency": "samaan.expenses.choices.Frequency",
+        "SplitMode": "samaan.expenses.choices.SplitMode",
+        "TripCover": "samaan.expenses.choices.TripCover",
         "CartLineSource": "samaan.pantry.choices.CartLineSource",
         "CartLineStatus": "samaan.pantry.choices.CartLineStatus",
         "StockEventKind": "samaan.pantry.choices.StockEventKind",
@@ -129,6 +135,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "enqueue-weekly-refreshes": {
         "task": "samaan.pantry.tasks.enqueue_weekly_refreshes",
         "schedule": crontab(minute="*/15"),
+    },
+    "enqueue-due-recurring-expenses": {
+        "task": "samaan.expenses.tasks.enqueue_due_recurring_expenses",
+        "schedule": crontab(minute=30),
     },
     "prune-expired-tokens": {
         "task": "samaan.accounts.tasks.prune_expired_tokens",

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from samaan.imports.views import SplitwiseImportView, SplitwisePreviewView
+
+urlpatterns = [
+    path("imports/splitwise", SplitwiseImportView.as_view()),
+    path("imports/splitwise/preview", SplitwisePreviewView.as_view()),
+]

@@ -1,0 +1,36 @@
+"""Fields and query parameters that several money endpoints share."""
+
+from datetime import date
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from samaan.expenses.limits import MAX_DATE, MIN_DATE
+
+DATE_RANGE_MESSAGE = f"Choose a date from {MIN_DATE.year} to {MAX_DATE.year}."
+MAX_PAGE_NUMBER = 100_000
+
+
+class BoundedDateField(serializers.DateField):
+    def to_internal_value(self, data: Any) -> date:
+        value = super().to_internal_value(data)
+        if not MIN_DATE <= value <= MAX_DATE:
+            raise serializers.ValidationError(DATE_RANGE_MESSAGE)
+        return value
+
+
+@extend_schema_field({"type": "string", "pattern": "^20[0-9]{2}-(0[1-9]|1[0-2])$"})
+class MonthField(BoundedDateField):
+    """`2027-01` on the wire; the month's first day in Python."""
+
+    format = "%Y-%m"
+    input_formats = ["%Y-%m"]
+
+
+class LedgerQuerySerializer(serializers.Serializer[Any]):
+    trip_id = serializers.UUIDField(required=False, help_text="Omit for the household's ledger.")
+
+
+class LedgerPageQuerySerializer(LedgerQuerySerializer):
+    page = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_NUMBER, default=1)

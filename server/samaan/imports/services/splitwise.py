@@ -1,0 +1,109 @@
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime, time
+from typing import TypeVar
+from uuid import UUID, uuid5
+from zoneinfo import ZoneInfo
+
+from samaan.expenses.choices import ExpenseOrigin, SplitMode
+from samaan.expenses.models import Expense, Settlement
+from samaan.expenses.models.base import Ledger
+from samaan.expenses.selectors.ledgers import get_ledger
+from samaan.expenses.services.expenses import NewExpense, insert_expenses
+from samaan.expenses.services.settlements import insert_settlements
+from samaan.expenses.splits import ComputedShare
+from samaan.households.changes import HouseholdChange
+from samaan.households.models import Membership
+from samaan.imports.services.participants import resolve_participants, validate_chosen_ids
+from samaan.imports.splitwise.parser import SplitwiseExport
+from samaan.imports.splitwise.records import ExpenseRecord, SettlementRecord, convert_to_records
+
+Record = TypeVar("Record", ExpenseRecord, SettlementRecord)
+
+
+@dataclass(frozen=True)
+class ImportResult:
+    expense_count: int
+    settlement_count: int
+    already_imported_count: int
+
+
+def find_new_records(
+    ledger: Ledger, model: type[Expense | Settlement], records: Sequence[Record]
+) -> dict[UUID, Record]:
+    """Derive each record's row id from its key, and omit the records whose row exists."""
+    namespace = uuid5(ledger.household_id, str(ledger.trip_id))
+    record_by_id = {uuid5(namespace, record.key): record for record in records}
+    for row_id in model.objects.filter(id__in=list(record_by_id)).values_list("id", flat=True):
+        del record_by_id[row_id]
+    return record_by_id
+
+
+def build_expense(
+    actor: Membership, row_id: UUID, record: ExpenseRecord, id_by_name: Mapping[str, UUID]
+) -> NewExpense:
+    expense = Expense(
+        id=row_id,
+        type=record.type,
+        title=record.title,
+        amount_paise=sum(record.share_by_name.values()),
+        date=record.date,
+        payer_id=id_by_name[record.payer_name],
+        split_mode=SplitMode.EXACT,
+        created_by_id=actor.participant_id,
+        origin=ExpenseOrigin.IMPORTED,
+    )
+    shares = [
+        ComputedShare(id_by_name[name], amount_paise, basis_points=None, sort_index=index)
+        for index, (name, amount_paise) in enumerate(record.share_by_name.items())
+    ]
+    return NewExpense(expense, shares)
+
+
+def build_settlement(
+    actor: Membership, row_id: UUID, record: SettlementRecord, id_by_name: Mapping[str, UUID]
+) -> Settlement:
+    return Settlement(
+        id=row_id,
+        payer_id=id_by_name[record.payer_name],
+        payee_id=id_by_name[record.payee_name],
+        amount_paise=record.amount_paise,
+        at=datetime.combine(record.date, time.min, ZoneInfo(actor.household.time_zone)),
+        recorded_by_id=actor.participant_id,
+    )
+
+
+def import_splitwise_export(
+    change: HouseholdChange,
+    actor: Membership,
+    export: SplitwiseExport,
+    *,
+    participant_ids: Sequence[UUID | None],
+    trip_id: UUID | None = None,
+) -> ImportResult:
+    """Add the records that the ledger lacks. `participant_ids` follows `export.names`."""
+    ledger = get_ledger(change.household.id, trip_id)
+    validate_chosen_ids(ledger.household_id, export.names, participant_ids)
+    records = convert_to_records(export)
+    new_expenses = find_new_records(ledger, Expense, records.expenses)
+    new_settlements = find_new_records(ledger, Settlement, records.settlements)
+
+    if new_expenses or new_settlements:
+        id_by_name = resolve_participants(change, ledger, export.names, participant_ids)
+        expenses = [
+            build_expense(actor, row_id, record, id_by_name)
+            for row_id, record in new_expenses.items()
+        ]
+        settlements = [
+            build_settlement(actor, row_id, record, id_by_name)
+            for row_id, record in new_settlements.items()
+        ]
+        insert_expenses(change, ledger, expenses)
+        insert_settlements(change, ledger, settlements)
+
+    record_count = len(records.expenses) + len(records.settlements)
+    return ImportResult(
+        expense_count=len(new_expenses),
+        settlement_count=len(new_settlements),
+        already_imported_count=record_count - len(new_expenses) - len(new_settlements),
+    )
