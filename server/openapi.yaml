@@ -813,6 +813,101 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /nutrition/goal:
+    put:
+      operationId: saveNutritionGoal
+      tags:
+      - nutrition
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NutritionGoalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NutritionGoal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /nutrition/meals:
+    post:
+      operationId: logMeal
+      tags:
+      - nutrition
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LogMealRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /nutrition/meals/{mealId}:
+    delete:
+      operationId: deleteMeal
+      parameters:
+      - in: path
+        name: mealId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - nutrition
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /nutrition/today:
+    get:
+      operationId: getNutritionDay
+      tags:
+      - nutrition
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NutritionDay'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /pantry/lookup:
     get:
       operationId: lookUpBarcode
@@ -864,6 +959,112 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/ItemPrice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes:
+    get:
+      operationId: searchRecipes
+      parameters:
+      - in: query
+        name: aim
+        schema:
+          enum:
+          - lose
+          - maintain
+          - gain
+          type: string
+          minLength: 1
+      - in: query
+        name: diet
+        schema:
+          enum:
+          - vegetarian
+          - egg
+          - non_vegetarian
+          type: string
+          minLength: 1
+      - in: query
+        name: fromPantry
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: max
+        schema:
+          type: number
+          format: double
+          minimum: 0
+      - in: query
+        name: min
+        schema:
+          type: number
+          format: double
+          minimum: 0
+      - in: query
+        name: nutrient
+        schema:
+          enum:
+          - calories
+          - proteinG
+          - carbsG
+          - fatG
+          - fibreG
+          type: string
+          minLength: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 80
+      tags:
+      - recipes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RecipeSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recipes/{recipeId}:
+    get:
+      operationId: getRecipe
+      parameters:
+      - in: path
+        name: recipeId
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: servings
+        schema:
+          type: integer
+          maximum: 20
+          minimum: 1
+      tags:
+      - recipes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipeDetail'
           description: ''
         4XX:
           description: The request was refused.
@@ -1273,6 +1474,12 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    Aim:
+      enum:
+      - lose
+      - maintain
+      - gain
+      type: string
     Balance:
       type: object
       properties:
@@ -1507,6 +1714,15 @@ components:
       - previousTotalPaise
       - totalPaise
       - type
+    Course:
+      enum:
+      - breakfast
+      - main
+      - side
+      - snack
+      - sweet
+      - drink
+      type: string
     CreateCartLineOperationRequest:
       type: object
       properties:
@@ -1946,6 +2162,12 @@ components:
       enum:
       - delete_item
       type: string
+    Diet:
+      enum:
+      - vegetarian
+      - egg
+      - non_vegetarian
+      type: string
     DismissSuggestionOperationRequest:
       type: object
       properties:
@@ -2353,6 +2575,45 @@ components:
       - alreadyImportedCount
       - expenseCount
       - settlementCount
+    IngredientPurchase:
+      type: object
+      properties:
+        name:
+          type: string
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+        quantity:
+          type: number
+          format: double
+          maximum: 99999
+          minimum: 0.001
+        unit:
+          $ref: '#/components/schemas/Unit'
+      required:
+      - itemId
+      - name
+      - quantity
+      - unit
+    IngredientStatus:
+      enum:
+      - in_stock
+      - insufficient
+      - missing
+      - untracked
+      type: string
+    IngredientSummary:
+      type: object
+      properties:
+        name:
+          type: string
+        grams:
+          type: number
+          format: double
+      required:
+      - grams
+      - name
     Insights:
       type: object
       properties:
@@ -2444,6 +2705,21 @@ components:
           maxLength: 64
       required:
       - inviteCode
+    KitchenMeasure:
+      enum:
+      - cup
+      - tbsp
+      - tsp
+      - pinch
+      - medium
+      - piece
+      - slice
+      - pack
+      - bunch
+      - sprig
+      - clove
+      - inch
+      type: string
     LeaveHouseholdRequest:
       type: object
       properties:
@@ -2465,6 +2741,57 @@ components:
       required:
       - balances
       - payments
+    LogMealRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipeId:
+          type: string
+          minLength: 1
+          maxLength: 80
+        servings:
+          type: integer
+          maximum: 10
+          minimum: 1
+          default: 1
+        uses:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockUseRequest'
+          maxItems: 30
+      required:
+      - id
+      - recipeId
+    Meal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipeId:
+          type: string
+        title:
+          type: string
+        imageUrl:
+          type: string
+          readOnly: true
+        servings:
+          type: integer
+        nutrients:
+          $ref: '#/components/schemas/Nutrients'
+        loggedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - imageUrl
+      - loggedAt
+      - nutrients
+      - recipeId
+      - servings
+      - title
     MonthTotal:
       type: object
       properties:
@@ -2476,6 +2803,103 @@ components:
       required:
       - month
       - totalPaise
+    NullEnum:
+      enum:
+      - null
+    Nutrients:
+      type: object
+      properties:
+        calories:
+          type: integer
+        proteinG:
+          type: integer
+        carbsG:
+          type: integer
+        fatG:
+          type: integer
+        fibreG:
+          type: integer
+      required:
+      - calories
+      - carbsG
+      - fatG
+      - fibreG
+      - proteinG
+    NutritionDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        goal:
+          allOf:
+          - $ref: '#/components/schemas/NutritionGoal'
+          nullable: true
+        consumed:
+          $ref: '#/components/schemas/Nutrients'
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meal'
+      required:
+      - consumed
+      - date
+      - goal
+      - meals
+    NutritionGoal:
+      type: object
+      properties:
+        aim:
+          $ref: '#/components/schemas/Aim'
+        calories:
+          type: integer
+          maximum: 6000
+          minimum: 1000
+        proteinG:
+          type: integer
+          maximum: 350
+          minimum: 20
+        carbsG:
+          type: integer
+          maximum: 900
+          minimum: 20
+        fatG:
+          type: integer
+          maximum: 300
+          minimum: 15
+      required:
+      - aim
+      - calories
+      - carbsG
+      - fatG
+      - proteinG
+    NutritionGoalRequest:
+      type: object
+      properties:
+        aim:
+          $ref: '#/components/schemas/Aim'
+        calories:
+          type: integer
+          maximum: 6000
+          minimum: 1000
+        proteinG:
+          type: integer
+          maximum: 350
+          minimum: 20
+        carbsG:
+          type: integer
+          maximum: 900
+          minimum: 20
+        fatG:
+          type: integer
+          maximum: 300
+          minimum: 15
+      required:
+      - aim
+      - calories
+      - carbsG
+      - fatG
+      - proteinG
     OperationRequest:
       oneOf:
       - $ref: '#/components/schemas/CreateItemOperationRequest'
@@ -2532,6 +2956,16 @@ components:
       required:
       - quantity
       - unit
+    PantryCoverage:
+      type: object
+      properties:
+        inStockCount:
+          type: integer
+        totalCount:
+          type: integer
+      required:
+      - inStockCount
+      - totalCount
     PantryItem:
       type: object
       properties:
@@ -2772,6 +3206,174 @@ components:
       - balancePaise
       - name
       - suggestedParticipantId
+    RecipeDeduction:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        unit:
+          $ref: '#/components/schemas/Unit'
+        availableQuantity:
+          type: number
+          format: double
+        quantity:
+          type: number
+          format: double
+          maximum: 99999
+          minimum: 0.001
+          nullable: true
+          description: Null when the units do not convert.
+      required:
+      - availableQuantity
+      - itemId
+      - name
+      - quantity
+      - unit
+    RecipeDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        imageUrl:
+          type: string
+        diet:
+          $ref: '#/components/schemas/Diet'
+        minutes:
+          type: integer
+        servings:
+          type: integer
+          maximum: 20
+          minimum: 1
+        perServing:
+          $ref: '#/components/schemas/Nutrients'
+        coverage:
+          $ref: '#/components/schemas/PantryCoverage'
+        imageCredit:
+          allOf:
+          - $ref: '#/components/schemas/PhotoCredit'
+          nullable: true
+        region:
+          type: string
+        course:
+          $ref: '#/components/schemas/Course'
+        leadTimeHours:
+          type: integer
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeIngredient'
+        steps:
+          type: array
+          items:
+            type: string
+        deductions:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeDeduction'
+      required:
+      - course
+      - coverage
+      - deductions
+      - diet
+      - id
+      - imageCredit
+      - imageUrl
+      - ingredients
+      - leadTimeHours
+      - minutes
+      - perServing
+      - region
+      - servings
+      - steps
+      - title
+    RecipeIngredient:
+      type: object
+      properties:
+        name:
+          type: string
+        grams:
+          type: number
+          format: double
+        productId:
+          type: string
+          format: uuid
+        imageUrl:
+          type: string
+        amount:
+          type: number
+          format: double
+          description: In `measure`, or in grams when that is null.
+        measure:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/KitchenMeasure'
+          - $ref: '#/components/schemas/NullEnum'
+        note:
+          type: string
+        isSeasoning:
+          type: boolean
+        nutrientSubstitute:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/IngredientStatus'
+        purchase:
+          allOf:
+          - $ref: '#/components/schemas/IngredientPurchase'
+          nullable: true
+          description: Null when in stock.
+      required:
+      - amount
+      - grams
+      - imageUrl
+      - isSeasoning
+      - measure
+      - name
+      - note
+      - nutrientSubstitute
+      - productId
+      - purchase
+      - status
+    RecipeSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        imageUrl:
+          type: string
+        diet:
+          $ref: '#/components/schemas/Diet'
+        minutes:
+          type: integer
+        servings:
+          type: integer
+          maximum: 20
+          minimum: 1
+        perServing:
+          $ref: '#/components/schemas/Nutrients'
+        coverage:
+          $ref: '#/components/schemas/PantryCoverage'
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/IngredientSummary'
+      required:
+      - coverage
+      - diet
+      - id
+      - imageUrl
+      - ingredients
+      - minutes
+      - perServing
+      - servings
+      - title
     RecurringExpense:
       type: object
       properties:
@@ -3066,6 +3668,29 @@ components:
       - bill
       - recipe
       type: string
+    StockUseRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemId:
+          type: string
+          format: uuid
+        unit:
+          allOf:
+          - $ref: '#/components/schemas/Unit'
+          description: Defaults to the item's unit, which can change while an operation
+            is queued.
+        quantity:
+          type: number
+          format: double
+          maximum: 99999
+          minimum: 0.001
+      required:
+      - id
+      - itemId
+      - quantity
     Suggestion:
       type: object
       properties:

@@ -17,6 +17,9 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "samaan_dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
 
+if env.str("DEV_RECIPE_SEARCH", default="") == "fixture":
+    MIDDLEWARE.append("samaan_dev.recipe_search.create_fixture_middleware")
+
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 ID_TOKEN_VERIFIER = "samaan_dev.verifier.verify_dev_id_token"
 

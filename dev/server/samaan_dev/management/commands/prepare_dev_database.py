@@ -6,6 +6,7 @@ from django.db import transaction
 from django.utils.module_loading import import_string
 
 from samaan_dev.demo.household import create_demo_household, has_demo_users
+from samaan_dev.demo.nutrition import create_demo_nutrition
 
 
 def load_reference_data() -> None:
@@ -15,7 +16,8 @@ def load_reference_data() -> None:
 
 @transaction.atomic
 def load_demo_data() -> None:
-    create_demo_household()
+    demo = create_demo_household()
+    create_demo_nutrition(demo)
 
 
 def run_periodic_tasks() -> None:

@@ -1,0 +1,72 @@
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from samaan.accounts.models import User
+from samaan.catalog.units import PackSize
+from samaan.core.errors import NotFoundError
+from samaan.households.models import Membership
+from samaan.nutrition.availability import Stock, StockItem
+from samaan.nutrition.models import Meal, NutritionGoal
+from samaan.nutrition.nutrients import Nutrients, sum_nutrients
+from samaan.nutrition.recipe_files import read_recipes_by_id
+from samaan.nutrition.recipes import Recipe
+from samaan.nutrition.serializers.tracking import MealSerializer, NutritionGoalSerializer
+from samaan.pantry.selectors.items import get_active_items
+
+
+@dataclass(frozen=True, slots=True)
+class NutritionDay:
+    date: date
+    goal: NutritionGoal | None
+    meals: list[Meal]
+    consumed: Nutrients
+
+
+def get_recipe(recipe_id: str) -> Recipe:
+    recipe = read_recipes_by_id().get(recipe_id)
+    if recipe is None:
+        raise NotFoundError("This recipe is no longer available.")
+    return recipe
+
+
+def get_stock(user: User) -> Stock:
+    """Return the pantry of the user's household, which is empty for a user without one."""
+    if not hasattr(user, "membership"):
+        return {}
+    rows = (
+        get_active_items(user.membership.household)
+        .filter(product__isnull=False)
+        .order_by("name", "id")
+        .values_list(
+            *("id", "name", "unit", "quantity", "pack_quantity", "pack_unit"),
+            *("product", "product__generic_product", "product__generic_product__generic_product"),
+        )
+    )
+    stock: dict[UUID, list[StockItem]] = defaultdict(list)
+    for item_id, name, unit, quantity, pack_quantity, pack_unit, *product_ids in rows:
+        pack_size = PackSize(pack_quantity, pack_unit) if pack_quantity else None
+        for product_id in filter(None, product_ids):
+            stock[product_id].append(StockItem(item_id, name, unit, quantity, pack_size))
+    return stock
+
+
+def get_nutrition_day(membership: Membership) -> NutritionDay:
+    today = membership.household.get_local_date()
+    meals = list(Meal.objects.filter(user_id=membership.user_id, date=today))
+    return NutritionDay(
+        date=today,
+        goal=NutritionGoal.objects.filter(user_id=membership.user_id).first(),
+        meals=meals,
+        consumed=sum_nutrients(meal.nutrients for meal in meals),
+    )
+
+
+def export_nutrition_data(user: User) -> dict[str, Any]:
+    goal = NutritionGoal.objects.filter(user=user).first()
+    return {
+        "goal": NutritionGoalSerializer(goal).data if goal else None,
+        "meals": MealSerializer(Meal.objects.filter(user=user), many=True).data,
+    }
