@@ -70,6 +70,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /bills/extract:
+    post:
+      operationId: extractBill
+      tags:
+      - bills
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ExtractBillRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtractedBill'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /cart/lines:
     post:
       operationId: createCartLine
@@ -1641,6 +1672,25 @@ components:
       - open
       - bought
       type: string
+    CartPurchase:
+      type: object
+      properties:
+        stockEventId:
+          type: string
+          format: uuid
+        quantity:
+          type: number
+          format: double
+        unit:
+          $ref: '#/components/schemas/Unit'
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - quantity
+      - stockEventId
+      - unit
     CatalogProduct:
       type: object
       description: '`barcode` and `packSize` describe the scanned pack, or else the
@@ -2483,6 +2533,123 @@ components:
       - food_out
       - other
       type: string
+    ExtractBillRequest:
+      type: object
+      properties:
+        pages:
+          type: array
+          items:
+            type: string
+            format: binary
+          description: JPEG, PNG or WebP images in reading order. Photos may overlap.
+          maxItems: 12
+        pdfFile:
+          type: string
+          format: binary
+          description: Its text layer is preferred to `pages`.
+        isContinuous:
+          type: boolean
+          default: false
+          description: '`pages` are contiguous strips of one image, from top to bottom.'
+        text:
+          type: string
+          minLength: 1
+          description: Pasted text, instead of files.
+          maxLength: 20000
+    ExtractedBill:
+      type: object
+      properties:
+        store:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+          nullable: true
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        totalPaise:
+          type: integer
+          minimum: 0
+          description: The printed total, or the lines' sum when none was read.
+        isReconciled:
+          type: boolean
+          description: The lines and the printed taxes, fees and discounts add up
+            to a printed sum.
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExtractedLine'
+      required:
+      - date
+      - isReconciled
+      - lines
+      - store
+      - totalPaise
+      - type
+    ExtractedLine:
+      type: object
+      properties:
+        score:
+          type: number
+          format: double
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+        productName:
+          type: string
+          nullable: true
+        category:
+          $ref: '#/components/schemas/Category'
+        imageKey:
+          type: string
+        imageUrl:
+          type: string
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+        itemName:
+          type: string
+          nullable: true
+        cartPurchase:
+          allOf:
+          - $ref: '#/components/schemas/CartPurchase'
+          nullable: true
+        name:
+          type: string
+          description: As printed, without codes.
+        quantity:
+          type: number
+          format: double
+          maximum: 99999
+          minimum: 0.001
+          description: 'What enters the pantry: 2 packs of 500 g are 1 kg.'
+        unit:
+          $ref: '#/components/schemas/Unit'
+        pricePaise:
+          type: integer
+          minimum: 0
+          description: The line's total.
+        isLowConfidence:
+          type: boolean
+          description: The user should check the price.
+      required:
+      - cartPurchase
+      - category
+      - imageKey
+      - imageUrl
+      - isLowConfidence
+      - itemId
+      - itemName
+      - name
+      - pricePaise
+      - productId
+      - productName
+      - quantity
+      - score
+      - unit
     Frequency:
       enum:
       - weekly

@@ -23,6 +23,14 @@ if env.str("DEV_RECIPE_SEARCH", default="") == "fixture":
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 ID_TOKEN_VERIFIER = "samaan_dev.verifier.verify_dev_id_token"
 
+if extractor_mode := env.str("DEV_BILL_EXTRACTOR", default=""):
+    BILL_EXTRACTOR = {
+        "fixture": "samaan_dev.extractor.extract_fixture",
+        "delay": "samaan_dev.extractor.extract_with_delay",
+        "timeout": "samaan_dev.extractor.extract_with_timeout",
+        "fail": "samaan_dev.extractor.extract_with_failure",
+    }[extractor_mode]
+
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,

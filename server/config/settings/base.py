@@ -127,6 +127,7 @@ SPECTACULAR_SETTINGS = {
 GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", cast=str.strip, default=[])
 ID_TOKEN_VERIFIER = "samaan.accounts.google.verify_google_id_token"
 BILL_EXTRACTOR = "samaan.bills.extractor.extract_bill"
+BILL_OCR_THREAD_COUNT: int = env.int("BILL_OCR_THREAD_COUNT", default=2)
 
 # Catalog
 

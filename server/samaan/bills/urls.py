@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from samaan.bills.views import ExtractBillView
+
+urlpatterns = [path("bills/extract", ExtractBillView.as_view())]

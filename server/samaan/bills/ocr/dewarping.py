@@ -1,0 +1,48 @@
+"""Maps the boxes of a tilted or curled page to coordinates in which its rows are horizontal."""
+
+import cv2
+import numpy as np
+
+from samaan.bills.ocr.boxes import (
+    Boxes,
+    Values,
+    get_width_vectors,
+    measure_boxes,
+    measure_text_height,
+    transform_boxes,
+)
+
+# How far a box's slope is assumed to hold, in text heights along x and y.
+SLOPE_RADIUS = (8, 2.5)
+INTEGRATION_STEP_COUNT = 4
+
+
+def rotate_upright(boxes: Boxes) -> Boxes:
+    direction_x, direction_y = get_width_vectors(boxes).sum(axis=0)
+    angle = float(np.degrees(np.arctan2(direction_y, direction_x)))
+    return transform_boxes(boxes, cv2.getRotationMatrix2D((0, 0), angle, 1))
+
+
+def estimate_slopes(boxes: Boxes, points: Values) -> Values:
+    """Return the mean slope of the boxes near each point. A short box's slope is unreliable."""
+    widths, heights = measure_boxes(boxes)
+    slopes = get_width_vectors(boxes)[:, 1] / widths
+    reliabilities = np.clip(widths / heights - 2, 0, 8) ** 2
+    radius = measure_text_height(boxes) * np.array(SLOPE_RADIUS, dtype=np.float32)
+    offsets = (points[:, None] - boxes.mean(axis=1)) / radius
+    weights = reliabilities / (1 + (offsets**2).sum(axis=2)) ** 2
+    return np.asarray((weights * slopes).sum(axis=1) / (weights.sum(axis=1) + 1e-3))
+
+
+def flatten_boxes(boxes: Boxes) -> Boxes:
+    """Move each box vertically to where its row crosses the middle of the page."""
+    upright_boxes = rotate_upright(boxes)
+    centers = upright_boxes.mean(axis=1)
+    step_x = (centers[:, 0].mean() - centers[:, 0]) / INTEGRATION_STEP_COUNT
+    points = centers.copy()
+    for _ in range(INTEGRATION_STEP_COUNT):
+        points[:, 0] += step_x / 2
+        points[:, 1] += step_x * estimate_slopes(upright_boxes, points)
+        points[:, 0] += step_x / 2
+    upright_boxes[:, :, 1] += (points[:, 1] - centers[:, 1])[:, None]
+    return upright_boxes

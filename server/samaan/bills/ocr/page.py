@@ -1,0 +1,40 @@
+import numpy as np
+from PIL import Image
+
+from samaan.bills.ocr.boxes import measure_boxes
+from samaan.bills.ocr.detection import detect_text_boxes
+from samaan.bills.ocr.dewarping import flatten_boxes
+from samaan.bills.ocr.recognition import is_upside_down, recognize_boxes
+from samaan.bills.parser.words import Page, Word
+
+# The detector pads its boxes; the text fills about this much of their height.
+TEXT_HEIGHT_FRACTION = 0.75
+# A confidence of 1 marks text that was not read by OCR.
+MAX_CONFIDENCE = 0.999
+
+
+def read_page_image(page_image: Image.Image) -> Page:
+    """Return the words of a grayscale image, positioned as on the flat, upright page."""
+    image = np.asarray(page_image)
+    boxes = detect_text_boxes(image)
+    if len(boxes) == 0:
+        return []
+    if is_upside_down(image, boxes):
+        boxes = np.roll(boxes, 2, axis=1)
+
+    centers = flatten_boxes(boxes).mean(axis=1).tolist()
+    widths, heights = measure_boxes(boxes)
+    return [
+        Word(
+            text=word.text,
+            left=center_x + (word.start - 0.5) * width,
+            top=center_y - height * TEXT_HEIGHT_FRACTION / 2,
+            right=center_x + (word.end - 0.5) * width,
+            bottom=center_y + height * TEXT_HEIGHT_FRACTION / 2,
+            confidence=min(word.confidence, MAX_CONFIDENCE),
+        )
+        for words, (center_x, center_y), width, height in zip(
+            recognize_boxes(image, boxes), centers, widths.tolist(), heights.tolist(), strict=True
+        )
+        for word in words
+    ]

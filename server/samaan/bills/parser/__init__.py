@@ -1,0 +1,1 @@
+"""Turns positioned words into a bill. Pure functions: no database, settings or OCR."""

@@ -1,0 +1,98 @@
+"""Finds the bill's date among its due dates, periods and registration dates."""
+
+import re
+from collections import Counter
+from collections.abc import Iterator
+from datetime import date
+
+from samaan.bills.parser.knowledge import compile_phrases
+from samaan.bills.parser.rows import Row
+
+MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
+MONTH_BY_SPELLING = {name: index for index, name in enumerate(MONTHS, start=1)} | {
+    # OCR's misreadings.
+    "ju1": 7, "jui": 7, "0ct": 10, "n0v": 11, "hay": 5, "har": 3, "nay": 5,
+}  # fmt: skip
+MONTH_ENDING = r"(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?(?![a-z])"
+MONTH = rf"(?P<month>{'|'.join(MONTH_BY_SPELLING)}){MONTH_ENDING}"
+DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th)?"
+# OCR may drop the space between a date and its time.
+END = r"(?:(?![\d:])|(?=\d\d?[:.]\d\d)|(?<=\d{4})(?=:))"
+YEAR = rf"(?P<year>20\d\d|\d\d){END}"
+DATE_PATTERNS = [
+    re.compile(pattern, re.IGNORECASE | re.ASCII)
+    for pattern in (
+        rf"(?<!\d)(?P<year>20\d\d)[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?){END}",
+        rf"(?<!\d)(?<!\d[-/.]){DAY} ?[-/] ?(?P<month>\d\d?) ?[-/] ?{YEAR}(?![-/]\d+[-/])",
+        rf"(?<![\d.]){DAY}[.,](?P<month>\d\d?)[./]{YEAR}",
+        rf"(?<!\d){DAY}[-/., ]{{0,3}}{MONTH}[-/.,' ]{{0,3}}{YEAR}(?!\.\d)",
+        rf"(?<![a-z]){MONTH}[-/. ]{{0,2}}{DAY}(?:[-/,' ]{{1,3}}|(?=20\d\d)){YEAR}",
+    )
+]
+YEARLESS_PATTERNS = [
+    re.compile(pattern, re.IGNORECASE | re.ASCII)
+    for pattern in (rf"\b{DAY} {MONTH}", rf"\b{MONTH} {DAY}\b")
+]
+SCORE_BY_CONTEXT = {
+    compile_phrases([r"(invoice|bill|order|receipt|statement|issue|payment) ?(date|dt)"]): 2,
+    compile_phrases(["dated?", "dt", "placed", "ordered", "delivered", "paid on"]): 2,
+    compile_phrases([r"(bill|invoice|inv) ?no"]): 1,
+}
+OTHER_DATE_PATTERN = compile_phrases(
+    r"""due, exp, expiry, valid, before, after, till, upto, period, duration, from, to,
+    [vw]\.?e\.?f, (dis)?connection, previous, last, mfg, pkd, reading, printed"""
+)
+OTHER_DATE_PENALTY = 5
+TIME_PATTERN = re.compile(r"\d:\d\d")
+# The label of a date lies within this many characters before it.
+LABEL_LENGTH = 22
+MIN_YEAR = 2005
+
+
+def create_past_date(year: int, month: int, day: int, today: date) -> date | None:
+    try:
+        candidate = date(year, month, day)
+    except ValueError:
+        return None
+    return candidate if year >= MIN_YEAR and candidate <= today else None
+
+
+def parse_date(match: re.Match[str], today: date) -> date | None:
+    """Read day first, unless that is impossible or in the future."""
+    day, month_text = int(match["day"]), match["month"].lower()
+    if "year" not in match.groupdict():
+        month = MONTH_BY_SPELLING[month_text]
+        this_year = create_past_date(today.year, month, day, today)
+        return this_year or create_past_date(today.year - 1, month, day, today)
+    year = 2000 + int(match["year"]) % 100
+    if month_text in MONTH_BY_SPELLING:
+        return create_past_date(year, MONTH_BY_SPELLING[month_text], day, today)
+    month = int(month_text)
+    return create_past_date(year, month, day, today) or create_past_date(year, day, month, today)
+
+
+def score_context(match: re.Match[str]) -> int:
+    label = match.string[max(0, match.start() - LABEL_LENGTH) : match.start()]
+    context = match.string[max(0, match.start() - 2 * LABEL_LENGTH) : match.end() + LABEL_LENGTH]
+    score = sum(score for pattern, score in SCORE_BY_CONTEXT.items() if pattern.search(context))
+    score += bool(TIME_PATTERN.search(context))
+    return score - OTHER_DATE_PENALTY * bool(OTHER_DATE_PATTERN.search(label))
+
+
+def list_scored_dates(
+    rows: list[Row], patterns: list[re.Pattern[str]], today: date
+) -> Iterator[tuple[date, int]]:
+    for row in rows:
+        for pattern in patterns:
+            for match in pattern.finditer(row.text):
+                if parsed_date := parse_date(match, today):
+                    yield parsed_date, score_context(match)
+
+
+def find_date(rows: list[Row], today: date) -> date | None:
+    has_year = any(pattern.search(row.text) for row in rows for pattern in DATE_PATTERNS)
+    patterns = DATE_PATTERNS if has_year else YEARLESS_PATTERNS
+    scored_dates = list(list_scored_dates(rows, patterns, today))
+    counts = Counter(candidate for candidate, _ in scored_dates)
+    best = max(scored_dates, key=lambda pair: (pair[1], counts[pair[0]]), default=None)
+    return best[0] if best else None

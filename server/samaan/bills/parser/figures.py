@@ -1,0 +1,123 @@
+"""Reads an item's billed quantity and price from its figures, by quantity × rate = amount."""
+
+import re
+from dataclasses import dataclass
+from decimal import Decimal
+from itertools import permutations
+
+from samaan.bills.parser.header import Column, Header
+from samaan.bills.parser.items import Item
+from samaan.bills.parser.numbers import (
+    Number,
+    convert_to_paise,
+    list_alternative_paise,
+    parse_number,
+)
+from samaan.bills.parser.words import Word
+
+QUANTITY_PATTERN = re.compile(r"[\[|]?(\d{1,4}(?:\.\d{1,3})?|\.\d{1,3}|[lI])\.?([a-zA-Z]{0,5})")
+MAX_FIGURE_COUNT = 20
+MAX_INFERRED_COUNT = 50
+
+
+@dataclass(frozen=True)
+class BilledQuantity:
+    word: Word
+    value: Decimal
+    # The text after the number, which may be a unit.
+    suffix: str
+
+
+@dataclass(frozen=True)
+class Figures:
+    quantity: BilledQuantity | None
+    # amount ÷ rate, for a row whose quantity was not printed or not read.
+    inferred_count: int
+    # Possible prices, the likeliest first.
+    price_options: list[int]
+    is_verified: bool
+
+
+def list_quantities(words: list[Word]) -> list[BilledQuantity]:
+    quantities = []
+    for index, word in enumerate(words):
+        match = QUANTITY_PATTERN.fullmatch(word.text)
+        if match and (value := Decimal(1 if match[1] in "lI" else match[1])):
+            next_text = words[index + 1].text if index + 1 < len(words) else ""
+            quantities.append(BilledQuantity(word, value, match[2] or next_text))
+    return quantities
+
+
+def is_product(quantity: Decimal, rate: Number, amount_paise: int) -> bool:
+    """Tills round the amount of a weighed item, some to the rupee."""
+    tolerance_paise = 50 if quantity % 1 else min(int(quantity), 5)
+    return abs(convert_to_paise(quantity * rate.value) - amount_paise) <= tolerance_paise
+
+
+def find_quantity(
+    words: list[Word], rates: list[Number], amount: Number, header: Header | None
+) -> BilledQuantity | None:
+    quantities = list_quantities(words)
+    factors = [
+        quantity
+        for quantity in quantities
+        for rate in rates
+        if rate.word is not quantity.word and is_product(quantity.value, rate, amount.paise)
+    ]
+    if header and header.get_titles(Column.QUANTITY):
+        in_column = [
+            each for each in quantities if header.find_column(each.word) == Column.QUANTITY
+        ]
+        # A rate under a misaligned title is not a quantity.
+        plausible = [each for each in in_column if each.value != amount.value or len(rates) > 1]
+        candidates = [each for each in factors if each in plausible] or factors or plausible
+    else:
+        candidates = factors or [
+            each for each in quantities if each.word.text.isdigit() and each.value < 10
+        ]
+    return min(candidates, key=lambda quantity: quantity.value, default=None)
+
+
+def infer_count(rates: list[Number], amount: Number) -> int | None:
+    for rate in reversed(rates):
+        count = round(amount.value / rate.value) if rate.value else 0
+        if 1 <= count <= MAX_INFERRED_COUNT and is_product(Decimal(count), rate, amount.paise):
+            return count
+    return None
+
+
+def split_merged_prices(amount: Number) -> list[int]:
+    """Return the price in "6054", where OCR joined a struck-out MRP of 60 to a price of 54."""
+    digits = str(int(amount.value))
+    if amount.word.is_exact or amount.has_decimals or len(digits) < 4:
+        return []
+    middle = (len(digits) + 1) // 2
+    return [
+        price * 100
+        for mrp, price in permutations([int(digits[:middle]), int(digits[middle:])])
+        if mrp / 3 < price < mrp
+    ]
+
+
+def read_figures(item: Item, header: Header | None) -> Figures:
+    amount = item.amount
+    words = [word for word in item.priced_row.figures[-MAX_FIGURE_COUNT:] if word != amount.word]
+    numbers = [number for word in words if (number := parse_number(word))]
+    if header:
+        prefix = [word for row in item.rows for word in row.prefix][:MAX_FIGURE_COUNT]
+        words += [word for word in prefix if header.find_column(word) == Column.QUANTITY]
+    quantity = find_quantity(words, numbers, amount, header)
+    rates = [number for number in numbers if not quantity or number.word is not quantity.word]
+    if header and len(rates) > 2:
+        rates = [rate for rate in rates if header.find_column(rate.word) == Column.RATE]
+
+    inferred_count = None if quantity else infer_count(rates, amount)
+    count = quantity.value if quantity else Decimal(inferred_count or 1)
+    readings = [amount.paise, *list_alternative_paise(amount), *split_merged_prices(amount)]
+    verified = [paise for paise in readings if any(is_product(count, r, paise) for r in rates)]
+    products = [convert_to_paise(count * rate.value) for rate in reversed(rates) if rate.value]
+    options = [*verified, *readings, *products]
+    if not header and not quantity and not verified and rates and rates[-1].has_currency:
+        # An app shows the struck-out MRP on either side of the price.
+        options.insert(0, min(rates[-1].paise, amount.paise))
+    return Figures(quantity, inferred_count or 1, list(dict.fromkeys(options)), bool(verified))

@@ -1,0 +1,118 @@
+"""Finds an item table's header and the horizontal positions of its columns."""
+
+import math
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+from samaan.bills.parser.knowledge import load_data
+from samaan.bills.parser.labels import Label, classify_label
+from samaan.bills.parser.rows import Row
+from samaan.bills.parser.spelling import correct_spelling, split_letters
+from samaan.bills.parser.words import Word
+
+
+class Column(StrEnum):
+    NAME = auto()
+    QUANTITY = auto()
+    RATE = auto()
+    AMOUNT = auto()
+    PAISE = auto()
+    CODE = auto()
+    OTHER = auto()
+
+
+COLUMN_BY_TOKEN = {
+    token: Column(column)
+    for column, tokens in load_data("columns").items()
+    for token in tokens.split()
+}
+MAIN_COLUMNS = {Column.NAME, Column.QUANTITY, Column.RATE, Column.AMOUNT}
+MAX_HEADER_ROW_COUNT = 7
+# Both distances are in text heights.
+MAX_HEADER_ROW_PITCH = 2
+MIN_NAME_COLUMN_GAP = 4
+
+
+@dataclass(frozen=True)
+class Header:
+    start_index: int
+    end_index: int
+    titles: list[tuple[Column, Word]]
+
+    def get_titles(self, *columns: Column) -> list[Word]:
+        return [word for column, word in self.titles if column in columns]
+
+    def find_column(self, word: Word) -> Column:
+        """Return the column whose title is horizontally nearest to `word`."""
+        return min(self.titles, key=lambda title: abs(title[1].center_x - word.center_x))[0]
+
+    @property
+    def amount_title(self) -> Word:
+        titles = self.get_titles(Column.AMOUNT) or self.get_titles(Column.RATE)
+        return max(titles, key=lambda word: word.right)
+
+    @property
+    def name_left(self) -> float:
+        """With a "Product" column of categories before "Title", names start at the second."""
+        titles = sorted(self.get_titles(Column.NAME), key=lambda word: word.left)
+        if len(titles) < 2 or titles[-1].left > self.figures_left:
+            return -math.inf
+        previous, last = titles[-2:]
+        is_separate = last.left - previous.right > MIN_NAME_COLUMN_GAP * last.height
+        return last.left - last.height if is_separate else -math.inf
+
+    @property
+    def figures_left(self) -> float:
+        """The left edge of the first column after the name."""
+        name_right = min((word.right for word in self.get_titles(Column.NAME)), default=-math.inf)
+        lefts = (word.left for column, word in self.titles if column != Column.NAME)
+        return min((left for left in lefts if left >= name_right), default=name_right)
+
+
+def read_titles(row: Row) -> list[tuple[Column, Word]]:
+    """Return the row's column titles, or nothing when it is mostly other text or has amounts."""
+    if any(number.is_money for number in row.numbers) or len(row.numbers) > 1:
+        return []
+    tokens = [(token, word) for word in row.words for token in split_letters(word.text)]
+    titles = [
+        (column, word)
+        for token, word in tokens
+        if (column := COLUMN_BY_TOKEN.get(correct_spelling(token, COLUMN_BY_TOKEN)))
+    ]
+    return titles if 2 * len(titles) >= sum(len(token) > 1 for token, _ in tokens) else []
+
+
+def is_header_continuation(row: Row, neighbour: Row) -> bool:
+    is_near = abs(row.center_y - neighbour.center_y) < MAX_HEADER_ROW_PITCH * neighbour.height
+    token_count = sum(len(token) > 2 for token in split_letters(row.text))
+    return is_near and not row.numbers and len(read_titles(row)) > 0.6 * token_count
+
+
+def read_header(rows: list[Row], index: int) -> Header:
+    """Extend the row at `index` over the rows above and below that hold wrapped titles."""
+    start, end = index, index + 1
+    min_start = max(0, index - MAX_HEADER_ROW_COUNT // 2)
+    while start > min_start and is_header_continuation(rows[start - 1], rows[start]):
+        start -= 1
+    max_end = min(len(rows), start + MAX_HEADER_ROW_COUNT)
+    while end < max_end and is_header_continuation(rows[end], rows[end - 1]):
+        end += 1
+    return Header(start, end, [title for row in rows[start:end] for title in read_titles(row)])
+
+
+def find_header(rows: list[Row]) -> Header | None:
+    for index, row in enumerate(rows):
+        row_columns = {column for column, _ in read_titles(row)}
+        if not row_columns & {Column.NAME, Column.QUANTITY}:
+            continue
+        header = read_header(rows, index)
+        columns = {column for column, _ in header.titles}
+        # "Item Total" and "Total Qty" consist of title words too.
+        is_label = len(columns) == 2 and (
+            bool(row.numbers)
+            or (len(row.cells) == 1 and classify_label(row.text) in {Label.SUBTOTAL, Label.COUNT})
+        )
+        has_price = bool(columns & {Column.AMOUNT, Column.RATE})
+        if has_price and len(columns & MAIN_COLUMNS) >= 2 and not is_label:
+            return header
+    return None

@@ -1,0 +1,36 @@
+"""Removes codes and counts from an item's name."""
+
+import re
+
+from samaan.bills.limits import MAX_NAME_LENGTH
+
+CODE_PATTERN = re.compile(
+    r"""
+    \(? \b(?:HSN|SAC|FSN|EAN|SKU) (?:/SAC)? (?:\ code)? [\s:.-]* (?:\d+\b|$|(?=\W)) \ ?\)?
+    | \|?\ ? \bB[0O][A-Z0-9]{8}\b .*      # Amazon's product id, then the seller's
+    | \b\d{7,}\b \)?
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
+COUNT_PATTERNS = [
+    re.compile(pattern, re.IGNORECASE)
+    for pattern in (
+        r"\b(?:qty|quantity)\b[ .:]*(\d{1,3})\b",
+        r"^(\d{1,3}) ?x (?!\d+ ?(?:k?g|ml|l)\b)",
+        r"(?<![a-z])[x*] ?(\d{1,3})$",
+        r"(?<=[a-z)]) (\d{1,3}) ?units?$",
+    )
+]
+
+
+def clean_name(text: str) -> str:
+    name = " ".join(CODE_PATTERN.sub(" ", text[: 2 * MAX_NAME_LENGTH]).split())
+    return name[:MAX_NAME_LENGTH].strip(" []|:;,.=@*#-").removesuffix(" x")
+
+
+def split_count(name: str) -> tuple[str, int | None]:
+    """Split "Butter Naan x 2" or "2 x Butter Naan" into the name and the count."""
+    for pattern in COUNT_PATTERNS:
+        if match := pattern.search(name):
+            return clean_name(f"{name[: match.start()]} {name[match.end() :]}"), int(match[1])
+    return name, None

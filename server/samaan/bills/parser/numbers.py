@@ -1,0 +1,81 @@
+"""Reads a word as a number, as tills print it and as OCR misreads it."""
+
+import re
+from dataclasses import dataclass
+from decimal import ROUND_HALF_UP, Decimal
+
+from samaan.bills.parser.words import Word
+
+CURRENCY = r"(?:[₹$€£¥{?]|r[s5][.,:]?|inr|rm|रु\.?)"
+NUMBER_PATTERN = re.compile(
+    rf"""
+    [:=@|\[+*]? (?P<minus>-|\(-\))? (?P<currency>{CURRENCY}|[fzr])? (?P<inner_minus>-)?
+    (?P<integer> \d{{1,3}}(?:,\d{{2,3}})?,\d{{3}} | \d{{1,2}}\.\d{{3}}(?=\.\d\d) | \d{{1,7}} )
+    (?: (?: \.(?P<fraction>\d{{1,4}}) | [,=-](?P<paise>\d\d) ) (?:sr|zr|[sztk*\#])? )?
+    [.,|\]]? (?P<suffix>/[-=]?|rs?\.?|₹)? -?
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
+MISREAD_DECIMAL_PATTERN = re.compile(r"(?=.*\d.*\d)[\dOoDlISB]+\.[\dOoD]{2}|[1-9]\d*[Oo]+")
+DIGIT_BY_LOOKALIKE = str.maketrans("OoDlISB", "0001158")
+# Longer bare integers are PIN, HSN or phone numbers.
+MAX_BARE_DIGIT_COUNT = 5
+RUPEE_SIGN_LOOKALIKES = "237"
+
+
+@dataclass(frozen=True, slots=True)
+class Number:
+    word: Word
+    value: Decimal
+    is_negative: bool
+    has_decimals: bool
+    has_currency: bool
+
+    @property
+    def paise(self) -> int:
+        return convert_to_paise(self.value)
+
+    @property
+    def is_money(self) -> bool:
+        return self.has_decimals or self.has_currency
+
+
+def convert_to_paise(rupees: Decimal) -> int:
+    return int((rupees * 100).to_integral_value(ROUND_HALF_UP))
+
+
+def parse_number(word: Word) -> Number | None:
+    """Return the number that `word` holds, or None for text, codes, dates and percentages."""
+    text = word.text
+    if MISREAD_DECIMAL_PATTERN.fullmatch(text):
+        text = text.translate(DIGIT_BY_LOOKALIKE)
+    match = NUMBER_PATTERN.fullmatch(text)
+    if match is None:
+        return None
+    integer, fraction = match["integer"], match["fraction"] or match["paise"]
+    has_currency = bool(match["currency"] or match["suffix"])
+    is_bare = not fraction and not has_currency and integer.isdigit()
+    if is_bare and len(integer) > MAX_BARE_DIGIT_COUNT:
+        return None
+    if not fraction and len(integer) > 2 and integer.startswith("0"):
+        return None
+    return Number(
+        word=word,
+        value=Decimal(f"{re.sub('[,.]', '', integer)}.{fraction or 0}"),
+        is_negative=bool(match["minus"] or match["inner_minus"]),
+        has_decimals=bool(fraction),
+        has_currency=has_currency,
+    )
+
+
+def list_alternative_paise(number: Number) -> list[int]:
+    """Return what the amount is if OCR lost its decimal point or read "₹" as a digit."""
+    if number.word.is_exact:
+        return []
+    digits = str(number.paise)
+    alternatives = []
+    if not number.has_currency and digits[0] in RUPEE_SIGN_LOOKALIKES and number.value >= 10:
+        alternatives.append(int(digits[1:]))
+    if not number.has_decimals and number.value >= 100:
+        alternatives.append(int(number.value))
+    return alternatives

@@ -1,0 +1,71 @@
+"""Groups a page's words into rows, and a row's words into cells."""
+
+from dataclasses import dataclass
+from functools import cached_property
+from statistics import fmean, median
+
+from samaan.bills.parser.numbers import Number, parse_number
+from samaan.bills.parser.tokens import clean_words
+from samaan.bills.parser.words import Page, Word, join_text
+
+# Both distances are in text heights.
+MAX_CENTER_OFFSET = 0.55
+MIN_CELL_GAP = 1.2
+
+
+@dataclass(frozen=True, eq=False)
+class Row:
+    """At least one word, from left to right."""
+
+    words: list[Word]
+
+    @cached_property
+    def text(self) -> str:
+        return join_text(self.words)
+
+    @cached_property
+    def center_y(self) -> float:
+        return fmean(word.center_y for word in self.words)
+
+    @cached_property
+    def height(self) -> float:
+        return median(word.height for word in self.words)
+
+    @property
+    def left(self) -> float:
+        return self.words[0].left
+
+    @property
+    def right(self) -> float:
+        return self.words[-1].right
+
+    @cached_property
+    def numbers(self) -> list[Number]:
+        return [number for word in self.words if (number := parse_number(word))]
+
+    @cached_property
+    def cells(self) -> list["Row"]:
+        groups = [[self.words[0]]]
+        for word in self.words[1:]:
+            if word.left - groups[-1][-1].right < MIN_CELL_GAP * self.height:
+                groups[-1].append(word)
+            else:
+                groups.append([word])
+        return [Row(group) for group in groups]
+
+
+def is_same_row(group: list[Word], word: Word) -> bool:
+    middle_word = group[len(group) // 2]
+    mean_height = (word.height + middle_word.height) / 2
+    return word.center_y - middle_word.center_y < MAX_CENTER_OFFSET * mean_height
+
+
+def group_rows(page: Page) -> list[Row]:
+    groups: list[list[Word]] = []
+    for word in sorted((word for word in page if word.height > 0), key=lambda word: word.center_y):
+        if groups and is_same_row(groups[-1], word):
+            groups[-1].append(word)
+        else:
+            groups.append([word])
+    cleaned_groups = (clean_words(sorted(group, key=lambda word: word.left)) for group in groups)
+    return [Row(words) for words in cleaned_groups if words]

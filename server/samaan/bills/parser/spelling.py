@@ -1,0 +1,29 @@
+"""Corrects misread words against a small vocabulary."""
+
+import re
+from collections.abc import Collection
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+
+# Latin letters and the Indic scripts, whose vowel signs `\w` excludes.
+LETTERS_PATTERN = re.compile(r"[a-z\u00c0-\u024f\u0900-\u0963\u0970-\u0dff]+", re.IGNORECASE)
+MIN_LENGTH_FOR_ONE_EDIT = 5
+MIN_LENGTH_FOR_TWO_EDITS = 8
+
+
+def split_letters(text: str) -> list[str]:
+    return LETTERS_PATTERN.findall(text.lower())
+
+
+def correct_spelling(token: str, vocabulary: Collection[str]) -> str:
+    """Return the nearest word of `vocabulary`, or `token` when none is near enough."""
+    if token in vocabulary or len(token) < MIN_LENGTH_FOR_ONE_EDIT - 1:
+        return token
+    for word, distance, _ in process.extract(
+        token, list(vocabulary), scorer=Levenshtein.distance, score_cutoff=2
+    ):
+        min_length = MIN_LENGTH_FOR_ONE_EDIT if distance == 1 else MIN_LENGTH_FOR_TWO_EDITS
+        if len(word) >= min_length:
+            return word
+    return token

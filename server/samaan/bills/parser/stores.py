@@ -1,0 +1,73 @@
+"""Names the seller: a known store, or else the bill's letterhead."""
+
+import re
+import string
+from dataclasses import dataclass
+
+from samaan.bills.limits import MAX_STORE_LENGTH
+from samaan.bills.parser.knowledge import compile_phrases, load_data
+from samaan.bills.parser.labels import classify_label
+from samaan.bills.parser.rows import Row
+from samaan.bills.parser.spelling import split_letters
+from samaan.core.choices import ExpenseType
+
+
+@dataclass(frozen=True)
+class Store:
+    name: str
+    type: ExpenseType | None = None
+
+
+KNOWN_STORES = [
+    (
+        compile_phrases(store["phrases"]),
+        Store(store["name"], ExpenseType(store["type"]) if "type" in store else None),
+    )
+    for store in load_data("stores")["stores"]
+]
+LETTERHEAD_ROW_COUNT = 7
+MIN_CONFIDENCE = 0.5
+INTRODUCTION_PATTERN = re.compile(
+    r"^(?:welcome to|m/s\.?|(?:seller|store|restaurant) name ?:|sold by ?:)\s*", re.IGNORECASE
+)
+LEGAL_SUFFIX_PATTERN = re.compile(r"[ ,]+(?:pvt|private|ltd|limited|llp)\b.*", re.IGNORECASE)
+NOT_A_NAME_PATTERN = compile_phrases(
+    r"""invoice, receipt, bill, memo, estimate, copy, original, duplicate, order, welcome, thanks?,
+    refund, gstin, road, street, floor, date, delivered, items?, address, hi, hello, namaste, sir,
+    madam, ji, arrived, \d{4,}"""
+)
+TRADE_PATTERN = compile_phrases(
+    """stores?, mart, super ?market, bazaa?r, kirana, traders, provisions?, hotel, restaurant,
+    cafe, dhaba, bakery, bakers, sweets, foods, fruits, dairy"""
+)
+
+
+def score_letterhead_row(row: Row, index: int, max_height: float) -> float:
+    return row.height / max_height + 0.25 * bool(TRADE_PATTERN.search(row.text)) - 0.12 * index
+
+
+def read_name(row: Row) -> str | None:
+    name = LEGAL_SUFFIX_PATTERN.sub("", INTRODUCTION_PATTERN.sub("", row.text)).strip(" .,:-|!")
+    letter_count = sum(len(token) for token in split_letters(name) if len(token) > 2)
+    is_legible = max(word.confidence for word in row.words) >= MIN_CONFIDENCE
+    if not is_legible or letter_count <= len(name) / 2 or len(name) > MAX_STORE_LENGTH:
+        return None
+    if NOT_A_NAME_PATTERN.search(name) or classify_label(name):
+        return None
+    return string.capwords(name) if name.isupper() else name
+
+
+def find_store(letterhead_rows: list[Row], other_rows: list[Row]) -> Store | None:
+    for pattern, store in KNOWN_STORES:
+        if any(pattern.search(row.text) for row in letterhead_rows + other_rows):
+            return store
+    named_rows = [
+        (row, name) for row in letterhead_rows[:LETTERHEAD_ROW_COUNT] if (name := read_name(row))
+    ]
+    if not named_rows:
+        return None
+    max_height = max(row.height for row, _ in named_rows)
+    scores = [
+        score_letterhead_row(row, index, max_height) for index, (row, _) in enumerate(named_rows)
+    ]
+    return Store(named_rows[scores.index(max(scores))][1])

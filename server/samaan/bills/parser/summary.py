@@ -1,0 +1,107 @@
+"""Reads the labelled amounts outside the item table: totals, taxes, fees and payments."""
+
+from dataclasses import dataclass
+
+from samaan.bills.parser.labels import TOTAL_LABELS, Label, classify_label
+from samaan.bills.parser.numbers import Number, parse_number
+from samaan.bills.parser.rows import Row
+from samaan.bills.parser.spelling import split_letters
+from samaan.bills.parser.words import Word, join_text
+
+MAX_ROUNDING_PAISE = 100
+# How far below its label an amount may stand, in rows and in text heights.
+MAX_ROW_OFFSET = 3
+MAX_VERTICAL_OFFSET = 4
+
+
+@dataclass(frozen=True)
+class Entry:
+    label: Label
+    number: Number
+
+
+def split_segments(row: Row) -> list[tuple[list[Word], list[Number]]]:
+    """Split "Qty: 4 Sub Total 570.00" into runs of text, each with the numbers that follow it."""
+    segments: list[tuple[list[Word], list[Number]]] = [([], [])]
+    for word in row.words:
+        if number := parse_number(word):
+            segments[-1][1].append(number)
+        elif not segments[-1][1]:
+            segments[-1][0].append(word)
+        elif split_letters(word.text):
+            segments.append(([word], []))
+    return segments
+
+
+def classify_words(words: list[Word]) -> Label | None:
+    """Unrelated text may share the row, so the cell nearest to the amount is tried too."""
+    if not words:
+        return None
+    cells = [cell for cell in Row(words).cells if split_letters(cell.text)]
+    return classify_label(join_text(words)) or (classify_label(cells[-1].text) if cells else None)
+
+
+def refine_label(label: Label, numbers: list[Number]) -> Label:
+    amount = numbers[-1]
+    if label == Label.ROUNDING and amount.paise > 10 * MAX_ROUNDING_PAISE:
+        return Label.GRAND_TOTAL
+    # Some tills print the total at the end of the item count's row.
+    if label == Label.COUNT and amount.is_money and (len(numbers) > 1 or amount.value > 50):
+        return Label.SUBTOTAL
+    return label
+
+
+def read_entry(row: Row) -> Entry | None:
+    segments = split_segments(row)
+    trailing_words = [] if segments[-1][1] else segments.pop()[0]
+    if not segments:
+        return None
+    numbers = segments[-1][1]
+    if len(numbers) > 1 and numbers[-2].is_money and not numbers[-1].is_money:
+        numbers = numbers[:-1]
+    if trailing_words and not numbers[-1].is_money and trailing_words[0].text.lower() != "only":
+        return None
+    if join_text(trailing_words).lower() == "free":
+        return None
+    for words, _ in segments[:-3:-1]:
+        if label := classify_words(words):
+            return Entry(refine_label(label, numbers), numbers[-1])
+    return None
+
+
+def find_amount_below(label_cell: Row, rows_below: list[Row]) -> Number | None:
+    for offset, row in enumerate(rows_below):
+        if row.center_y - label_cell.center_y > MAX_VERTICAL_OFFSET * label_cell.height:
+            break
+        for cell in row.cells:
+            is_under_label = cell.left < label_cell.right and cell.right > label_cell.left
+            is_alone = offset == 0 and len(row.words) == 1
+            is_amount = len(cell.words) == 1 and cell.numbers and cell.numbers[0].is_money
+            if is_amount and (is_under_label or is_alone):
+                return cell.numbers[0]
+    return None
+
+
+def read_stacked_entries(row: Row, rows_below: list[Row]) -> list[Entry]:
+    """Read totals printed under their labels, as on utility bills."""
+    return [
+        Entry(label, number)
+        for cell in row.cells
+        if (label := classify_label(cell.text))
+        and label in (TOTAL_LABELS if len(row.cells) == 1 else {Label.GRAND_TOTAL})
+        and (number := find_amount_below(cell, rows_below))
+    ]
+
+
+def read_entries(rows: list[Row]) -> list[Entry]:
+    entries = []
+    for index, row in enumerate(rows):
+        if entry := read_entry(row):
+            entries.append(entry)
+        elif (
+            index == 0 and row.numbers and not split_letters(row.text) and row.numbers[-1].is_money
+        ):
+            entries.append(Entry(Label.SUBTOTAL, row.numbers[-1]))
+        else:
+            entries += read_stacked_entries(row, rows[index + 1 : index + 1 + MAX_ROW_OFFSET])
+    return entries
