@@ -20,12 +20,13 @@ class CatalogIndex:
 def build_catalog_index(revision_digest: str | None) -> CatalogIndex:
     """`revision_digest` is only a cache key."""
     # The matcher breaks ties by candidate order: generic products, varieties, then brands.
+    # Within each, the alias count approximates how commonly a product is bought.
     products = sorted(
         CatalogProduct.objects.filter(is_curated=True).prefetch_related("barcodes"),
         key=lambda product: (
             bool(product.brand),
             product.generic_product_id is not None,
-            len(product.name),
+            -len(product.aliases),
             product.slug,
         ),
     )

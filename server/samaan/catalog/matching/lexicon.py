@@ -1,17 +1,19 @@
 """The words that the matcher knows, and the role of each in a product name."""
 
 import tomllib
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from enum import Enum, auto
+from enum import StrEnum, auto
 from functools import cache
 
 from samaan.catalog.matching.spelling import SpellingIndex
-from samaan.catalog.matching.tokens import split_tokens
-from samaan.catalog.product_files import DATA_DIRECTORY, read_curated_products
+from samaan.catalog.matching.tokens import Phrase, split_tokens
+from samaan.catalog.product_files import DATA_DIRECTORY, ProductRecord, read_curated_products
+
+COMPOUND_LENGTHS = (3, 2)
 
 
-class Role(Enum):
+class Role(StrEnum):
     """data/vocabulary.toml describes the roles that it assigns."""
 
     FLAVOURED_FORM = auto()
@@ -19,71 +21,97 @@ class Role(Enum):
     BASIC_FORM = auto()
     NOUN = auto()
     MODIFIER = auto()
-    UNKNOWN = auto()
     BRAND = auto()
     DESCRIPTOR = auto()
+    UNKNOWN = auto()
 
 
 @dataclass(frozen=True, slots=True)
 class Lexicon:
     role_by_token: dict[str, Role]
+    category_by_token: dict[str, str]
     # Token sequences that act as one token, such as "ice cream" or "mother dairy".
-    compounds: frozenset[tuple[str, ...]]
+    compounds: frozenset[Phrase]
     spelling_index: SpellingIndex
 
     def get_role(self, token: str) -> Role:
-        if role := self.role_by_token.get(token):
-            return role
-        return Role.DESCRIPTOR if len(token) == 1 or token[0].isdigit() else Role.UNKNOWN
+        return self.role_by_token.get(token) or get_default_role(token)
 
 
-MAX_COMPOUND_LENGTH = 3
+def get_default_role(token: str) -> Role:
+    return Role.DESCRIPTOR if len(token) == 1 or token[0].isdigit() else Role.UNKNOWN
 
 
-def join_compounds(tokens: tuple[str, ...], compounds: frozenset[tuple[str, ...]]) -> list[str]:
+def join_compounds(tokens: Phrase, compounds: frozenset[Phrase]) -> list[str]:
     joined_tokens = []
     index = 0
     while index < len(tokens):
-        lengths = range(MAX_COMPOUND_LENGTH, 1, -1)
-        length = next((size for size in lengths if tokens[index : index + size] in compounds), 1)
-        joined_tokens.append("".join(tokens[index : index + length]))
-        index += length
+        phrases = (tokens[index : index + length] for length in COMPOUND_LENGTHS)
+        phrase = next(filter(compounds.__contains__, phrases), (tokens[index],))
+        joined_tokens.append("".join(phrase))
+        index += len(phrase)
     return joined_tokens
 
 
-def read_vocabulary() -> dict[Role, list[tuple[str, ...]]]:
-    text_by_role_name = tomllib.loads((DATA_DIRECTORY / "vocabulary.toml").read_text("utf-8"))
+def read_phrase_groups(file_name: str) -> dict[Phrase, str]:
+    """Return the group of each phrase in a TOML file of comma-separated lists."""
+    text_by_group = tomllib.loads((DATA_DIRECTORY / file_name).read_text("utf-8"))
     return {
-        Role[role_name.upper()]: [split_tokens(term) for term in text.split(",")]
-        for role_name, text in text_by_role_name.items()
+        split_tokens(entry): group
+        for group, text in text_by_group.items()
+        for entry in text.split(",")
     }
 
 
-def infer_roles(generic_names: Iterable[list[str]]) -> dict[str, Role]:
-    """A token that names a generic product on its own is a noun; the others are modifiers."""
-    role_by_token: dict[str, Role] = {}
-    for tokens in generic_names:
-        for token in tokens:
-            if len(tokens) == 1 or token not in role_by_token:
-                role_by_token[token] = Role.NOUN if len(tokens) == 1 else Role.MODIFIER
-    return role_by_token
+def infer_roles(products: Iterable[ProductRecord], compounds: frozenset[Phrase]) -> dict[str, Role]:
+    """A token that alone names a generic product is a noun, and its other tokens are modifiers."""
+    default_roles, modifiers, nouns = {}, {}, {}
+    for product in products:
+        for name in (product.name, *product.aliases):
+            tokens = join_compounds(split_tokens(name), compounds)
+            if len(tokens) == 1:
+                nouns[tokens[0]] = Role.NOUN
+            for token in tokens:
+                default_roles[token] = get_default_role(token)
+                if not product.brand:
+                    modifiers[token] = Role.MODIFIER
+    return default_roles | modifiers | nouns
+
+
+def read_brand_categories(products: Sequence[ProductRecord]) -> dict[Phrase, str]:
+    """A brand that is also a product word, such as Pears, is left out."""
+    curated_brands = {
+        split_tokens(product.brand): product.category for product in products if product.brand
+    }
+    generic_tokens = {
+        token
+        for product in products
+        if not product.brand
+        for name in (product.name, *product.aliases)
+        for token in split_tokens(name)
+    }
+    return {
+        phrase: category
+        for phrase, category in (curated_brands | read_phrase_groups("brands.toml")).items()
+        if "".join(phrase) not in generic_tokens
+    }
 
 
 @cache
 def get_lexicon() -> Lexicon:
     products = read_curated_products()
-    terms_by_role = read_vocabulary()
-    terms_by_role[Role.BRAND] += [split_tokens(product.brand) for product in products]
-    compounds = frozenset(
-        term for terms in terms_by_role.values() for term in terms if len(term) > 1
+    vocabulary = read_phrase_groups("vocabulary.toml")
+    brands = read_brand_categories(products)
+    compounds = frozenset(phrase for phrase in (*vocabulary, *brands) if len(phrase) > 1)
+    role_by_token = (
+        infer_roles(products, compounds)
+        | {"".join(phrase): Role.BRAND for phrase in brands}
+        | {"".join(phrase): Role(name) for phrase, name in vocabulary.items() if name != "compound"}
     )
-    names = [
-        (product.brand, join_compounds(split_tokens(name), compounds))
-        for product in products
-        for name in (product.name, *product.aliases)
-    ]
-    role_by_token = {token: Role.UNKNOWN for _, tokens in names for token in tokens}
-    role_by_token |= infer_roles(tokens for brand, tokens in names if not brand)
-    for role, terms in terms_by_role.items():
-        role_by_token |= {"".join(term): role for term in terms if term}
-    return Lexicon(role_by_token, compounds, SpellingIndex(role_by_token))
+    category_by_token = {
+        "".join(phrase): category
+        for phrase, category in (brands | read_phrase_groups("category_keywords.toml")).items()
+        if category != "any"
+    }
+    role_by_token = dict.fromkeys(category_by_token, Role.UNKNOWN) | role_by_token
+    return Lexicon(role_by_token, category_by_token, compounds, SpellingIndex(role_by_token))

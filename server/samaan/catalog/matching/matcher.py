@@ -5,12 +5,20 @@ from collections.abc import Hashable, Iterable, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
+from samaan.catalog.matching.completion import parse_incomplete_terms
 from samaan.catalog.matching.lexicon import Role, get_lexicon, join_compounds
-from samaan.catalog.matching.query import WEIGHT_BY_ROLE, QueryParser
-from samaan.catalog.matching.scoring import Profile, get_name_coverage, get_query_coverage
+from samaan.catalog.matching.query import WEIGHT_BY_ROLE, QueryParser, Term
+from samaan.catalog.matching.scoring import (
+    IndexedName,
+    Profile,
+    get_name_coverage,
+    get_query_coverage,
+    get_search_score,
+)
 from samaan.catalog.matching.tokens import split_tokens
 
 MATCH_THRESHOLD = 0.8
+MIN_SEARCH_SCORE = 0.4
 
 Key = TypeVar("Key", bound=Hashable)
 
@@ -21,6 +29,7 @@ class Candidate(Generic[Key]):
     # The display name, then its aliases.
     names: Sequence[str]
     brand: str = ""
+    # An earlier candidate whose words also describe this one.
     generic_key: Key | None = None
 
 
@@ -30,53 +39,88 @@ class Match(Generic[Key]):
     score: float
 
 
-def build_profile(candidate: Candidate[Key], generic_profile: Profile | None) -> Profile:
-    lexicon = get_lexicon()
-    names = []
-    for name in candidate.names:
-        name_tokens = join_compounds(split_tokens(name), lexicon.compounds)
-        weights = {token: WEIGHT_BY_ROLE[lexicon.get_role(token)] for token in name_tokens}
-        total_weight = sum(weights.values())
-        names.append(tuple((token, weight / total_weight) for token, weight in weights.items()))
-    tokens = frozenset(token for name in names for token, _ in name)
-    if generic_profile:
-        tokens |= generic_profile.tokens
-    roles = {lexicon.get_role(token) for token in tokens}
-    return Profile(tuple(names), tokens, bool(candidate.brand), Role.FLAVOURED_FORM in roles)
-
-
 class Matcher(Generic[Key]):
-    """Of candidates with equal scores, the earliest wins."""
+    """An inverted index of candidates. Of those with equal scores, the earliest wins."""
 
     def __init__(self, candidates: Iterable[Candidate[Key]]) -> None:
+        self.lexicon = get_lexicon()
         self.keys: list[Key] = []
-        self.profiles: list[Profile] = []
-        self.indexes_by_token: dict[str, set[int]] = defaultdict(set)
-        profile_by_key: dict[Key | None, Profile] = {}
-        for index, candidate in enumerate(candidates):
-            profile = build_profile(candidate, profile_by_key.get(candidate.generic_key))
-            profile_by_key[candidate.key] = profile
-            self.keys.append(candidate.key)
-            self.profiles.append(profile)
-            for name in profile.names:
-                for token, _ in name:
-                    self.indexes_by_token[token].add(index)
-        self.parser = QueryParser(get_lexicon(), self.indexes_by_token.keys())
+        self.profile_by_key: dict[Key | None, Profile] = {}
+        self.names_by_token: dict[str, list[IndexedName]] = defaultdict(list)
+        for candidate in candidates:
+            self.add_candidate(candidate)
+        self.parser = QueryParser(self.lexicon, self.names_by_token)
 
-    def search(self, text: str, limit: int) -> list[Match[Key]]:
-        terms = self.parser.parse_terms(text)
-        similarities = {token: value for term in terms for token, value in term.readings.items()}
-        indexes = {
-            index for token in similarities for index in self.indexes_by_token.get(token, ())
+    def get_roles(self, name: str) -> dict[str, Role]:
+        tokens = join_compounds(split_tokens(name), self.lexicon.compounds)
+        return {token: self.lexicon.get_role(token) for token in tokens}
+
+    def add_candidate(self, candidate: Candidate[Key]) -> None:
+        names = [self.get_roles(name) for name in candidate.names]
+        tokens = frozenset(self.get_roles(candidate.brand)).union(*names)
+        has_flavours = Role.FLAVOURED_FORM in names[0].values()
+        if generic_profile := self.profile_by_key.get(candidate.generic_key):
+            tokens |= generic_profile.tokens
+            has_flavours |= generic_profile.has_flavours
+        profile = Profile(len(self.keys), tokens, bool(candidate.brand), has_flavours)
+        self.keys.append(candidate.key)
+        self.profile_by_key[candidate.key] = profile
+        for name_index, role_by_token in enumerate(names):
+            self.add_name(profile, role_by_token, is_alias=name_index > 0)
+
+    def add_name(self, profile: Profile, role_by_token: dict[str, Role], *, is_alias: bool) -> None:
+        total_weight = sum(WEIGHT_BY_ROLE[role] for role in role_by_token.values())
+        name = IndexedName(
+            profile,
+            {token: WEIGHT_BY_ROLE[role] / total_weight for token, role in role_by_token.items()},
+            frozenset(token for token, role in role_by_token.items() if role != Role.DESCRIPTOR),
+            is_alias,
+        )
+        for token in role_by_token:
+            self.names_by_token[token].append(name)
+
+    def find_names(self, terms: Sequence[Term]) -> dict[IndexedName, float]:
+        """Return the coverage of each name that shares a token with `terms`."""
+        similarity_by_token: dict[str, float] = {}
+        for term in terms:
+            for token, similarity in term.readings.items():
+                similarity_by_token[token] = max(similarity, similarity_by_token.get(token, 0))
+        return {
+            name: get_name_coverage(name, similarity_by_token)
+            for token in similarity_by_token
+            for name in self.names_by_token.get(token, ())
         }
-        scores = {
-            index: get_name_coverage(similarities, self.profiles[index])
-            * get_query_coverage(terms, self.profiles[index])
-            for index in indexes
-        }
-        ranking = sorted(scores, key=lambda index: (-scores[index], index))[:limit]
-        return [Match(self.keys[index], round(scores[index], 3)) for index in ranking]
+
+    def rank_candidates(
+        self, scores: Iterable[tuple[IndexedName, float]], limit: int
+    ) -> list[Match[Key]]:
+        score_by_index: dict[int, float] = {}
+        for name, score in scores:
+            index = name.profile.candidate_index
+            score_by_index[index] = max(round(score, 3), score_by_index.get(index, 0))
+        ranking = sorted(score_by_index, key=lambda index: (-score_by_index[index], index))
+        return [Match(self.keys[index], score_by_index[index]) for index in ranking[:limit]]
+
+    def match_terms(self, terms: Sequence[Term], limit: int) -> list[Match[Key]]:
+        scores = (
+            (name, name_coverage * get_query_coverage(name, terms))
+            for name, name_coverage in self.find_names(terms).items()
+        )
+        return self.rank_candidates(scores, limit)
 
     def find_best_match(self, name: str) -> Match[Key] | None:
         """Return the best candidate at any score, or None if none shares a token with `name`."""
-        return next(iter(self.search(name, 1)), None)
+        return next(iter(self.match_terms(self.parser.parse_terms(name), limit=1)), None)
+
+    def search(self, text: str, limit: int) -> list[Match[Key]]:
+        """Return the candidates that complete `text`, or else those that resemble it."""
+        terms = parse_incomplete_terms(self.parser, text)
+        scores = (
+            (name, score)
+            for name in self.find_names(terms)
+            if (score := get_search_score(name, terms))
+        )
+        if matches := self.rank_candidates(scores, limit):
+            return matches
+        matches = self.match_terms(self.parser.parse_terms(text), limit)
+        return [match for match in matches if match.score >= MIN_SEARCH_SCORE]

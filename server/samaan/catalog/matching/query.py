@@ -1,27 +1,44 @@
 """Turns the name to be matched into weighted terms."""
 
-from collections.abc import Set
+from collections.abc import Iterable
 from dataclasses import dataclass
+from enum import Enum, auto
+from itertools import chain
 
 from samaan.catalog.matching.lexicon import Lexicon, Role, join_compounds
-from samaan.catalog.matching.spelling import SpellingIndex
-from samaan.catalog.matching.tokens import normalize_word, split_segments
+from samaan.catalog.matching.spelling import AMBIGUOUS_SIMILARITY, MIN_TOKEN_LENGTH, SpellingIndex
+from samaan.catalog.matching.tokens import (
+    Phrase,
+    normalize_word,
+    split_segments,
+)
 
 WEIGHT_BY_ROLE = {
     Role.FLAVOURED_FORM: 3.0,
     Role.PREPARED_FORM: 2.5,
     Role.BASIC_FORM: 1.3,
     Role.NOUN: 1.0,
-    Role.MODIFIER: 0.45,
-    Role.UNKNOWN: 0.3,
-    Role.BRAND: 0.6,
+    Role.BRAND: 1.0,
+    Role.MODIFIER: 0.4,
+    Role.UNKNOWN: 0.22,
     Role.DESCRIPTOR: 0.03,
 }
-FORM_ROLES = (Role.FLAVOURED_FORM, Role.PREPARED_FORM, Role.BASIC_FORM)
-NOUN_ROLES = (*FORM_ROLES, Role.NOUN)
-HEAD_NOUN_FACTOR = 1.5
-SUBTITLE_FACTOR = 0.4
-MIN_SPLIT_LENGTH = 3
+DECISIVE_ROLES = frozenset({Role.FLAVOURED_FORM, Role.PREPARED_FORM})
+FORM_ROLES = DECISIVE_ROLES | {Role.BASIC_FORM}
+NOUN_ROLES = FORM_ROLES | {Role.NOUN}
+
+
+class Position(Enum):
+    """Where a term is, relative to the head noun: the word that names the product."""
+
+    BEFORE_HEAD = auto()
+    HEAD = auto()
+    AFTER_HEAD = auto()
+    SUBTITLE = auto()
+    REMARK = auto()
+
+
+WEIGHT_FACTOR_BY_POSITION = {Position.HEAD: 1.5, Position.SUBTITLE: 0.4, Position.REMARK: 0.08}
 
 
 @dataclass(slots=True)
@@ -31,58 +48,104 @@ class Term:
     readings: dict[str, float]
     role: Role
     weight: float
-    is_in_subtitle: bool = False
-    is_after_head_noun: bool = False
+    position: Position = Position.BEFORE_HEAD
+
+
+def set_position(terms: Iterable[Term], position: Position) -> None:
+    for term in terms:
+        term.position = position
+        term.weight *= WEIGHT_FACTOR_BY_POSITION.get(position, 1)
+
+
+def find_head_index(terms: list[Term]) -> int | None:
+    for roles in (DECISIVE_ROLES, NOUN_ROLES):
+        if indexes := [index for index, term in enumerate(terms) if term.role in roles]:
+            return indexes[-1]
+    return None
+
+
+def assign_positions(segments: list[list[Term]]) -> None:
+    """The first segment with a noun has the head, the next is the subtitle, the rest remarks."""
+    for segment_index, terms in enumerate(segments):
+        if (head_index := find_head_index(terms)) is not None:
+            set_position([terms[head_index]], Position.HEAD)
+            set_position(terms[head_index + 1 :], Position.AFTER_HEAD)
+            for offset, later_terms in enumerate(segments[segment_index + 1 :]):
+                set_position(later_terms, Position.REMARK if offset else Position.SUBTITLE)
+            return
 
 
 class QueryParser:
-    def __init__(self, lexicon: Lexicon, candidate_tokens: Set[str]) -> None:
+    def __init__(self, lexicon: Lexicon, candidate_tokens: Iterable[str]) -> None:
         self.lexicon = lexicon
-        self.extra_tokens = {
-            token for token in candidate_tokens if token not in lexicon.role_by_token
-        }
+        self.extra_tokens = set(candidate_tokens).difference(lexicon.role_by_token)
         self.spelling_indexes = (lexicon.spelling_index, SpellingIndex(self.extra_tokens))
 
     def is_known(self, token: str) -> bool:
         return token in self.lexicon.role_by_token or token in self.extra_tokens
 
+    def find_readings(self, token: str) -> dict[str, float]:
+        # A known word is never corrected, so butter does not become batter or buttermilk.
+        if self.is_known(token):
+            return {token: 1.0}
+        return {
+            correction: similarity
+            for spelling_index in self.spelling_indexes
+            for correction, similarity in spelling_index.find_corrections(token).items()
+        }
+
     def split_joined_token(self, token: str) -> list[str]:
         """Restore the space that OCR dropped from a token such as "toordal"."""
         if self.is_known(token):
             return [token]
-        for index in range(len(token) - MIN_SPLIT_LENGTH, MIN_SPLIT_LENGTH - 1, -1):
+        for index in range(len(token) - MIN_TOKEN_LENGTH, MIN_TOKEN_LENGTH - 1, -1):
             parts = [*normalize_word(token[:index]), *normalize_word(token[index:])]
-            if parts and all(map(self.is_known, parts)):
+            if len(parts) > 1 and all(map(self.is_known, parts)) and not self.find_readings(token):
                 return parts
         return [token]
 
+    def join_split_tokens(self, tokens: Iterable[str]) -> list[str]:
+        """Join a word written with a space ("peerkan gai") or a truncated compound ("good kni")."""
+        joined_tokens: list[str] = []
+        for token in tokens:
+            is_fragment = len(token) >= MIN_TOKEN_LENGTH and not self.is_known(token)
+            prefix = "".join(joined_tokens[-1:]) + token
+            if (
+                joined_tokens
+                and is_fragment
+                and self.lexicon.spelling_index.find_completions(prefix)
+            ):
+                joined_tokens[-1] = prefix
+            else:
+                joined_tokens.append(token)
+        return joined_tokens
+
     def create_term(self, token: str) -> Term:
-        readings = {token: 1.0} if self.is_known(token) else {}
-        if not readings:
-            for spelling_index in self.spelling_indexes:
-                readings |= spelling_index.find_corrections(token)
-        # An ambiguous token takes the role of its readings only if they agree on one.
-        roles = {self.lexicon.get_role(reading) for reading in readings}
-        role = roles.pop() if len(roles) == 1 else self.lexicon.get_role(token)
+        readings = self.find_readings(token)
+        best_similarity = max(readings.values(), default=0)
+        roles = {
+            self.lexicon.get_role(reading)
+            for reading, similarity in readings.items()
+            if similarity == best_similarity > AMBIGUOUS_SIMILARITY
+        }
+        default_role = self.lexicon.get_role(token)
+        role = min(sorted(roles), key=WEIGHT_BY_ROLE.__getitem__, default=default_role)
         return Term(token, readings, role, WEIGHT_BY_ROLE[role])
 
+    def parse_segment(self, segment: Phrase) -> list[Term]:
+        parts = tuple(part for token in segment for part in self.split_joined_token(token))
+        tokens = self.join_split_tokens(join_compounds(parts, self.lexicon.compounds))
+        return [self.create_term(token) for token in tokens]
+
     def parse_terms(self, text: str) -> list[Term]:
-        """The head noun is the last noun of the first segment with one; the subtitle follows it."""
+        """Return one term for each distinct token of `text`."""
+        phrases, remark = split_segments(text)
+        segments = [self.parse_segment(phrase) for phrase in phrases]
+        # The empty segment keeps the remark from being the subtitle.
+        segments += [[], self.parse_segment(remark)]
+        assign_positions(segments)
         term_by_token: dict[str, Term] = {}
-        has_head_noun = False
-        for segment in split_segments(text):
-            tokens = tuple(part for token in segment for part in self.split_joined_token(token))
-            terms = list(map(self.create_term, join_compounds(tokens, self.lexicon.compounds)))
-            noun_indexes = [index for index, term in enumerate(terms) if term.role in NOUN_ROLES]
-            if has_head_noun:
-                for term in terms:
-                    term.is_in_subtitle = True
-                    term.weight *= SUBTITLE_FACTOR
-            elif noun_indexes:
-                has_head_noun = True
-                terms[noun_indexes[-1]].weight *= HEAD_NOUN_FACTOR
-                for term in terms[noun_indexes[-1] + 1 :]:
-                    term.is_after_head_noun = True
-            for term in terms:
-                term_by_token.setdefault(term.token, term)
+        for term in chain.from_iterable(segments):
+            if term.position is Position.HEAD or term.token not in term_by_token:
+                term_by_token[term.token] = term
         return list(term_by_token.values())

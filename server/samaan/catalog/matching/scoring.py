@@ -1,53 +1,118 @@
-"""Scores one candidate against the terms of a query, from 0 to 1."""
+"""Scores one name of a candidate against the terms of a query, from 0 to 1."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
+from samaan.catalog.matching.completion import PREFIX_SIMILARITY
 from samaan.catalog.matching.lexicon import Role
-from samaan.catalog.matching.query import FORM_ROLES, Term
+from samaan.catalog.matching.query import DECISIVE_ROLES, FORM_ROLES, Position, Term
 
+# Below the match threshold, so that one conflict or one missing word prevents a match.
 CONFLICT_FACTOR = 0.75
-UNMATCHED_BRAND_FACTOR = 0.15
+UNMATCHED_BRAND_FACTOR = 0.1
 FLAVOUR_FACTOR = 0.4
+SYNONYM_FACTOR = 0.93
+WORD_ORDER_FACTOR = 0.99
+SEARCH_ALIAS_FACTOR = 0.95
+SEARCH_ALIAS_PREFIX_FACTOR = 0.88
+SEARCH_SYNONYM_SIMILARITY = 0.6
+SEARCH_COVERAGE_WEIGHT = 0.15
+# Alone, each names the usual product of its kind. With any other word it names another: argan oil.
+BROAD_NOUNS = frozenset(
+    {"beverage", "chip", "chutney", "cleaner", "crisp", "dip", "drink", "juice", "ladoo", "masala"}
+    | {"nut", "oil", "pad", "pickle", "sauce", "seasoning", "snack", "syrup", "vegetable", "wipe"}
+)
 
 
 @dataclass(frozen=True, slots=True)
 class Profile:
-    """A tokenised candidate."""
+    """What all the names of one candidate have in common."""
 
-    # For each name, every token with its share of that name's weight.
-    names: tuple[tuple[tuple[str, float], ...], ...]
+    candidate_index: int
     # The tokens of all its names and of its generic candidate's names.
     tokens: frozenset[str]
     has_brand: bool
     has_flavours: bool
 
 
-def is_conflict(term: Term, profile: Profile) -> bool:
-    """Return whether `term`, which `profile` lacks, names a different product."""
+@dataclass(frozen=True, slots=True, eq=False)
+class IndexedName:
+    profile: Profile
+    # Each token's share of the name's weight, in the name's order.
+    share_by_token: dict[str, float]
+    required_tokens: frozenset[str]
+    is_alias: bool
+
+
+def is_conflict(term: Term, name: IndexedName) -> bool:
+    """Return whether `term`, which the candidate lacks, makes the query a different product."""
+    profile = name.profile
+    if term.role is Role.DESCRIPTOR or term.position is Position.REMARK:
+        return False
     if term.role is Role.BRAND:
         return profile.has_brand
+    if name.required_tokens <= BROAD_NOUNS:
+        return True
     if profile.has_flavours:
-        return False
-    return term.role in FORM_ROLES or (term.role is Role.NOUN and not term.is_in_subtitle)
+        return term.role in DECISIVE_ROLES
+    if term.role is Role.UNKNOWN:
+        # It may be the real head noun, as in "onion chopper".
+        return term.position is Position.AFTER_HEAD and not profile.has_brand
+    if term.role is Role.NOUN:
+        return term.position is not Position.SUBTITLE
+    return term.role in FORM_ROLES
 
 
-def get_query_coverage(terms: Sequence[Term], profile: Profile) -> float:
-    matched_weight = unmatched_weight = 0.0
-    has_conflict = False
+def get_unmatched_weight(term: Term, profile: Profile) -> float:
+    if term.role is Role.BRAND:
+        return term.weight * UNMATCHED_BRAND_FACTOR
+    return term.weight * FLAVOUR_FACTOR if profile.has_flavours else term.weight
+
+
+def get_query_coverage(name: IndexedName, terms: Sequence[Term]) -> float:
+    """Return the share of the query's weight that `name` and its synonyms account for."""
+    matched_weight = total_weight = 0.0
+    factor = 1.0
+    matched_terms = []
     for term in terms:
-        if not profile.tokens.isdisjoint(term.readings):
+        if not term.readings.keys().isdisjoint(name.share_by_token):
             matched_weight += term.weight
-            continue
-        has_conflict = has_conflict or is_conflict(term, profile)
-        unmatched_weight += term.weight * (UNMATCHED_BRAND_FACTOR if term.role is Role.BRAND else 1)
-    coverage = matched_weight / (matched_weight + unmatched_weight)
-    return coverage * CONFLICT_FACTOR if has_conflict else coverage
+            total_weight += term.weight
+            matched_terms.append(term)
+        elif not name.profile.tokens.isdisjoint(term.readings):
+            matched_weight += term.weight * SYNONYM_FACTOR
+            total_weight += term.weight
+        elif is_conflict(term, name):
+            factor = CONFLICT_FACTOR
+            total_weight += term.weight
+        else:
+            total_weight += get_unmatched_weight(term, name.profile)
+    # Only word order tells "tea masala" from "masala tea".
+    if next(iter(name.share_by_token)) not in matched_terms[0].readings:
+        factor *= WORD_ORDER_FACTOR
+    return factor * matched_weight / total_weight
 
 
-def get_name_coverage(similarity_by_token: Mapping[str, float], profile: Profile) -> float:
-    return max(
-        sum(share * similarity_by_token.get(token, 0) for token, share in name)
-        * (1 if all(token in similarity_by_token for token, _ in name) else CONFLICT_FACTOR)
-        for name in profile.names
-    )
+def get_name_coverage(name: IndexedName, similarity_by_token: Mapping[str, float]) -> float:
+    """Return the share of the weight of `name` that the query contains."""
+    coverage = 0.0
+    for token, share in name.share_by_token.items():
+        coverage += share * similarity_by_token.get(token, 0)
+    is_complete = similarity_by_token.keys() >= name.required_tokens
+    return coverage if is_complete else coverage * CONFLICT_FACTOR
+
+
+def get_search_score(name: IndexedName, terms: Sequence[Term]) -> float:
+    """Return 0 unless the candidate has every term. Words not yet typed cost little."""
+    similarities = []
+    for term in terms:
+        similarity = max(term.readings.get(token, 0) for token in name.share_by_token)
+        if similarity or not name.profile.tokens.isdisjoint(term.readings):
+            similarities.append(similarity or SEARCH_SYNONYM_SIMILARITY)
+        elif term.role is not Role.DESCRIPTOR or len(term.readings) > 1:
+            return 0
+    score = sum(similarities) / len(similarities)
+    if name.is_alias:
+        score *= SEARCH_ALIAS_FACTOR if score > PREFIX_SIMILARITY else SEARCH_ALIAS_PREFIX_FACTOR
+    untyped_share = max(0, 1 - len(similarities) / len(name.share_by_token))
+    return score * (1 - SEARCH_COVERAGE_WEIGHT * untyped_share)

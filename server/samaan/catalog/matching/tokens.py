@@ -8,6 +8,8 @@ from functools import cache, lru_cache
 from samaan.catalog.pack_size import remove_pack_size
 from samaan.catalog.product_files import DATA_DIRECTORY
 
+Phrase = tuple[str, ...]
+
 MAX_TEXT_LENGTH = 300
 # \w excludes the vowel signs of Indic scripts, which U+0900 to U+0DFF contains.
 WORD_PATTERN = re.compile(r"(?:[^\W_]|[\u0900-\u0963\u0970-\u0dff])+")
@@ -17,9 +19,11 @@ PRICE_PATTERN = re.compile(r"\b(?:rs|mrp|hsn)[\s.:-]*\d+")
 # "Sugar free" and "no onion" name what the product does not contain.
 NEGATION_PATTERN = re.compile(
     r"\b(?:no|zero|without)(?: added)? (?:sugar|maida|onion|garlic|palm oil|preservatives?)\b"
-    r"|(?<=.)\b(?:sugar|gluten|grain|pesticide|chemical|alcohol|oil|soap|dairy|sulphur)[ -]free\b"
+    r"|(?<=.)\b(?:sugar|gluten|grain|pesticide|chemical|alcohol|oil|soap|dairy|sulphur)[ -](?:free|less)\b"
 )
-SEGMENT_SEPARATOR_PATTERN = re.compile(r"[(),|\[\]/+]|\s[-–]|[-–]\s|\b(?:with|for|in)\b")
+BRACKETED_TEXT_PATTERN = re.compile(r"\([^()]*\)")
+SEGMENT_SEPARATOR_PATTERN = re.compile(r"[(),|\[\]/]|\s[-–]|[-–]\s")
+REMARK_PATTERN = re.compile(r"\s(?:with|for|in(?! \d)|\+)\s.*")
 
 
 @cache
@@ -48,7 +52,8 @@ def split_words(text: str) -> list[str]:
 def fold_text(text: str) -> str:
     decomposed_text = unicodedata.normalize("NFKD", text[:MAX_TEXT_LENGTH])
     name = remove_pack_size(" ".join(decomposed_text.split()))
-    return IGNORED_CHARACTER_PATTERN.sub("", name.casefold())
+    name = IGNORED_CHARACTER_PATTERN.sub("", name.casefold())
+    return NEGATION_PATTERN.sub(" ", PRICE_PATTERN.sub(" ", name))
 
 
 def normalize_word(word: str) -> list[str]:
@@ -57,19 +62,26 @@ def normalize_word(word: str) -> list[str]:
     return [remove_plural_suffix(standard_word) for standard_word in standard_words]
 
 
-@lru_cache(maxsize=4096)
-def split_segments(text: str) -> tuple[tuple[str, ...], ...]:
-    """Return the tokens of each part of a title such as "Tea - Ginger (Adrak Chai)"."""
-    text = NEGATION_PATTERN.sub(" ", PRICE_PATTERN.sub(" ", fold_text(text)))
-    segments = (
-        tuple(token for word in split_words(part) for token in normalize_word(word))
-        for part in SEGMENT_SEPARATOR_PATTERN.split(text)
-    )
-    return tuple(segment for segment in segments if segment)
+def tokenize_folded_text(text: str) -> Phrase:
+    return tuple(token for word in split_words(text) for token in normalize_word(word))
 
 
-def split_tokens(text: str) -> tuple[str, ...]:
-    return tuple(token for segment in split_segments(text) for token in segment)
+def split_segments(text: str) -> tuple[list[Phrase], Phrase]:
+    """Return the segments of a title, bracketed ones last, and its closing remark.
+
+    "Ginger (Adrak) Tea - Strong with Tulsi" gives [ginger tea, strong, adrak] and "tulsi".
+    """
+    text = fold_text(text)
+    bracketed_parts = BRACKETED_TEXT_PATTERN.findall(text)
+    text = BRACKETED_TEXT_PATTERN.sub(" ", text)
+    remark = "".join(REMARK_PATTERN.findall(text))
+    parts = SEGMENT_SEPARATOR_PATTERN.split(text.removesuffix(remark)) + bracketed_parts
+    return list(filter(None, map(tokenize_folded_text, parts))), tokenize_folded_text(remark)
+
+
+@lru_cache(maxsize=8192)
+def split_tokens(text: str) -> Phrase:
+    return tokenize_folded_text(fold_text(text))
 
 
 def normalize_name(name: str) -> str:

@@ -1,0 +1,96 @@
+"""Resolves any name to a curated product, or at least to a category and an image."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from samaan.catalog.choices import Category
+from samaan.catalog.images import get_category_image_key
+from samaan.catalog.index import CatalogIndex
+from samaan.catalog.matching.lexicon import Role, get_lexicon
+from samaan.catalog.matching.matcher import MATCH_THRESHOLD, Match
+from samaan.catalog.matching.query import Position, Term
+from samaan.catalog.models import CatalogProduct
+
+NEIGHBOUR_COUNT = 10
+# What each brand or keyword adds to the score of its category's nearest product.
+BRAND_HINT_SCORE = 0.4
+KEYWORD_HINT_SCORE = 0.22
+IMPLAUSIBLE_CATEGORY_FACTOR = 0.4
+NON_FOOD_CATEGORIES = {Category.HOUSEHOLD, Category.PERSONAL_CARE, Category.OTHER}
+MIN_CATEGORY_SCORE = 0.2
+MIN_IMAGE_SCORE = 0.45
+
+
+@dataclass(frozen=True, slots=True)
+class ProductMatch:
+    """`product` is None below MATCH_THRESHOLD; `category` and `image_key` are always set."""
+
+    product: CatalogProduct | None
+    score: float
+    category: str
+    image_key: str
+
+
+def find_hints(terms: list[Term]) -> list[tuple[Role, str]]:
+    """Return the role and the suggested category of each brand and keyword."""
+    category_by_token = get_lexicon().category_by_token
+    return [
+        (term.role, category_by_token[term.token])
+        for term in terms
+        if term.token in category_by_token and term.position is not Position.REMARK
+    ]
+
+
+def is_plausible_category(category: str, brand_category: str) -> bool:
+    """The fruit in "Tropicana Apple" and the toffee in "Lakmé Toffee" are only flavours."""
+    if brand_category in NON_FOOD_CATEGORIES:
+        return category in NON_FOOD_CATEGORIES
+    if category == Category.SPICES:
+        return brand_category != Category.BEVERAGES
+    return category != Category.PRODUCE or brand_category == Category.PRODUCE
+
+
+def find_nearest_products(index: CatalogIndex, terms: list[Term]) -> list[Match[UUID]]:
+    matches = index.matcher.match_terms(terms, NEIGHBOUR_COUNT)
+    brand_category = next((hint for role, hint in find_hints(terms) if role is Role.BRAND), None)
+    if brand_category is None:
+        return matches
+    adjusted_matches = (
+        match
+        if is_plausible_category(index.product_by_id[match.key].category, brand_category)
+        else Match(match.key, round(match.score * IMPLAUSIBLE_CATEGORY_FACTOR, 3))
+        for match in matches
+    )
+    return sorted(adjusted_matches, key=lambda match: -match.score)
+
+
+def infer_category(index: CatalogIndex, terms: list[Term], matches: list[Match[UUID]]) -> str:
+    score_by_category: dict[str, float] = {Category.OTHER: MIN_CATEGORY_SCORE}
+    for match in matches:
+        category = index.product_by_id[match.key].category
+        score_by_category[category] = max(match.score, score_by_category.get(category, 0))
+    for role, category in find_hints(terms):
+        hint_score = BRAND_HINT_SCORE if role is Role.BRAND else KEYWORD_HINT_SCORE
+        score_by_category[category] = score_by_category.get(category, 0) + hint_score
+    return max(score_by_category, key=score_by_category.__getitem__)
+
+
+def infer_image_key(index: CatalogIndex, category: str, matches: list[Match[UUID]]) -> str:
+    for match in matches:
+        product = index.product_by_id[match.key]
+        if product.category == category and match.score >= MIN_IMAGE_SCORE:
+            # A branded image shows one particular pack.
+            generic_id = product.generic_product_id if product.brand else None
+            return index.product_by_id[generic_id or product.id].image_key
+    return get_category_image_key(category)
+
+
+def match_product(index: CatalogIndex, name: str) -> ProductMatch:
+    terms = index.matcher.parser.parse_terms(name)
+    matches = find_nearest_products(index, terms)
+    score = matches[0].score if matches else 0.0
+    if score >= MATCH_THRESHOLD:
+        product = index.product_by_id[matches[0].key]
+        return ProductMatch(product, score, product.category, product.image_key)
+    category = infer_category(index, terms, matches)
+    return ProductMatch(None, score, category, infer_image_key(index, category, matches))
