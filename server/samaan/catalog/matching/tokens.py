@@ -19,7 +19,8 @@ PRICE_PATTERN = re.compile(r"\b(?:rs|mrp|hsn)[\s.:-]*\d+")
 # "Sugar free" and "no onion" name what the product does not contain.
 NEGATION_PATTERN = re.compile(
     r"\b(?:no|zero|without)(?: added)? (?:sugar|maida|onion|garlic|palm oil|preservatives?)\b"
-    r"|(?<=.)\b(?:sugar|gluten|grain|pesticide|chemical|alcohol|oil|soap|dairy|sulphur)[ -](?:free|less)\b"
+    r"|(?<=.)\b(?:sugar|gluten|grain|pesticide|chemical|alcohol|oil|soap|dairy|sulphur)"
+    r"[ -](?:free|less)\b"
 )
 BRACKETED_TEXT_PATTERN = re.compile(r"\([^()]*\)")
 SEGMENT_SEPARATOR_PATTERN = re.compile(r"[(),|\[\]/]|\s[-–]|[-–]\s")
