@@ -1825,6 +1825,29 @@ components:
       - quantity
       - source
       - unit
+    CreateExpenseOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 64
+        type:
+          $ref: '#/components/schemas/CreateExpenseOperationTypeEnum'
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/CreateExpenseRequest'
+      required:
+      - id
+      - occurredAt
+      - payload
+      - type
+    CreateExpenseOperationTypeEnum:
+      enum:
+      - create_expense
+      type: string
     CreateExpenseRequest:
       type: object
       properties:
@@ -3079,6 +3102,7 @@ components:
       - $ref: '#/components/schemas/DeleteCartLineOperationRequest'
       - $ref: '#/components/schemas/StockCartLineOperationRequest'
       - $ref: '#/components/schemas/DismissSuggestionOperationRequest'
+      - $ref: '#/components/schemas/CreateExpenseOperationRequest'
       discriminator:
         propertyName: type
         mapping:
@@ -3092,6 +3116,7 @@ components:
           delete_cart_line: '#/components/schemas/DeleteCartLineOperationRequest'
           stock_cart_line: '#/components/schemas/StockCartLineOperationRequest'
           dismiss_suggestion: '#/components/schemas/DismissSuggestionOperationRequest'
+          create_expense: '#/components/schemas/CreateExpenseOperationRequest'
     OperationResult:
       type: object
       properties:
@@ -3957,6 +3982,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Suggestion'
+        trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/Trip'
       required:
       - cartLines
       - cursor
@@ -3965,6 +3994,7 @@ components:
       - pantryItems
       - participants
       - suggestions
+      - trips
     TransferOwnershipRequest:
       type: object
       properties:

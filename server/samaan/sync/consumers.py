@@ -16,7 +16,7 @@ from samaan.households.publication import get_group_name
 from samaan.sync.serializers import SocketAuthenticationSerializer
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10.0
-# Below the channel layer's one-day group expiry, after which a socket would receive nothing.
+# Bounds how long a socket outlives a revoked token or a lost membership.ended message.
 MAX_CONNECTION_SECONDS = 12 * 60 * 60.0
 
 
@@ -41,6 +41,7 @@ class CursorConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
 
     membership: Membership | None = None
     close_task: asyncio.Task[None] | None = None
+    is_closed = False
 
     async def connect(self) -> None:
         await self.accept()
@@ -50,7 +51,7 @@ class CursorConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         self.cancel_scheduled_close()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.membership is not None:
+        if self.membership is not None or self.is_closed:
             return
         try:
             await self.subscribe_member(text_data or "")
@@ -72,11 +73,18 @@ class CursorConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         self.schedule_close(MAX_CONNECTION_SECONDS)
 
     async def cursor_changed(self, message: dict[str, Any]) -> None:
-        await self.send_json({"cursor": message["cursor"]})
+        if not self.is_closed:
+            await self.send_json({"cursor": message["cursor"]})
 
     async def membership_ended(self, message: dict[str, Any]) -> None:
         if self.membership is not None and message["user_id"] == str(self.membership.user_id):
             await self.close(CloseCode.NO_HOUSEHOLD)
+
+    async def close(self, code: int | None = None, reason: str | None = None) -> None:
+        # Group messages keep arriving until the disconnection, and ASGI forbids a later send.
+        if not self.is_closed:
+            self.is_closed = True
+            await super().close(code, reason)
 
     def schedule_close(self, delay_seconds: float) -> None:
         self.cancel_scheduled_close()

@@ -6,6 +6,8 @@ from typing import Any
 
 from rest_framework.serializers import Serializer
 
+from samaan.expenses.serializers.expenses import CreateExpenseSerializer
+from samaan.expenses.services.expenses import create_expense
 from samaan.pantry.serializers.cart import (
     CreateCartLineSerializer,
     DismissSuggestionSerializer,
@@ -47,4 +49,5 @@ HANDLER_BY_OPERATION_TYPE = {
     "delete_cart_line": OperationHandler(RowIdSerializer, delete_cart_line),
     "stock_cart_line": OperationHandler(StockCartLineSerializer, stock_cart_line),
     "dismiss_suggestion": OperationHandler(DismissSuggestionSerializer, dismiss_suggestion),
+    "create_expense": OperationHandler(CreateExpenseSerializer, create_expense),
 }

@@ -4,11 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from samaan.core.errors import ConflictError
+from samaan.expenses.selectors.trips import list_changed_trips
+from samaan.expenses.serializers.trips import TripSerializer
 from samaan.households.models import Household, Participant
 from samaan.households.serializers import HouseholdSerializer, ParticipantSerializer
 from samaan.pantry.selectors.replica import list_changed_items, list_changed_lines
 
-COLLECTION_NAMES = ["participants", "pantry_items", "cart_lines", "suggestions"]
+COLLECTION_NAMES = ["participants", "pantry_items", "cart_lines", "suggestions", "trips"]
 
 
 def check_replica(household: Household, since: int, household_id: UUID | None) -> None:
@@ -22,13 +24,15 @@ def list_changed_rows(household: Household, since: int) -> dict[str, Any]:
     # reference dangling.
     cart_lines = list_changed_lines(household, since)
     pantry_items, suggestions = list_changed_items(household, since)
+    trips = list(map(TripSerializer().to_representation, list_changed_trips(household.id, since)))
     participants = Participant.objects.filter(household=household, change_sequence__gt=since)
     participants = participants.select_related("user").order_by("created_at")
     return {
-        "participants": ParticipantSerializer(participants, many=True).data,
+        "participants": list(map(ParticipantSerializer().to_representation, participants)),
         "pantry_items": pantry_items,
         "cart_lines": cart_lines,
         "suggestions": suggestions,
+        "trips": trips,
     }
 
 

@@ -4,6 +4,7 @@ from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_fiel
 from rest_framework import serializers
 
 from samaan.core.serializers import ErrorBodySerializer
+from samaan.expenses.serializers.trips import TripSerializer
 from samaan.households.serializers import HouseholdSerializer, ParticipantSerializer
 from samaan.pantry.serializers.replica import (
     CartLineSerializer,
@@ -69,6 +70,7 @@ class SyncChangesSerializer(serializers.Serializer[Any]):
     pantry_items = PantryItemSerializer(many=True)
     cart_lines = CartLineSerializer(many=True)
     suggestions = SuggestionSerializer(many=True)
+    trips = TripSerializer(many=True)
 
 
 class OperationResultSerializer(serializers.Serializer[Any]):

@@ -44,6 +44,24 @@ def build_result(record: OperationRecord) -> dict[str, Any]:
     return {"id": record.operation_id, "status": OperationStatus.REJECTED, "error": error}
 
 
+def get_records_by_id(actor: Membership, operation_ids: list[str]) -> dict[str, OperationRecord]:
+    records = OperationRecord.objects.filter(
+        household_id=actor.household_id, operation_id__in=operation_ids
+    )
+    return {record.operation_id: record for record in records}
+
+
+def find_recorded_results(
+    actor: Membership, operations: Sequence[Any]
+) -> list[dict[str, Any]] | None:
+    """Return the results of a batch that has nothing new and so needs no change, or else None."""
+    operation_ids = [get_operation_id(operation) for operation in operations]
+    record_by_id = get_records_by_id(actor, operation_ids)
+    if record_by_id.keys() != set(operation_ids):
+        return None
+    return [build_result(record_by_id[operation_id]) for operation_id in operation_ids]
+
+
 class OperationDispatcher:
     """Runs one member's operations in order, each in its own savepoint."""
 
@@ -97,10 +115,7 @@ def apply_operations(
 ) -> list[dict[str, Any]]:
     """Return one result per operation. A repeated id gets the result of its first delivery."""
     operation_ids = [get_operation_id(operation) for operation in operations]
-    stored_records = OperationRecord.objects.filter(
-        household=change.household, operation_id__in=operation_ids
-    )
-    record_by_id = {record.operation_id: record for record in stored_records}
+    record_by_id = get_records_by_id(actor, operation_ids)
     dispatcher = OperationDispatcher(change, actor, sent_at, received_at)
     for operation_id, operation in zip(operation_ids, operations, strict=True):
         if operation_id not in record_by_id:

@@ -14,7 +14,7 @@ from samaan.sync.serializers import (
     SyncChangesSerializer,
     SyncQuerySerializer,
 )
-from samaan.sync.services import apply_operations
+from samaan.sync.services import apply_operations, find_recorded_results
 
 
 class SyncView(APIView):
@@ -37,14 +37,16 @@ class SyncView(APIView):
         received_at = timezone.now()
         actor = get_membership(request)
         batch = validate_body(SyncBatchSerializer, request)
-        check_replica(actor.household, batch["since"], batch.get("household_id"))
-        with begin_change(actor.household_id) as change:
-            results = apply_operations(
-                change,
-                actor,
-                batch["operations"],
-                sent_at=batch["sent_at"],
-                received_at=received_at,
-            )
-        changes = get_changes(change.household, batch["since"])
-        return Response({"results": results, "changes": changes})
+        household, operations = actor.household, batch["operations"]
+        check_replica(household, batch["since"], batch.get("household_id"))
+        results = find_recorded_results(actor, operations)
+        if results is None:
+            with begin_change(household.id) as change:
+                results = apply_operations(
+                    change, actor, operations, sent_at=batch["sent_at"], received_at=received_at
+                )
+            household = change.household
+        else:
+            # The first delivery can have committed after this request read the cursor.
+            household.refresh_from_db()
+        return Response({"results": results, "changes": get_changes(household, batch["since"])})

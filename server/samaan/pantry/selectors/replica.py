@@ -87,8 +87,8 @@ def list_changed_items(household: Household, since: int) -> tuple[list[Row], lis
         row["aliases"] = row["aliases"] or []
         row["image_url"] = get_image_url(row["image_key"])
         row["run_out_date"] = get_run_out_date(row["quantity"], row["daily_rate"], today)
-        is_suggested = row.pop("is_suggested")
-        if reason := row.pop("suggestion_reason"):
+        is_suggested, reason = row.pop("is_suggested"), row.pop("suggestion_reason")
+        if is_suggested or (reason and since > 0):
             suggestion_rows.append(build_suggestion_row(row, reason, is_deleted=not is_suggested))
     return item_rows, suggestion_rows
 

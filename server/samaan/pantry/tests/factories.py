@@ -6,6 +6,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 from samaan.households.changes import begin_change
+from samaan.pantry.services.bills import stock_bill_lines
 from samaan.pantry.services.cart import create_cart_line, update_cart_line
 from samaan.pantry.services.items import create_item
 from samaan.pantry.services.stock import create_stock_event
@@ -44,3 +45,12 @@ def set_line_status(actor, line, status, **values):
 
 def reload_row(row):
     return type(row).objects.get(pk=row.pk)
+
+
+def build_bill_line(name, quantity=1, unit="pc", **values):
+    line = {"name": name, "quantity": Decimal(str(quantity)), "unit": unit, "price_paise": 10_000}
+    return line | {"add_to_pantry": True} | values
+
+
+def stock_lines(actor, *lines, days_ago=0):
+    return call_service(stock_bill_lines, actor, lines, days_ago=days_ago)

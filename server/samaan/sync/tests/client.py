@@ -5,6 +5,8 @@ from uuid import uuid4
 
 from django.utils import timezone
 
+RECEIVE_TIMEOUT_SECONDS = 20
+
 
 def generate_id():
     return str(uuid4())

@@ -45,6 +45,13 @@ def test_repeated_operation_is_not_applied_again(owner, owner_client, member_cli
     assert reload_row(item).name == "Second"
 
 
+def test_repeated_batch_gets_the_same_response(owner_client):
+    operation = build_create_item()
+    first_body = post_operations(owner_client, operation).json()
+
+    assert post_operations(owner_client, operation).json() == first_body
+
+
 def test_operation_repeated_within_a_batch_has_one_effect(owner, owner_client):
     item = create_pantry_item(owner, quantity=10)
     operation = build_use(item)

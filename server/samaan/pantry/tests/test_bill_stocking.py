@@ -1,0 +1,195 @@
+from decimal import Decimal
+
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from samaan.catalog.product_files import get_product_id
+from samaan.catalog.units import PackSize
+from samaan.core.errors import NotFoundError
+from samaan.pantry.errors import UnitConversionError
+from samaan.pantry.models import PantryItem
+from samaan.pantry.services.items import delete_item
+from samaan.pantry.tests.factories import (
+    add_cart_line,
+    add_stock_event,
+    build_bill_line,
+    call_service,
+    create_pantry_item,
+    reload_row,
+    set_line_status,
+    stock_lines,
+)
+
+
+@pytest.fixture
+def bought_line(owner, eggs):
+    """Six eggs, ticked two days ago."""
+    line = add_cart_line(owner, eggs, quantity=6, days_ago=2)
+    set_line_status(owner, line, "bought", days_ago=2)
+    return reload_row(line)
+
+
+def test_only_ticked_lines_are_stocked(owner):
+    items = stock_lines(owner, build_bill_line("Bag", add_to_pantry=False), build_bill_line("Poha"))
+
+    assert items == [None, PantryItem.objects.get()]
+
+
+def test_new_item_has_the_category_and_no_pack_size_in_its_name(owner, catalog):
+    (item,) = stock_lines(owner, build_bill_line("Toor Dal 500 g", 1, "kg"))
+
+    assert (item.name, item.category) == ("Toor Dal", "staples")
+
+
+def test_two_lines_of_one_product_make_one_item(owner, catalog):
+    stock_lines(owner, build_bill_line("Potato", 1, "kg"), build_bill_line("Aloo", 500, "g"))
+
+    assert PantryItem.objects.get().quantity == Decimal("1.5")
+
+
+def test_unknown_names_that_differ_by_a_number_stay_separate_items(owner):
+    stock_lines(owner, build_bill_line("Item 1"), build_bill_line("Item 2"))
+
+    assert PantryItem.objects.count() == 2
+
+
+def test_chosen_product_overrides_the_lines_name(owner, catalog):
+    create_pantry_item(owner, name="Potato")
+
+    (item,) = stock_lines(owner, build_bill_line("Potato", product_id=get_product_id("onion")))
+
+    assert item.product_id == get_product_id("onion")
+
+
+def test_grams_into_an_item_kept_in_kilograms_are_converted(owner):
+    item = create_pantry_item(owner, name="Toor dal", quantity=1, unit="kg")
+
+    stock_lines(owner, build_bill_line("Toor dal 500 g", 1000, "g"))
+
+    assert reload_row(item).quantity == 2
+
+
+def test_pieces_without_a_pack_size_are_refused_on_their_line(owner):
+    create_pantry_item(owner, name="Paneer", unit="g")
+
+    with pytest.raises(UnitConversionError) as error:
+        stock_lines(owner, build_bill_line("Bag", add_to_pantry=False), build_bill_line("Paneer"))
+
+    assert error.value.field == "lines.1.pack_size"
+
+
+def test_pack_size_is_remembered_for_the_next_bill(owner):
+    item = create_pantry_item(owner, name="Paneer", quantity=100, unit="g")
+    stock_lines(owner, build_bill_line("Paneer", pack_size=PackSize(Decimal(200), "g")))
+
+    stock_lines(owner, build_bill_line("Paneer", 2))
+
+    assert reload_row(item).quantity == 700
+
+
+def test_item_remembers_its_last_price_but_not_a_free_line(owner, eggs):
+    stock_lines(owner, build_bill_line("Eggs", 12, price_paise=9600))
+    stock_lines(owner, build_bill_line("Eggs", 2, price_paise=0))
+
+    eggs = reload_row(eggs)
+    assert (eggs.last_price_paise, eggs.last_price_quantity) == (9600, 12)
+
+
+def test_old_stock_finished_consumes_nothing_from_the_same_bill(owner, eggs):
+    stock_lines(
+        owner, build_bill_line("Eggs", 6), build_bill_line("Eggs", 12, is_old_stock_finished=True)
+    )
+
+    assert reload_row(eggs).quantity == 18
+
+
+def test_already_added_updates_the_cart_purchase_and_keeps_its_time(owner, eggs, bought_line):
+    event = bought_line.purchase_event
+
+    stock_lines(owner, build_bill_line("Eggs", 12, cart_purchase_id=event.id))
+
+    assert reload_row(eggs).quantity == 22
+    assert reload_row(event).at == event.at
+
+
+def test_old_stock_finishes_before_an_already_added_purchase(owner, eggs, bought_line):
+    add_stock_event(owner, eggs, delta=-2, days_ago=1)
+    line = build_bill_line(
+        "Eggs", 12, cart_purchase_id=bought_line.purchase_event_id, is_old_stock_finished=True
+    )
+
+    stock_lines(owner, line)
+
+    assert reload_row(eggs).quantity == 10
+
+
+def test_already_added_is_a_new_purchase_if_the_line_was_unticked(owner, eggs, bought_line):
+    set_line_status(owner, bought_line, "open")
+
+    stock_lines(owner, build_bill_line("Eggs", 12, cart_purchase_id=bought_line.purchase_event_id))
+
+    assert reload_row(eggs).quantity == 22
+
+
+def test_scanning_first_marks_the_open_line_bought_without_a_second_event(owner, eggs):
+    line = add_cart_line(owner, eggs, quantity=6)
+
+    stock_lines(owner, build_bill_line("Eggs", 12))
+
+    assert (reload_row(line).status, reload_row(eggs).quantity) == ("bought", 22)
+
+
+@pytest.mark.parametrize("statuses", [["bought"], ["open"], ["open", "bought"]])
+def test_ticks_after_a_scan_leave_the_bills_event_alone(owner, eggs, statuses):
+    line = add_cart_line(owner, eggs, quantity=6)
+    stock_lines(owner, build_bill_line("Eggs", 12))
+
+    for status in statuses:
+        set_line_status(owner, line, status)
+
+    assert reload_row(eggs).quantity == 22
+
+
+def test_tick_a_week_after_the_bill_is_another_purchase(owner, eggs):
+    line = add_cart_line(owner, eggs, quantity=6, days_ago=8)
+    stock_lines(owner, build_bill_line("Eggs", 12), days_ago=7)
+    set_line_status(owner, line, "open", days_ago=7)
+
+    set_line_status(owner, line, "bought")
+
+    assert reload_row(eggs).quantity == 28
+
+
+def test_queued_bill_leaves_a_newer_line_open(owner, eggs):
+    line = add_cart_line(owner, eggs)
+
+    stock_lines(owner, build_bill_line("Eggs"), days_ago=1)
+
+    assert reload_row(line).status == "open"
+
+
+def test_item_deleted_since_the_review_is_created_again(owner, eggs):
+    call_service(delete_item, owner, id=eggs.id)
+
+    (item,) = stock_lines(owner, build_bill_line("Eggs", 6, item_id=eggs.id))
+
+    assert (item.is_deleted, item.quantity) == (False, 6)
+
+
+def test_another_households_item_is_refused(other_household_owner, eggs):
+    with pytest.raises(NotFoundError):
+        stock_lines(other_household_owner, build_bill_line("Eggs", item_id=eggs.id))
+
+
+def test_query_count_does_not_grow_with_the_lines(owner, eggs, django_assert_max_num_queries):
+    def build_lines(line_count):
+        items = [create_pantry_item(owner, name=f"Item {index}") for index in range(line_count)]
+        return [build_bill_line("Line", item_id=item.id, printed_text=item.name) for item in items]
+
+    one_line, many_lines = build_lines(1), build_lines(20)
+    with CaptureQueriesContext(connection) as one_line_queries:
+        stock_lines(owner, *one_line)
+
+    with django_assert_max_num_queries(len(one_line_queries)):
+        stock_lines(owner, *many_lines)

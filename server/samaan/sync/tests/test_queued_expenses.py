@@ -1,0 +1,67 @@
+from samaan.pantry.models import PantryItem
+from samaan.pantry.tests.factories import create_pantry_item
+from samaan.sync.tests.client import build_operation, generate_id, post_operations
+
+PANEER_LINE = {"name": "Paneer", "quantity": 2, "unit": "pc", "pricePaise": 18_000}
+
+
+def build_create_expense(payer):
+    return build_operation(
+        "create_expense",
+        id=generate_id(),
+        type="groceries",
+        title="DMart",
+        store="DMart",
+        amountPaise=18_000,
+        date="2027-01-05",
+        payerId=payer.participant_id,
+        splitMode="equal",
+        shares=[{"participantId": payer.participant_id}],
+        lines=[PANEER_LINE | {"addToPantry": True}],
+    )
+
+
+def test_queued_bill_stocks_the_pantry_and_changes_the_ledger_version(owner, owner_client):
+    changes = post_operations(owner_client, build_create_expense(owner)).json()["changes"]
+
+    assert [item["name"] for item in changes["pantryItems"]] == ["Paneer"]
+    assert changes["ledgerVersion"] == changes["cursor"]
+
+
+def test_bill_queued_after_a_lost_response_is_stocked_once(owner, owner_client):
+    operation = build_create_expense(owner)
+    owner_client.post("/expenses", operation["payload"])
+
+    (result,) = post_operations(owner_client, operation).json()["results"]
+
+    assert (result["status"], PantryItem.objects.get().quantity) == ("applied", 2)
+
+
+def test_duplicate_bill_is_rejected_without_stocking(owner, owner_client):
+    response = post_operations(
+        owner_client, build_create_expense(owner), build_create_expense(owner)
+    )
+
+    assert response.json()["results"][1]["error"]["code"] == "duplicate_bill"
+    assert PantryItem.objects.get().quantity == 2
+
+
+def test_missing_pack_size_is_reported_on_its_line(owner, owner_client):
+    create_pantry_item(owner, name="Paneer", unit="g")
+
+    (result,) = post_operations(owner_client, build_create_expense(owner)).json()["results"]
+
+    assert result["error"]["code"] == "pack_size_required"
+    assert list(result["error"]["fields"]) == ["lines.0.packSize"]
+
+
+def test_editing_and_deleting_an_expense_leave_the_stock_alone(owner, owner_client):
+    payload = build_create_expense(owner)["payload"]
+    owner_client.post("/expenses", payload)
+    edited_lines = [PANEER_LINE | {"quantity": 9, "addToPantry": True}]
+
+    edit = owner_client.put(f"/expenses/{payload['id']}", payload | {"lines": edited_lines})
+    deletion = owner_client.delete(f"/expenses/{payload['id']}")
+
+    assert (edit.status_code, deletion.status_code) == (200, 204)
+    assert PantryItem.objects.get().quantity == 2
