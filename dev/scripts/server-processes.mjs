@@ -4,8 +4,8 @@ import { DEV_ENVIRONMENT, runPython, SERVER_DIRECTORY } from './python.mjs';
 
 export const API_PORT = Number(process.env.API_PORT ?? 8000);
 
-export function prepareDatabase() {
-  runPython(['-m', 'samaan_dev.database', 'create']);
+export function prepareDatabase(action = 'create') {
+  runPython(['-m', 'samaan_dev.database', action]);
   runPython(['manage.py', 'prepare_dev_database']);
 }
 

@@ -1,4 +1,4 @@
 import { prepareDatabase, startServerProcesses } from './server-processes.mjs';
 
-prepareDatabase();
+prepareDatabase(process.argv.includes('--recreate-database') ? 'recreate' : 'create');
 startServerProcesses().result.catch(() => process.exit(1));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/Shared/AppText';
+import { Icon } from '@/components/Shared/Icon';
+import { Touchable } from '@/components/Shared/Touchable';
+import type { ColorName } from '@/lib/theme';
+
+import { styles } from './styles';
+
+export interface RowProps {
+  title: string;
+  titleColor?: ColorName;
+  /** A string, or nested AppText and Icon elements. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls are siblings of the pressable area, so a screen reader reaches them separately. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  hasChevron?: boolean;
+  /** Removes the horizontal padding, for a row outside a card. */
+  isFlush?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function Row({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  leadingControl,
+  trailingControl,
+  hasChevron = false,
+  isFlush = false,
+  onPress,
+  accessibilityLabel,
+}: RowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="rowTitle" color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="detail" color="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, !isFlush && styles.padded]}>
+      {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
+      {onPress ? (
+        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={accessibilityLabel} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {trailingControl ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { ListBody } from './ListBody';
+export { Screen } from './Screen';
+export { ScrollBody } from './ScrollBody';

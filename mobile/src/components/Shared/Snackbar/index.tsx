@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/Shared/AppText';
+import { createStyles, FOOTER_HEIGHT, RADIUS, SPACING } from '@/lib/theme';
+
+interface SnackbarProps {
+  message: string;
+  leading?: ReactNode;
+  /** TextLinks in the colour `inverseAccentText`. */
+  children: ReactNode;
+}
+
+/** Floats above the tab bar, a Footer or the keyboard. */
+export function Snackbar({ message, leading, children }: SnackbarProps) {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + FOOTER_HEIGHT;
+
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.container, { bottom }]}>
+      <View role="status" style={styles.snackbar}>
+        {leading}
+        <AppText color="background" style={styles.message}>
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles(({ colors, cardShadow }) => ({
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  snackbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: RADIUS.chip,
+    backgroundColor: colors.text,
+    boxShadow: cardShadow,
+  },
+  message: { flex: 1 },
+}));

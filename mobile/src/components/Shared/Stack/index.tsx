@@ -1,0 +1,38 @@
+import { Children } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { SPACING } from '@/lib/theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+}
+
+/** Lays out children vertically. */
+export function Stack({ gap = 'md', align, justify, style, ...props }: StackProps) {
+  return (
+    <View
+      style={[{ gap: SPACING[gap], alignItems: align, justifyContent: justify }, style]}
+      {...props}
+    />
+  );
+}
+
+/** Lays out children horizontally, at their own widths. */
+export function Inline({ gap = 'sm', align = 'center', style, ...props }: StackProps) {
+  return <Stack gap={gap} align={align} style={[styles.row, style]} {...props} />;
+}
+
+/** Lays out children horizontally, at equal widths. */
+export function Columns({ children, style, ...props }: StackProps) {
+  return (
+    <Stack style={[styles.row, style]} {...props}>
+      {Children.map(children, (child) =>
+        child ? <View style={styles.column}>{child}</View> : null,
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, column: { flex: 1 } });

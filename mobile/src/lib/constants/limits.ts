@@ -1,0 +1,14 @@
+// The server declares each limit. These are read from its OpenAPI file.
+import {
+  CreateExpenseRequestSchema,
+  CreateHouseholdRequestSchema,
+  CreateItemRequestSchema,
+  SyncBatchRequestSchema,
+} from '@/api/generated/schemas.gen';
+
+export const MAX_AMOUNT_PAISE = CreateExpenseRequestSchema.properties.amountPaise.maximum;
+export const MAX_HOUSEHOLD_NAME_LENGTH = CreateHouseholdRequestSchema.properties.name.maxLength;
+export const MAX_ITEM_NAME_LENGTH = CreateItemRequestSchema.properties.name.maxLength;
+export const MAX_OPERATIONS_PER_REQUEST = SyncBatchRequestSchema.properties.operations.maxItems;
+export const MAX_QUANTITY = CreateItemRequestSchema.properties.quantity.maximum;
+export const MIN_AMOUNT_PAISE = CreateExpenseRequestSchema.properties.amountPaise.minimum;

@@ -1,0 +1,33 @@
+import dayjs, { type ConfigType } from 'dayjs';
+
+/** Formats as the API's calendar date: 2027-01-18. */
+export function formatIsoDate(date: ConfigType): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+/** Returns the ISO calendar date of `instant` in the IANA zone `timeZone`. */
+export function getDateInTimeZone(instant: Date, timeZone: string): string {
+  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Formats as "18 Jan". */
+export function formatShortDate(date: ConfigType): string {
+  return dayjs(date).format('D MMM');
+}
+
+/** Formats as "18 Jan 2027". */
+export function formatDate(date: ConfigType): string {
+  return dayjs(date).format('D MMM YYYY');
+}
+
+/** Formats as "January 2027". */
+export function formatMonth(date: ConfigType): string {
+  return dayjs(date).format('MMMM YYYY');
+}
+
+/** Formats as "9:32 am". */
+export function formatTime(instant: ConfigType): string {
+  return dayjs(instant).format('h:mm a');
+}

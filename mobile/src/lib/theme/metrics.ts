@@ -1,0 +1,19 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const RADIUS = {
+  checkbox: 8,
+  tile: 14,
+  button: 16,
+  chip: 18,
+  card: 24,
+  header: 26,
+  sheet: 30,
+  pill: 999,
+};
+
+export const MIN_TARGET_SIZE = 44;
+export const HEADER_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 60;
+export const FOOTER_HEIGHT = 80;
+
+/** The header and tab bar have fixed heights, so their text scales only this far. */
+export const CHROME_MAX_FONT_SCALE = 1.3;

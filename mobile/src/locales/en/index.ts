@@ -1,0 +1,4 @@
+export { default as common } from './common.json';
+export { default as onboarding } from './onboarding.json';
+export { default as pantry } from './pantry.json';
+export { default as sync } from './sync.json';

@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '@/lib/theme';
+
+import { navigationRef } from './navigationRef';
+import { TabNavigator } from './TabNavigator';
+import type { StackParamList } from './types';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function HouseholdNavigator() {
+  const { colors, scheme } = useTheme();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, scheme]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+
+        {/* Pantry */}
+
+        {/* Adding and editing items */}
+
+        {/* Bill scanning */}
+
+        {/* Expenses */}
+
+        {/* Balances and trips */}
+
+        {/* Nutrition */}
+
+        {/* Household and account */}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

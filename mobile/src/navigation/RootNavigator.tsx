@@ -1,0 +1,88 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+
+import { subscribeToApiErrors } from '@/api/http';
+import { createQueryClient, subscribeToDeviceState } from '@/api/queryClient';
+import { HouseholdProvider } from '@/context/HouseholdProvider';
+import { useSession, useSessionStore } from '@/context/SessionContext';
+import { SnackbarProvider } from '@/context/SnackbarContext';
+import { useTheme } from '@/lib/theme';
+import { FirstSyncScreen } from '@/screens/FirstSyncScreen';
+import { HouseholdSetupScreen } from '@/screens/HouseholdSetupScreen';
+import { SignInScreen } from '@/screens/SignInScreen';
+import type { Session } from '@/session/SessionStore';
+
+import { HouseholdNavigator } from './HouseholdNavigator';
+import { useLinkedInviteCode } from './useLinkedInviteCode';
+
+interface SessionScreensProps {
+  session: Session | null;
+  linkedInviteCode: string | null;
+}
+
+function SessionScreens({ session, linkedInviteCode }: SessionScreensProps) {
+  if (!session) {
+    return <SignInScreen />;
+  }
+  if (!session.householdId) {
+    return (
+      <HouseholdSetupScreen
+        key={linkedInviteCode}
+        userName={session.userName}
+        linkedInviteCode={linkedInviteCode}
+      />
+    );
+  }
+  return (
+    <HouseholdProvider
+      token={session.token}
+      userId={session.userId}
+      householdId={session.householdId}
+      fallback={<FirstSyncScreen />}
+    >
+      <HouseholdNavigator />
+    </HouseholdProvider>
+  );
+}
+
+function SessionScope(props: SessionScreensProps) {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SnackbarProvider>
+        <SessionScreens {...props} />
+      </SnackbarProvider>
+    </QueryClientProvider>
+  );
+}
+
+/** Shows Sign-in, Household Setup or the household, according to the session. */
+export function RootNavigator() {
+  const { scheme } = useTheme();
+  const { handleApiError } = useSessionStore();
+  const session = useSession();
+  const linkedInviteCode = useLinkedInviteCode();
+  const token = session?.token;
+
+  useEffect(() => subscribeToDeviceState(), []);
+  useEffect(
+    () => (token ? subscribeToApiErrors(token, handleApiError) : undefined),
+    [token, handleApiError],
+  );
+
+  return (
+    <>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {/* The key discards all in-memory data when the user or the household changes. */}
+      <SessionScope
+        key={`${session?.userId}/${session?.householdId}`}
+        session={session}
+        linkedInviteCode={linkedInviteCode}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Pantry: undefined;
+  Cart: undefined;
+  Bills: undefined;
+  Trips: undefined;
+  More: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Pantry
+  ItemDetail: { itemId: string };
+  StockCheck: undefined;
+
+  // Adding and editing items
+  AddItem: { name?: string } | undefined;
+  EditItem: { itemId: string };
+  ScanBarcode: undefined;
+
+  // Bill scanning
+  ScanBill: { tripId?: string } | undefined;
+
+  // Expenses
+  ExpenseDetail: { expenseId: string };
+  ExpenseForm: { expenseId?: string; tripId?: string; rejectedOperationId?: string } | undefined;
+  RecurringExpenses: undefined;
+
+  // Balances and trips
+  Insights: { month: string };
+  SettleUp: { tripId?: string } | undefined;
+  SplitwiseImport: { tripId?: string } | undefined;
+
+  // Nutrition
+  Nutrition: undefined;
+
+  // Household and account
+  Household: undefined;
+  Settings: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type StackNavigation = NativeStackNavigationProp<StackParamList>;

@@ -1,0 +1,40 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService } from '@/services/types';
+
+export const files: FileService = {
+  async pickDocument(mimeTypes) {
+    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) {
+      return null;
+    }
+    return {
+      uri: asset.uri,
+      name: asset.name,
+      mimeType: asset.mimeType ?? 'application/octet-stream',
+    };
+  },
+
+  async appendToFormData(formData, fieldName, { uri, name, mimeType }) {
+    // React Native uploads the file that such an object names. The DOM typings know only Blob.
+    formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
+  },
+
+  deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) {
+      file.delete();
+    }
+  },
+
+  async shareTextFile({ name, mimeType, text }) {
+    // The file stays in the cache: on Android the receiving app reads it after shareAsync returns.
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

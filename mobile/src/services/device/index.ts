@@ -1,0 +1,24 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { AccessibilityInfo, Share } from 'react-native';
+
+import type { Services } from '@/services/types';
+
+import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { requestGoogleIdToken } from './googleSignIn';
+
+async function shareText(message: string): Promise<void> {
+  await Share.share({ message });
+}
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    DatePicker,
+    files,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    requestGoogleIdToken,
+    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    shareText,
+  };
+}
