@@ -7,6 +7,7 @@ from django.utils.module_loading import import_string
 
 from samaan_dev.demo.household import create_demo_household, has_demo_users
 from samaan_dev.demo.nutrition import create_demo_nutrition
+from samaan_dev.demo.pantry import create_demo_pantry
 
 
 def load_reference_data() -> None:
@@ -17,6 +18,7 @@ def load_reference_data() -> None:
 @transaction.atomic
 def load_demo_data() -> None:
     demo = create_demo_household()
+    create_demo_pantry(demo)
     create_demo_nutrition(demo)
 
 
