@@ -20,6 +20,9 @@ CORS_ALLOW_ALL_ORIGINS = True
 if env.str("DEV_RECIPE_SEARCH", default="") == "fixture":
     MIDDLEWARE.append("samaan_dev.recipe_search.create_fixture_middleware")
 
+if env.str("DEV_CATALOG", default="") == "fixture":
+    MIDDLEWARE.append("samaan_dev.catalog.CatalogFixtureMiddleware")
+
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 ID_TOKEN_VERIFIER = "samaan_dev.verifier.verify_dev_id_token"
 

@@ -132,6 +132,8 @@ BILL_OCR_THREAD_COUNT: int = env.int("BILL_OCR_THREAD_COUNT", default=2)
 # Catalog
 
 PHOTO_DIRECTORY = Path(env.str("PHOTO_DIRECTORY", default=str(BASE_DIR / "media" / "photos")))
+# Receives the image keys whose URL an import changed. The catalog cannot import the pantry app.
+PRODUCT_IMAGE_CHANGE_HANDLER = "samaan.pantry.services.images.restamp_items_with_images"
 
 # Background jobs
 

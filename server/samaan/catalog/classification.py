@@ -75,13 +75,18 @@ def infer_category(index: CatalogIndex, terms: list[Term], matches: list[Match[U
     return max(score_by_category, key=score_by_category.__getitem__)
 
 
+def get_unbranded_product(index: CatalogIndex, product: CatalogProduct) -> CatalogProduct:
+    if product.brand and product.generic_product_id:
+        return index.product_by_id[product.generic_product_id]
+    return product
+
+
 def infer_image_key(index: CatalogIndex, category: str, matches: list[Match[UUID]]) -> str:
     for match in matches:
         product = index.product_by_id[match.key]
         if product.category == category and match.score >= MIN_IMAGE_SCORE:
             # A branded image shows one particular pack.
-            generic_id = product.generic_product_id if product.brand else None
-            return index.product_by_id[generic_id or product.id].image_key
+            return get_unbranded_product(index, product).image_key
     return get_category_image_key(category)
 
 

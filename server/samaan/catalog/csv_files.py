@@ -9,6 +9,8 @@ from typing import TypeVar
 Record = TypeVar("Record")
 Row = dict[str, str]
 
+MAX_REPORTED_ERRORS = 20
+
 
 class DataFileError(Exception):
     """The message has one `file:line: cause` entry a line."""
@@ -35,7 +37,7 @@ def build_row(header: list[str], cells: list[str]) -> Row:
 def read_records(
     path: Path, columns: Collection[str], parse_row: Callable[[Row], Record]
 ) -> list[Record]:
-    """Return `parse_row` of each row, or raise DataFileError with every ValueError it raised."""
+    """Return `parse_row` of each row, or raise DataFileError with the ValueErrors it raised."""
     reader = csv.reader(io.StringIO(read_text(path)), strict=True, skipinitialspace=True)
     rows = (cells for cells in reader if "".join(cells).strip())
     records, errors = [], []
@@ -53,6 +55,8 @@ def read_records(
                 errors.append(f"{path}:{reader.line_num}: {error}")
     except csv.Error as error:
         errors.append(f"{path}:{reader.line_num}: malformed CSV: {error}")
+    if len(errors) > MAX_REPORTED_ERRORS:
+        errors[MAX_REPORTED_ERRORS:] = [f"{path}: {len(errors)} malformed rows in total"]
     if errors:
         raise DataFileError("\n".join(errors))
     return records

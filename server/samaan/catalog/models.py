@@ -57,3 +57,5 @@ class CatalogRevision(models.Model):
     """One row: the digest of the loaded products. It keys each process's in-memory index."""
 
     digest = models.CharField(primary_key=True, max_length=64)
+    # Empty until a dataset has been completely imported against this revision.
+    dataset_digest = models.CharField(max_length=64, blank=True)

@@ -23,7 +23,7 @@ SPELLINGS_BY_UNIT_SIZE = {
     PackSize(Decimal(1), Unit.PIECE): (
         "pc pcs piece pieces n no nos u unit units item items pack packs pk pkt pkts packet "
         "packets bag bags sachet sachets roll rolls sheets pulls pads wipes tablets capsules "
-        "sticks slices cubes bunch bunches eggs pair pairs 's"
+        "sticks slices cubes bunch bunches eggs pair pairs box book books combo 's s"
     ),
 }
 UNIT_SIZE_BY_SPELLING = {
@@ -39,16 +39,20 @@ UNIT = "|".join(sorted(UNIT_SIZE_BY_SPELLING, key=len, reverse=True))
 SIZE_PATTERN = re.compile(
     rf"""
     (?<!\d) (?<!\d[.,/])
-    (?: (?P<leading_count>\d{{1,3}}) \s?[x×*]\s? )?
+    (?: (?P<leading_count>\d{{1,3}}) \s? (?:n|u|pcs?|bags|sachets)? \s?[x×*]\s? \(? )?
     (?: (?P<lower_bound>{NUMBER}) \s? (?P<lower_unit>{UNIT})? \s?(?:-|–|to)\s? )?
     (?P<amount>{NUMBER}) \s? (?P<unit>{UNIT})
     (?: \s?[x×*]\s? (?P<trailing_count>\d{{1,3}}) (?! [\d.] | \s?(?:k?g|gms?|ml|l)\b ) | (?![a-z]) )
+    (?! \s (?:high\s|of\s)? protein )
     """,
     FLAGS,
 )
 PACK_COUNT_PATTERN = re.compile(r"\b(?:pack|set|box|combo|tray) \s of \s? (\d{1,3})\b", FLAGS)
 DOZEN_PATTERN = re.compile(r"\b(half|one|a) \s (?:a\s)? dozen\b", FLAGS)
 EMPTY_BRACKETS_PATTERN = re.compile(r"[(\[] (?:[\s,.+x×*-]|approx|each)* [)\]]", FLAGS)
+COMBO_COUNT_PATTERN = re.compile(
+    r"combo \s\(? (\d{1,2}) \s (?:items?|combo|pcs|pieces) \)?$", FLAGS
+)
 MAX_RANGE_RATIO = 3
 
 
@@ -85,20 +89,42 @@ def evaluate_size(match: re.Match[str]) -> PackSize:
     return PackSize(quantity * get_multiplier(match), size.unit)
 
 
-def combine_sizes(text: str, matches: list[re.Match[str]], pack_count: int) -> PackSize:
-    """Return the first mass or volume, else the first count, plus sizes joined to it by "+"."""
+def is_bracketed(match: re.Match[str]) -> bool:
+    return match.string.count("(", 0, match.start()) > match.string.count(")", 0, match.start())
+
+
+def select_main_matches(matches: list[re.Match[str]]) -> list[re.Match[str]]:
+    """Return the last size, with those joined to it by "+".
+
+    A mass or volume takes precedence over a count, and a plain size over a bracketed one.
+    """
     matches = [match for match in matches if evaluate_size(match).unit != Unit.PIECE] or matches
-    first_size = evaluate_size(matches[0])
-    quantity = first_size.quantity
-    for index, match in enumerate(matches[1:]):
-        if text[matches[index].end() : match.start()].strip() != "+":
+    matches = [match for match in matches if not is_bracketed(match)] or matches
+    selected_matches = [matches[-1]]
+    for match in reversed(matches[:-1]):
+        if match.string[match.end() : selected_matches[0].start()].strip() != "+":
             break
-        addend = evaluate_size(match)
-        quantity += convert_quantity(addend.quantity, addend.unit, first_size.unit) or 0
-    is_count_included = get_multiplier(matches[0]) > 1 or first_size == PackSize(
-        Decimal(pack_count), Unit.PIECE
-    )
-    return PackSize(quantity if is_count_included else quantity * pack_count, first_size.unit)
+        selected_matches.insert(0, match)
+    return selected_matches
+
+
+def find_total_size(text: str) -> PackSize | None:
+    if combo_match := COMBO_COUNT_PATTERN.search(text):
+        return PackSize(Decimal(combo_match[1]), Unit.PIECE)
+    count_match = PACK_COUNT_PATTERN.search(text)
+    matches = list(SIZE_PATTERN.finditer(text))
+    if not matches:
+        return PackSize(Decimal(count_match[1]), Unit.PIECE) if count_match else None
+    main_match, *added_matches = select_main_matches(matches)
+    size = evaluate_size(main_match)
+    quantity = size.quantity
+    for addend in map(evaluate_size, added_matches):
+        quantity += convert_quantity(addend.quantity, addend.unit, size.unit) or 0
+    if count_match and size.unit != Unit.PIECE and get_multiplier(main_match) == 1:
+        # "100 g (Pack of 3)" is the size of one; "Pack of 3, 300 g" is the total.
+        is_size_of_one = count_match.start() > main_match.start() or " each" in text.lower()
+        quantity *= int(count_match[1]) if is_size_of_one else 1
+    return PackSize(quantity, size.unit)
 
 
 def remove_pack_size(text: str) -> str:
@@ -114,13 +140,8 @@ def parse_pack_size(text: str) -> ParsedName:
     """
     text = " ".join(text.split())
     text = DOZEN_PATTERN.sub(lambda match: "6 pc" if match[1].lower() == "half" else "12 pc", text)
-    count_match = PACK_COUNT_PATTERN.search(text)
-    pack_count = int(count_match[1]) if count_match else 1
-    if matches := list(SIZE_PATTERN.finditer(text)):
-        size = combine_sizes(text, matches, pack_count)
-    elif count_match:
-        size = PackSize(Decimal(pack_count), Unit.PIECE)
-    else:
+    size = find_total_size(text)
+    if size is None:
         return ParsedName(text, None)
     name = remove_pack_size(text) or text
     if not MIN_QUANTITY <= size.quantity <= MAX_QUANTITY:

@@ -9,6 +9,8 @@ from pathlib import Path
 from django.conf import settings
 
 MANIFEST_NAME = "manifest.json"
+DIGEST_LENGTH = 12
+IMAGE_STEM_PATTERN = r"(?:products|recipes)/[a-z0-9-]{1,80}"
 
 
 @dataclass(frozen=True, slots=True)

@@ -22,7 +22,9 @@ def search_imported_products(text: str, limit: int) -> list[CatalogProduct]:
         .filter(
             is_curated=False, vector=SearchQuery(prefix_query, config="simple", search_type="raw")
         )
-        .order_by(Length("search_text"), "slug")
+        .annotate(text_length=Length("search_text"))
+        .order_by("text_length", "search_text", "slug")
+        .distinct("text_length", "search_text")
         .prefetch_related("barcodes")[:limit]
     )
 

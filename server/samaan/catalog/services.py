@@ -11,6 +11,10 @@ from samaan.catalog.product_files import BarcodeRecord, ProductRecord, get_produ
 BATCH_SIZE = 2000
 
 
+def compute_digest(*records: object) -> str:
+    return hashlib.sha256(repr(records).encode()).hexdigest()
+
+
 def upsert_products(records: Iterable[ProductRecord], *, is_curated: bool) -> None:
     CatalogProduct.objects.bulk_create(
         (
@@ -29,7 +33,7 @@ def upsert_products(records: Iterable[ProductRecord], *, is_curated: bool) -> No
     )
 
 
-def create_barcodes(records: Iterable[BarcodeRecord]) -> None:
+def upsert_barcodes(records: Iterable[BarcodeRecord]) -> None:
     ProductBarcode.objects.bulk_create(
         (
             ProductBarcode(
@@ -41,20 +45,22 @@ def create_barcodes(records: Iterable[BarcodeRecord]) -> None:
             for record in records
         ),
         batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["code"],
+        update_fields=["product", "pack_quantity", "pack_unit"],
     )
 
 
 @transaction.atomic
 def load_catalog(products: Sequence[ProductRecord], barcodes: Sequence[BarcodeRecord]) -> None:
     """Make `products` and `barcodes` the curated catalog. Unchanged input writes nothing."""
-    digest = hashlib.sha256(repr((products, barcodes)).encode()).hexdigest()
+    digest = compute_digest(products, barcodes)
     if CatalogRevision.objects.filter(digest=digest).exists():
         return
     ProductBarcode.objects.filter(product__is_curated=True).delete()
-    ProductBarcode.objects.filter(code__in=[barcode.code for barcode in barcodes]).delete()
     # A product that left the files keeps its row, because pantry items may reference it.
     CatalogProduct.objects.filter(is_curated=True).update(is_curated=False)
     upsert_products(products, is_curated=True)
-    create_barcodes(barcodes)
+    upsert_barcodes(barcodes)
     CatalogRevision.objects.all().delete()
     CatalogRevision.objects.create(digest=digest)

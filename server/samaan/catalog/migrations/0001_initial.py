@@ -17,6 +17,7 @@ class Migration(migrations.Migration):
             name="CatalogRevision",
             fields=[
                 ("digest", models.CharField(max_length=64, primary_key=True, serialize=False)),
+                ("dataset_digest", models.CharField(blank=True, max_length=64)),
             ],
         ),
         migrations.CreateModel(

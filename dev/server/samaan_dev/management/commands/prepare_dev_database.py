@@ -1,3 +1,4 @@
+import os
 from typing import Any
 
 from django.conf import settings
@@ -13,6 +14,9 @@ from samaan_dev.demo.pantry import create_demo_pantry
 def load_reference_data() -> None:
     call_command("migrate", verbosity=0)
     call_command("load_catalog", verbosity=0)
+    if dataset_directory := os.environ.get("CATALOG_DATA_DIRECTORY"):
+        repository_directory = settings.BASE_DIR.parent
+        call_command("import_catalog_data", repository_directory / dataset_directory)
 
 
 @transaction.atomic
