@@ -53,10 +53,11 @@ def select_deleted_expenses(ledger: Ledger) -> QuerySet[Expense]:
 def select_expense_rows(expenses: QuerySet[Expense], viewer_id: UUID) -> QuerySet[Expense, Any]:
     """Select the list's columns as dictionaries, with the share of the participant `viewer_id`."""
     viewer_share = Share.objects.filter(expense=OuterRef("id"), participant_id=viewer_id)
-    return expenses.values(
-        *EXPENSE_ROW_COLUMNS,
-        my_share_paise=Coalesce(Subquery(viewer_share.order_by().values("amount_paise")), 0),
+    my_share_paise = Coalesce(Subquery(viewer_share.order_by().values("amount_paise")), 0)
+    rows: QuerySet[Expense, Any] = expenses.values(
+        *EXPENSE_ROW_COLUMNS, my_share_paise=my_share_paise
     )
+    return rows
 
 
 def get_expense_totals(expenses: QuerySet[Expense]) -> dict[str, int]:

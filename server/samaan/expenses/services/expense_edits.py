@@ -7,12 +7,12 @@ from uuid import UUID
 from samaan.core.errors import ConflictError
 from samaan.expenses.choices import ExpenseAction, ExpenseField
 from samaan.expenses.history import ExpenseSnapshot, list_changed_fields
-from samaan.expenses.models import Expense, Share
+from samaan.expenses.models import Expense
 from samaan.expenses.selectors.expenses import get_expense
 from samaan.expenses.selectors.trips import get_trip
 from samaan.expenses.services.balances import apply_balance_deltas, get_expense_deltas
 from samaan.expenses.services.checks import require_party_or_owner, validate_payer_and_sharers
-from samaan.expenses.services.expenses import ExpenseFields, build_share_rows
+from samaan.expenses.services.expenses import ExpenseFields, insert_shares
 from samaan.expenses.services.lines import LINE_COLUMNS, LineInput, get_line_columns, insert_lines
 from samaan.expenses.splits import ComputedShare, ShareInput, compute_shares
 from samaan.expenses.text import build_search_text
@@ -49,7 +49,7 @@ def save_new_version(
     expense.version += 1
     expense.save()
     expense.shares.all().delete()
-    Share.objects.bulk_create(build_share_rows(expense, shares))
+    insert_shares({expense.id: shares})
     expense.lines.all().delete()
     insert_lines(expense, lines)
 

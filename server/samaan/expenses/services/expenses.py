@@ -1,10 +1,12 @@
 """Creating an expense."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import date
 from itertools import chain
 from typing import NamedTuple, NotRequired, TypedDict, Unpack
 from uuid import UUID
+
+from django.db import connection
 
 from samaan.core.errors import ConflictError
 from samaan.expenses.choices import ExpenseOrigin
@@ -41,8 +43,18 @@ class NewExpense(NamedTuple):
     line_names: Sequence[str] = ()
 
 
-def build_share_rows(expense: Expense, shares: Iterable[ComputedShare]) -> list[Share]:
-    return [Share(expense_id=expense.id, **share._asdict()) for share in shares]
+def insert_shares(shares_by_expense_id: Mapping[UUID, Iterable[ComputedShare]]) -> None:
+    """Uses COPY: building a model instance for each share would double an import's duration."""
+    columns = ", ".join(("expense_id", *ComputedShare._fields))
+    statement = f"COPY {Share._meta.db_table} ({columns}) FROM STDIN"
+    with (
+        connection.cursor() as cursor,
+        connection.wrap_database_errors,
+        cursor.copy(statement) as copy,
+    ):
+        for expense_id, shares in shares_by_expense_id.items():
+            for share in shares:
+                copy.write_row((expense_id, *share))
 
 
 def is_paid_from_shared_money(household: Household, expense: Expense) -> bool:
@@ -63,10 +75,7 @@ def insert_expenses(
         expense.search_text = build_search_text(expense.title, expense.store, *line_names)
 
     Expense.objects.bulk_create([new.expense for new in new_expenses], INSERT_BATCH_SIZE)
-    Share.objects.bulk_create(
-        chain.from_iterable(build_share_rows(new.expense, new.shares) for new in new_expenses),
-        INSERT_BATCH_SIZE,
-    )
+    insert_shares({new.expense.id: new.shares for new in new_expenses})
     deltas = (get_expense_deltas(new.expense, new.shares) for new in new_expenses)
     apply_balance_deltas(change, ledger, added=chain.from_iterable(deltas))
 

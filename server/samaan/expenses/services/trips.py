@@ -83,8 +83,8 @@ def save_trip(
     trip.save()
     validate_participant_ids(trip, participant_ids)
     validate_guest_names(participant_ids, guest_names)
-    guest_ids = [create_guest(change, guest_name).id for guest_name in guest_names]
-    trip.participants.set([*participant_ids, *guest_ids])
+    guests = [create_guest(change, guest_name) for guest_name in guest_names]
+    trip.participants.set([*Participant.objects.filter(id__in=participant_ids), *guests])
     change.mark_ledger_changed()
     return trip
 

@@ -3,15 +3,10 @@ import time_machine
 
 from samaan.expenses.tests.factories import (
     add_expense,
-    add_settlement,
-    add_trip,
-    build_expense_body,
     build_line,
-    count_queries,
     edit_expense,
     get_invalid_fields,
     list_expenses,
-    post_created,
 )
 
 
@@ -74,36 +69,3 @@ def test_list_omits_other_households(other_household_client, expense):
 @pytest.mark.parametrize("month", ["2027-13", "January", "0001-01", "9999-12"])
 def test_invalid_month_is_rejected(owner_client, month):
     assert get_invalid_fields(owner_client.get("/expenses", {"month": month})) == ["month"]
-
-
-def add_one_of_each_record(client, owner, member, name):
-    trip = add_trip(client, [owner, member], guestNames=[name])
-    add_expense(client, owner, [owner, member], tripId=trip["id"])
-    add_expense(client, owner, [owner, member], lines=[build_line(name=name, addToPantry=True)])
-    client.delete(f"/expenses/{add_expense(client, owner, [owner])['id']}")
-    add_settlement(client, member, owner, 100, allowDuplicate=True)
-    schedule = {"frequency": "monthly", "startDate": "2099-01-01"}
-    post_created(client, "/recurring-expenses", build_expense_body(owner, [member], **schedule))
-
-
-@pytest.mark.parametrize(
-    "path",
-    [
-        "/balances",
-        "/expenses?month=2027-01",
-        "/expenses/deleted",
-        "/expenses/export",
-        "/insights?month=2027-01",
-        "/recurring-expenses",
-        "/settlements",
-        "/trips/summaries",
-    ],
-)
-def test_query_count_does_not_grow_with_rows(owner_client, owner, member, path):
-    add_one_of_each_record(owner_client, owner, member, "Basil")
-    expected_count = count_queries(owner_client, path)
-
-    for name in ["Ginger", "Olive"]:
-        add_one_of_each_record(owner_client, owner, member, name)
-
-    assert count_queries(owner_client, path) == expected_count

@@ -14,6 +14,7 @@ from samaan.expenses.services.settlements import insert_settlements
 from samaan.expenses.splits import ComputedShare
 from samaan.households.changes import HouseholdChange
 from samaan.households.models import Membership
+from samaan.imports.services.imported_files import record_imported_file
 from samaan.imports.services.participants import resolve_participants, validate_chosen_ids
 from samaan.imports.splitwise.parser import SplitwiseExport
 from samaan.imports.splitwise.records import ExpenseRecord, SettlementRecord, convert_to_records
@@ -28,15 +29,17 @@ class ImportResult:
     already_imported_count: int
 
 
-def find_new_records(
-    ledger: Ledger, model: type[Expense | Settlement], records: Sequence[Record]
-) -> dict[UUID, Record]:
-    """Derive each record's row id from its key, and omit the records whose row exists."""
+def derive_row_ids(ledger: Ledger, records: Sequence[Record]) -> dict[UUID, Record]:
+    """Key each record by an id that is the same whenever it is imported into `ledger`."""
     namespace = uuid5(ledger.household_id, str(ledger.trip_id))
-    record_by_id = {uuid5(namespace, record.key): record for record in records}
-    for row_id in model.objects.filter(id__in=list(record_by_id)).values_list("id", flat=True):
-        del record_by_id[row_id]
-    return record_by_id
+    return {uuid5(namespace, record.key): record for record in records}
+
+
+def omit_saved_records(
+    model: type[Expense | Settlement], record_by_id: Mapping[UUID, Record]
+) -> dict[UUID, Record]:
+    saved_ids = set(model.objects.filter(id__in=list(record_by_id)).values_list("id", flat=True))
+    return {row_id: record for row_id, record in record_by_id.items() if row_id not in saved_ids}
 
 
 def build_expense(
@@ -85,10 +88,13 @@ def import_splitwise_export(
     ledger = get_ledger(change.household.id, trip_id)
     validate_chosen_ids(ledger.household_id, export.names, participant_ids)
     records = convert_to_records(export)
-    new_expenses = find_new_records(ledger, Expense, records.expenses)
-    new_settlements = find_new_records(ledger, Settlement, records.settlements)
+    expense_by_id = derive_row_ids(ledger, records.expenses)
+    settlement_by_id = derive_row_ids(ledger, records.settlements)
+    new_expenses = omit_saved_records(Expense, expense_by_id)
+    new_settlements = omit_saved_records(Settlement, settlement_by_id)
 
     if new_expenses or new_settlements:
+        record_imported_file(change.household, {*expense_by_id, *settlement_by_id})
         id_by_name = resolve_participants(change, ledger, export.names, participant_ids)
         expenses = [
             build_expense(actor, row_id, record, id_by_name)

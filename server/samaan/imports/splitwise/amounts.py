@@ -1,6 +1,7 @@
 """Reads an amount in the formats that a spreadsheet saves."""
 
 import re
+from fractions import Fraction
 
 from samaan.imports.splitwise.errors import InvalidRowError, quote_cell
 
@@ -9,6 +10,7 @@ MAX_IMPORTED_PAISE = 10**11
 
 CURRENCY_OR_SPACE_PATTERN = re.compile(r"₹|INR|Rs\.?|/-$|\s", re.IGNORECASE)
 NEGATIVE_PATTERN = re.compile(r"[-−–](.+)|(.+)-|\((.+)\)")
+SCIENTIFIC_PATTERN = re.compile(r"\d(\.\d{1,15})?E[+-]\d{2}", re.IGNORECASE)
 # Paise have at most two digits and a digit group has three, so no text matches with two meanings.
 UNSIGNED_PATTERNS = (
     re.compile(r"\+?(?P<rupees>\d{1,15}|[1-9]\d{0,2}(,\d{2,3}){0,4},\d{3})(\.(?P<paise>\d{1,2}))?"),
@@ -21,6 +23,8 @@ def parse_unsigned_paise(text: str) -> int | None:
         if match := pattern.fullmatch(text):
             rupees = match["rupees"].replace(",", "").replace(".", "")
             return int(rupees + (match["paise"] or "").ljust(2, "0"))
+    if SCIENTIFIC_PATTERN.fullmatch(text) and (paise := Fraction(text) * 100).denominator == 1:
+        return int(paise)
     return None
 
 

@@ -47,6 +47,12 @@ def is_footer(row: TableRow) -> bool:
 
 
 def parse_net_amounts(row: TableRow) -> tuple[int, ...]:
+    if not row.currency.isalpha():
+        raise InvalidRowError(
+            row.number,
+            f"the currency should be INR, but is {quote_cell(row.currency)}. "
+            "Check that no column is missing.",
+        )
     if row.currency.upper() != "INR":
         raise InvalidRowError(
             row.number,
@@ -83,7 +89,7 @@ def parse_export(content: bytes) -> SplitwiseExport:
     table = read_table(content)
     body_rows = [row for row in table.rows if not is_footer(row)]
     footers = [row for row in table.rows if is_footer(row)]
-    if not body_rows:
+    if not body_rows or not table.names:
         raise InvalidFileError("This file has no expenses or payments.")
 
     date_by_cell = parse_dates(body_rows, infer_day_first(row.date for row in table.rows))

@@ -1,4 +1,4 @@
-"""Finds the table in a CSV file. Headers are localised, so columns are identified by index."""
+"""Finds the header, the columns and the rows of the table in a CSV file."""
 
 import csv
 from collections.abc import Iterator
@@ -10,10 +10,12 @@ from samaan.expenses.limits import MAX_PARTICIPANT_COUNT
 from samaan.imports.splitwise.errors import InvalidFileError, InvalidRowError
 
 DELIMITERS = (",", ";", "\t")
-# Date, description, category, cost and currency precede one column for each person.
-FIXED_COLUMN_COUNT = 5
+FIXED_HEADERS = ("date", "description", "category", "cost", "currency")
+FIXED_COLUMN_COUNT = len(FIXED_HEADERS)
 MAX_HEADER_ROW_NUMBER = 20
 MAX_ROW_COUNT = 25_000
+
+NumberedCells = tuple[int, list[str]]
 
 
 @dataclass(frozen=True)
@@ -42,7 +44,11 @@ class Table:
     rows: list[TableRow]
 
 
-def read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def has_digit(cell: str) -> bool:
+    return any(character.isdigit() for character in cell)
+
+
+def read_rows(text: str, delimiter: str) -> Iterator[NumberedCells]:
     reader = csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
     for row_number, cells in enumerate(reader, start=1):
         yield row_number, [" ".join(cell.split()) for cell in cells]
@@ -63,7 +69,7 @@ def choose_header(text: str) -> Header:
     candidates = filter(None, (find_header(text, delimiter) for delimiter in DELIMITERS))
     header = min(candidates, key=lambda candidate: candidate.row_number, default=None)
     # A digit in the date column means that the row is data and the header is missing.
-    if header is None or any(character.isdigit() for character in header.cells[0]):
+    if header is None or has_digit(header.cells[0]):
         raise InvalidFileError(
             "This doesn't look like a Splitwise export. It needs the columns Date, Description, "
             "Category, Cost and Currency, then one for each person."
@@ -73,7 +79,8 @@ def choose_header(text: str) -> Header:
     return header
 
 
-def read_body_rows(text: str, header: Header) -> Iterator[TableRow]:
+def read_body_rows(text: str, header: Header) -> Iterator[NumberedCells]:
+    """Yield each row below the header, with exactly one cell for each header cell."""
     column_count = len(header.cells)
     for number, all_cells in islice(read_rows(text, header.delimiter), header.row_number, None):
         cells = all_cells[header.first_column_index :]
@@ -82,9 +89,35 @@ def read_body_rows(text: str, header: Header) -> Iterator[TableRow]:
             continue
         if any(cells[column_count:]):
             raise InvalidRowError(number, "it has more columns than the header.")
-        cells += [""] * (column_count - len(cells))
-        date, description, category, cost, currency, *net_amounts = cells[:column_count]
-        yield TableRow(number, date, description, category, cost, currency, net_amounts)
+        yield number, cells[:column_count] + [""] * (column_count - len(cells))
+
+
+def find_fixed_column_indexes(header: Header) -> list[int]:
+    """Locate English headers by name, and localised ones by Splitwise's column order."""
+    labels = [cell.casefold() for cell in header.cells]
+    if set(FIXED_HEADERS).issubset(labels):
+        return [labels.index(label) for label in FIXED_HEADERS]
+    return list(range(FIXED_COLUMN_COUNT))
+
+
+def build_table(header: Header, rows: list[NumberedCells]) -> Table:
+    fixed_indexes = find_fixed_column_indexes(header)
+    # A column without any number holds notes that someone added, not a person's amounts.
+    person_indexes = [
+        index
+        for index in range(len(header.cells))
+        if index not in fixed_indexes and any(has_digit(cells[index]) for _, cells in rows)
+    ]
+    table_rows = []
+    for number, cells in rows:
+        date, description, category, cost, currency = (cells[index] for index in fixed_indexes)
+        # Every row that Splitwise writes has a currency; a row of someone's own totals has none.
+        if category or cost or currency:
+            amounts = [cells[index] for index in person_indexes]
+            table_rows.append(
+                TableRow(number, date, description, category, cost, currency, amounts)
+            )
+    return Table([header.cells[index] for index in person_indexes], table_rows)
 
 
 def read_table(content: bytes) -> Table:
@@ -100,4 +133,4 @@ def read_table(content: bytes) -> Table:
         raise not_csv_error from None
     if len(rows) > MAX_ROW_COUNT:
         raise InvalidFileError(f"A file can have up to {MAX_ROW_COUNT:,} rows.")
-    return Table(header.cells[FIXED_COLUMN_COUNT:], rows)
+    return build_table(header, rows)

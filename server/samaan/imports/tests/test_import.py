@@ -95,6 +95,30 @@ def test_later_export_adds_only_its_new_rows_to_the_same_guest(owner_client, imp
     assert list_balances(owner_client) == FOOTER_BALANCES
 
 
+@pytest.mark.parametrize(
+    ("index", "expected_description"),
+    [(1, "“Auto” of 14 Mar 2026"), (2, "The ₹200.00 payment of 02 Apr 2026")],
+)
+def test_row_edited_since_the_last_import_is_refused_by_name(
+    import_text, index, expected_description
+):
+    import_text(build_export_text(ROWS[0], ROWS[index]))
+
+    response = import_text(build_export_text(ROWS[0], ROWS[index].replace("2026", "2025")))
+
+    assert response.status_code == 409
+    assert response.json()["message"].startswith(expected_description)
+
+
+def test_edited_row_is_imported_once_its_earlier_version_is_deleted(owner_client, import_text):
+    import_text(EXPORT_TEXT)
+    owner_client.delete(f"/expenses/{Expense.objects.get(title='Auto').id}")
+
+    import_text(EXPORT_TEXT.replace("Auto", "Rickshaw"))
+
+    assert list_balances(owner_client) == FOOTER_BALANCES
+
+
 def test_identical_rows_are_separate_expenses(import_text):
     assert import_text(build_export_text(ROWS[1], ROWS[1])).json()["expenseCount"] == 2
 

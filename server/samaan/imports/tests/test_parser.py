@@ -1,3 +1,4 @@
+import re
 from datetime import date
 
 import pytest
@@ -17,6 +18,11 @@ SAVED_VARIANTS = {
     "rows of commas": EXPORT_TEXT.replace("\n\n", "\n,,,,,,,\n"),
     "empty outer columns": "\n".join(f",{line}," for line in EXPORT_TEXT.splitlines()),
     "localised labels": EXPORT_TEXT.replace("Date,", "Datum,").replace("Total balance", "Saldo"),
+    "own total row": f"{EXPORT_TEXT}Total,,,,,754.75,-454.75,-300",
+    "column of notes": EXPORT_TEXT.replace(HEADER, f"{HEADER},Notes").replace(
+        FOOTER, f"{FOOTER},ok"
+    ),
+    "date column moved": re.sub(r"(?m)^([^,\n]+),(.+)$", r"\2,\1", EXPORT_TEXT),
     "no footer": EXPORT_TEXT.replace(FOOTER, ""),
 }
 
@@ -69,6 +75,7 @@ def test_incomplete_or_impossible_date_names_its_row(cell):
         ("1.250,5", 125_050),
         ("-₹30", -3000),
         ("(30.00)", -3000),
+        ("1.2505E+03", 125_050),
         ("", 0),
     ],
 )

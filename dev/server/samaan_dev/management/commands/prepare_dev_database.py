@@ -6,9 +6,11 @@ from django.core.management import BaseCommand, call_command
 from django.db import transaction
 from django.utils.module_loading import import_string
 
+from samaan_dev.demo.expenses import create_demo_expenses
 from samaan_dev.demo.household import create_demo_household, has_demo_users
 from samaan_dev.demo.nutrition import create_demo_nutrition
 from samaan_dev.demo.pantry import create_demo_pantry
+from samaan_dev.demo.trips import create_demo_trips
 
 
 def load_reference_data() -> None:
@@ -24,6 +26,8 @@ def load_demo_data() -> None:
     demo = create_demo_household()
     create_demo_pantry(demo)
     create_demo_nutrition(demo)
+    create_demo_expenses(demo)
+    create_demo_trips(demo)
 
 
 def run_periodic_tasks() -> None:
