@@ -21,7 +21,7 @@ from samaan.households.changes import HouseholdChange, begin_change
 from samaan.households.models import Membership
 from samaan.pantry.models import PantryItem
 from samaan_dev.demo.household import DemoHousehold
-from samaan_dev.demo.ledger import Bill, backdate_change, build_equal_terms, settle_ledger
+from samaan_dev.demo.ledger import Bill, backdate_to_day, build_equal_terms, settle_ledger
 
 ANANYA, ROHAN, MEERA = range(3)
 # An age is in days before today. A bill repeats at its age plus each multiple of this period.
@@ -121,7 +121,7 @@ class DayWriter:
                 "quantity": Decimal(quantity),
                 "unit": unit,
                 "price_paise": self.vary_price(price_paise),
-                "item_id": item_id_by_name.get(name),
+                "item_id": item_id_by_name[name],
             }
             for name, quantity, unit, price_paise in basket
         ]
@@ -168,7 +168,7 @@ def create_demo_expenses(demo: DemoHousehold) -> None:
     members = [demo.ananya, demo.rohan, demo.meera]
     with begin_change(demo.household.id) as change:
         writers = [
-            DayWriter(backdate_change(change, today - timedelta(days=age_days)), members, age_days)
+            DayWriter(backdate_to_day(change, today - timedelta(days=age_days)), members, age_days)
             for age_days in range((today - first_day).days, -1, -1)
         ]
         writers[0].add_recurring_bills()

@@ -25,7 +25,7 @@ class Bill(NamedTuple):
     payer_index: int
 
 
-def backdate_change(change: HouseholdChange, day: date) -> HouseholdChange:
+def backdate_to_day(change: HouseholdChange, day: date) -> HouseholdChange:
     morning = datetime.combine(day, time(hour=10), ZoneInfo(change.household.time_zone))
     return replace(change, occurred_at=min(morning, change.occurred_at))
 

@@ -8,7 +8,7 @@ from samaan.expenses.services.expenses import create_expense
 from samaan.expenses.services.trips import create_trip
 from samaan.households.changes import HouseholdChange, begin_change
 from samaan_dev.demo.household import DemoHousehold
-from samaan_dev.demo.ledger import Bill, backdate_change, build_equal_terms, settle_ledger
+from samaan_dev.demo.ledger import Bill, backdate_to_day, build_equal_terms, settle_ledger
 
 
 @dataclass(frozen=True)
@@ -78,7 +78,7 @@ def create_demo_trip(change: HouseholdChange, demo: DemoHousehold, demo_trip: De
         day = min(start_date + timedelta(days=day_index), today)
         terms = build_equal_terms(bill, participant_ids)
         create_expense(
-            backdate_change(change, day),
+            backdate_to_day(change, day),
             demo.ananya,
             id=uuid4(),
             trip_id=trip.id,
@@ -86,7 +86,7 @@ def create_demo_trip(change: HouseholdChange, demo: DemoHousehold, demo_trip: De
             **terms,
         )
     if demo_trip.is_settled:
-        settle_ledger(backdate_change(change, trip.end_date), demo.ananya, trip.id)
+        settle_ledger(backdate_to_day(change, trip.end_date), demo.ananya, trip.id)
 
 
 def create_demo_trips(demo: DemoHousehold) -> None:
