@@ -28,6 +28,7 @@ export type StackParamList = {
   ScanBill: { tripId?: string } | undefined;
 
   // Expenses
+  DeletedExpenses: { tripId?: string } | undefined;
   ExpenseDetail: { expenseId: string };
   ExpenseForm: { expenseId?: string; tripId?: string; rejectedOperationId?: string } | undefined;
   RecurringExpenses: undefined;

@@ -7,6 +7,7 @@ import {
 } from '@/api/generated/schemas.gen';
 
 export const MAX_AMOUNT_PAISE = CreateExpenseRequestSchema.properties.amountPaise.maximum;
+export const MAX_EXPENSE_TITLE_LENGTH = CreateExpenseRequestSchema.properties.title.maxLength;
 export const MAX_HOUSEHOLD_NAME_LENGTH = CreateHouseholdRequestSchema.properties.name.maxLength;
 export const MAX_ITEM_NAME_LENGTH = CreateItemRequestSchema.properties.name.maxLength;
 export const MAX_OPERATIONS_PER_REQUEST = SyncBatchRequestSchema.properties.operations.maxItems;

@@ -5,6 +5,11 @@ export function formatIsoDate(date: ConfigType): string {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
+/** Formats as the API's month: 2027-01. */
+export function formatIsoMonth(date: ConfigType): string {
+  return dayjs(date).format('YYYY-MM');
+}
+
 /** Returns the ISO calendar date of `instant` in the IANA zone `timeZone`. */
 export function getDateInTimeZone(instant: Date, timeZone: string): string {
   const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
@@ -20,6 +25,11 @@ export function formatShortDate(date: ConfigType): string {
 /** Formats as "18 Jan 2027". */
 export function formatDate(date: ConfigType): string {
   return dayjs(date).format('D MMM YYYY');
+}
+
+/** Formats as "18 Jan" in the current year, and as "18 Jan 2026" in another. */
+export function formatCompactDate(date: ConfigType): string {
+  return dayjs().isSame(date, 'year') ? formatShortDate(date) : formatDate(date);
 }
 
 /** Formats as "January 2027". */

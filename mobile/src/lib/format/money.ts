@@ -21,3 +21,14 @@ export function normalizeMoneyInput(text: string): string {
   const amountPaise = parseMoney(text);
   return amountPaise === null ? text : formatMoneyInput(amountPaise);
 }
+
+/**
+ * Removes the group separators of `previousText` once an edit has misplaced them, so that deleting
+ * the last digit of 2,340 gives 234. A comma that the edit added is kept.
+ */
+export function removeStaleGrouping(previousText: string, editedText: string): string {
+  const hasNewComma = editedText.split(',').length > previousText.split(',').length;
+  return hasNewComma || parseMoney(editedText) !== null
+    ? editedText
+    : editedText.replaceAll(',', '');
+}

@@ -45,8 +45,8 @@ interface FigureProps {
   reservedWidth?: number;
 }
 
-/** The large figure. It shrinks to fit one line, and wraps once it is as small as a heading. */
-export function Figure({ value, suffix = '', color, reservedWidth = 2 * SPACING.xl }: FigureProps) {
+/** The text styles at which `value` and its smaller `suffix` fit one line. */
+export function useFigureStyles(value: string, suffix: string, reservedWidth: number) {
   const { colors } = useTheme();
   const availableWidth = useWindowDimensions().width - reservedWidth;
   const widthEm = (value.length + suffix.length * SUFFIX_SCALE) * AVERAGE_GLYPH_WIDTH_EM;
@@ -56,18 +56,26 @@ export function Figure({ value, suffix = '', color, reservedWidth = 2 * SPACING.
     TYPOGRAPHY.figure.fontSize,
   );
 
+  return {
+    valueStyle: { fontSize, lineHeight: fontSize * 1.2, letterSpacing: fontSize / -30 },
+    suffixStyle: [styles.suffix, { fontSize: fontSize * SUFFIX_SCALE, color: colors.secondary }],
+  };
+}
+
+/** The large figure. It shrinks to fit one line, and wraps once it is as small as a heading. */
+export function Figure({ value, suffix = '', color, reservedWidth = 2 * SPACING.xl }: FigureProps) {
+  const { valueStyle, suffixStyle } = useFigureStyles(value, suffix, reservedWidth);
+
   return (
     <AppText
       variant="figure"
       color={color}
       align="center"
       allowFontScaling={false}
-      style={{ fontSize, lineHeight: fontSize * 1.2, letterSpacing: fontSize / -30 }}
+      style={valueStyle}
     >
       {value}
-      <Text style={[styles.suffix, { fontSize: fontSize * SUFFIX_SCALE, color: colors.secondary }]}>
-        {suffix}
-      </Text>
+      <Text style={suffixStyle}>{suffix}</Text>
     </AppText>
   );
 }

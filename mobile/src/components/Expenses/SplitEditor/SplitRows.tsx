@@ -1,0 +1,91 @@
+import keyBy from 'lodash/keyBy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PersonToggleGrid } from '@/components/Expenses/PersonToggle';
+import { PersonAvatar } from '@/components/Shared/Avatar';
+import { RowCard } from '@/components/Shared/Card';
+import { FieldError } from '@/components/Shared/Field';
+import { Row } from '@/components/Shared/Row';
+import { previewSplit, type SplitDraft, type SplitEntry } from '@/lib/domain/splitDraft';
+import { formatMoney } from '@/lib/format/money';
+import { usePeople } from '@/lib/hooks/usePeople';
+
+import { describeSplitProblem } from './describeSplitProblem';
+import { ShareInput } from './ShareInput';
+import { SplitProgress } from './SplitProgress';
+
+export interface SplitRowsProps {
+  amountPaise: number;
+  value: SplitDraft;
+  onChange: (draft: SplitDraft) => void;
+}
+
+/** The controls of the draft's current mode, with the reason when it cannot be saved. */
+export function SplitRows({ amountPaise, value, onChange }: SplitRowsProps) {
+  const { t } = useTranslation();
+  const { getPerson } = usePeople();
+  const { mode, entries } = value;
+  const preview = previewSplit(amountPaise, value);
+  const shareById = keyBy(preview.shares, 'participantId');
+
+  function describeShare(participantId: string): string {
+    const share = shareById[participantId];
+    return share ? formatMoney(share.amountPaise) : t('expenses.split.notSharing');
+  }
+
+  function setIncludedIds(includedIds: string[]): void {
+    const newEntries = entries.map((entry) => ({
+      ...entry,
+      isIncluded: includedIds.includes(entry.participantId),
+    }));
+    onChange({ mode, entries: newEntries });
+  }
+
+  function replaceEntry(newEntry: SplitEntry): void {
+    const newEntries = entries.map((entry) =>
+      entry.participantId === newEntry.participantId ? newEntry : entry,
+    );
+    onChange({ mode, entries: newEntries });
+  }
+
+  if (mode === 'equal') {
+    return (
+      <View>
+        <PersonToggleGrid
+          people={entries.map((entry) => getPerson(entry.participantId))}
+          selectedIds={Object.keys(shareById)}
+          getCaption={(person) => describeShare(person.id)}
+          onChange={setIncludedIds}
+        />
+        <FieldError message={describeSplitProblem(mode, preview)} />
+      </View>
+    );
+  }
+
+  const textKey = mode === 'exact' ? 'exactText' : 'percentText';
+  return (
+    <RowCard>
+      {entries.map((entry) => {
+        const person = getPerson(entry.participantId);
+        return (
+          <Row
+            key={person.id}
+            title={person.label}
+            subtitle={describeShare(person.id)}
+            leading={<PersonAvatar person={person} size={40} />}
+            trailingControl={
+              <ShareInput
+                mode={mode}
+                label={t(`expenses.split.inputLabels.${mode}`, { name: person.label })}
+                value={entry[textKey]}
+                onChangeText={(text) => replaceEntry({ ...entry, [textKey]: text })}
+              />
+            }
+          />
+        );
+      })}
+      <SplitProgress mode={mode} amountPaise={amountPaise} preview={preview} />
+    </RowCard>
+  );
+}

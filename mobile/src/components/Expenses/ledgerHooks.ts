@@ -1,0 +1,17 @@
+import type { Person } from '@/lib/domain/people';
+import { usePeople } from '@/lib/hooks/usePeople';
+import { useReplica } from '@/sync/hooks';
+
+/** Who can pay or share a new expense of the trip `tripId`, or of the household. */
+export function useLedgerPeople(tripId?: string | null): Person[] {
+  const { people, members } = usePeople();
+  const trip = useReplica((replica) => (tripId ? replica.trips[tripId] : undefined));
+  return trip
+    ? people.filter(({ id, status }) => status !== 'former' && trip.participantIds.includes(id))
+    : members;
+}
+
+/** Whether nobody will owe anything for a new expense. The setting does not apply to trips. */
+export function useIsMoneyShared(tripId?: string | null): boolean {
+  return useReplica((replica) => replica.household.isMoneyShared) && !tripId;
+}

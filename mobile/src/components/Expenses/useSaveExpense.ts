@@ -1,0 +1,102 @@
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode, isNetworkError } from '@/api/errors';
+import { createExpense, type CreateExpenseRequest } from '@/api/generated';
+import { useShowSnackbar } from '@/context/SnackbarContext';
+import { playHaptic } from '@/lib/haptics';
+import { useSheet } from '@/lib/hooks/useSheet';
+import { useSyncEngine } from '@/sync/hooks';
+import type { SyncEngine } from '@/sync/SyncEngine';
+
+/** Resolves to false when the server cannot be reached. */
+async function postExpense(
+  { getState, sync }: SyncEngine,
+  body: CreateExpenseRequest,
+): Promise<boolean> {
+  const hasPendingOperations = (): boolean => getState().outbox.length > 0;
+  // A bill's line can name an item whose creation is still in the outbox.
+  if (onlineManager.isOnline() && hasPendingOperations()) {
+    await sync();
+  }
+  if (!onlineManager.isOnline() || hasPendingOperations()) {
+    return false;
+  }
+  try {
+    await createExpense({ body });
+    return true;
+  } catch (error) {
+    if (isNetworkError(error)) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+async function postOrEnqueueExpense(
+  syncEngine: SyncEngine,
+  body: CreateExpenseRequest,
+): Promise<'saved' | 'queued'> {
+  if (await postExpense(syncEngine, body)) {
+    await syncEngine.sync();
+    return 'saved';
+  }
+  await syncEngine.enqueueOperations([{ type: 'create_expense', payload: body }]);
+  return 'queued';
+}
+
+export interface DuplicateWarning {
+  isOpen: boolean;
+  /** The expense that the server refused as a duplicate. */
+  expense: CreateExpenseRequest | undefined;
+  close: () => void;
+  saveAnyway: () => void;
+}
+
+interface SaveExpenseHandlers {
+  onSaved: (body: CreateExpenseRequest) => void;
+  onError: (error: unknown) => void;
+}
+
+/** Saves a new expense, through the outbox when the network fails. Render DuplicateBillSheet too. */
+export function useSaveExpense({ onSaved, onError }: SaveExpenseHandlers) {
+  const { t } = useTranslation();
+  const syncEngine = useSyncEngine();
+  const showSnackbar = useShowSnackbar();
+  const duplicateSheet = useSheet<CreateExpenseRequest>();
+  const mutation = useMutation({
+    mutationFn: (body: CreateExpenseRequest) => postOrEnqueueExpense(syncEngine, body),
+  });
+
+  function saveExpense(body: CreateExpenseRequest): void {
+    // Callbacks passed to mutate run only for its last call, so a double tap finishes once.
+    mutation.mutate(body, {
+      onSuccess(outcome) {
+        playHaptic('success');
+        showSnackbar({ message: t(`expenses.outcomes.${outcome}`) });
+        onSaved(body);
+      },
+      onError(error) {
+        if (hasErrorCode(error, 'duplicate_bill')) {
+          duplicateSheet.open(body);
+        } else {
+          onError(error);
+        }
+      },
+    });
+  }
+
+  const duplicateWarning: DuplicateWarning = {
+    isOpen: duplicateSheet.isOpen,
+    expense: duplicateSheet.value,
+    close: duplicateSheet.close,
+    saveAnyway() {
+      duplicateSheet.close();
+      if (duplicateSheet.value) {
+        saveExpense({ ...duplicateSheet.value, allowDuplicate: true });
+      }
+    },
+  };
+
+  return { saveExpense, isSaving: mutation.isPending, duplicateWarning };
+}
