@@ -234,7 +234,7 @@ paths:
         name: month
         schema:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
       - in: query
         name: page
         schema:
@@ -446,7 +446,7 @@ paths:
         name: month
         schema:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
       - in: query
         name: tripId
         schema:
@@ -730,7 +730,7 @@ paths:
         name: month
         schema:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
         description: Defaults to the household's current month.
       - in: query
         name: scope
@@ -2809,7 +2809,7 @@ components:
       properties:
         month:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
         totalPaise:
           type: integer
         previousTotalPaise:
@@ -2987,7 +2987,7 @@ components:
       properties:
         month:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
         totalPaise:
           type: integer
       required:

@@ -20,7 +20,7 @@ class BoundedDateField(serializers.DateField):
         return value
 
 
-@extend_schema_field({"type": "string", "pattern": "^20[0-9]{2}-(0[1-9]|1[0-2])$"})
+@extend_schema_field({"type": "string", "pattern": "^[0-9]{4}-(0[1-9]|1[0-2])$"})
 class MonthField(BoundedDateField):
     """`2027-01` on the wire; the month's first day in Python."""
 
