@@ -1,5 +1,6 @@
 """Settings shared by production, tests and the development server."""
 
+import os
 from pathlib import Path
 from typing import Any
 
@@ -128,6 +129,8 @@ GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", cast=str.strip, def
 ID_TOKEN_VERIFIER = "samaan.accounts.google.verify_google_id_token"
 BILL_EXTRACTOR = "samaan.bills.extractor.extract_bill"
 BILL_OCR_THREAD_COUNT: int = env.int("BILL_OCR_THREAD_COUNT", default=2)
+# ONNX Runtime sends usage events to Microsoft unless this is set before it initializes.
+os.environ["ORT_DISABLE_TELEMETRY"] = "1"
 
 # Catalog
 
