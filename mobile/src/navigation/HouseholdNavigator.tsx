@@ -4,6 +4,10 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/lib/theme';
+import { CreditsScreen } from '@/screens/CreditsScreen';
+import { HouseholdScreen } from '@/screens/HouseholdScreen';
+import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
@@ -37,6 +41,10 @@ export function HouseholdNavigator() {
         {/* Nutrition */}
 
         {/* Household and account */}
+        <Stack.Screen name="Household" component={HouseholdScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { subscribeToApiErrors } from '@/api/http';
 import { createQueryClient, subscribeToDeviceState } from '@/api/queryClient';
 import { HouseholdProvider } from '@/context/HouseholdProvider';
+import { useServices } from '@/context/ServicesContext';
 import { useSession, useSessionStore } from '@/context/SessionContext';
 import { SnackbarProvider } from '@/context/SnackbarContext';
 import { useTheme } from '@/lib/theme';
@@ -66,9 +67,16 @@ export function RootNavigator() {
   const { handleApiError } = useSessionStore();
   const session = useSession();
   const linkedInviteCode = useLinkedInviteCode();
+  const { reminders } = useServices();
   const token = session?.token;
+  const hasHousehold = Boolean(session?.householdId);
 
   useEffect(() => subscribeToDeviceState(), []);
+  useEffect(() => {
+    if (!hasHousehold) {
+      void reminders.cancelWeeklyReminder();
+    }
+  }, [hasHousehold, reminders]);
   useEffect(
     () => (token ? subscribeToApiErrors(token, handleApiError) : undefined),
     [token, handleApiError],

@@ -1,16 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { MoreScreen } from '@/screens/MoreScreen';
 import { PantryScreen } from '@/screens/PantryScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useWeeklyReminder } from './useWeeklyReminder';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useWeeklyReminder();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Pantry" component={PantryScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 }

@@ -44,6 +44,8 @@ export type StackParamList = {
   // Household and account
   Household: undefined;
   Settings: undefined;
+  Privacy: undefined;
+  Credits: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -22,6 +22,15 @@ export interface FileService {
   shareTextFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
 }
 
+export interface ReminderService {
+  /** Prompts if the user has not decided yet. Resolves to whether notifications are allowed. */
+  requestPermission: () => Promise<boolean>;
+  scheduleWeeklyReminder: (content: { title: string; body: string }) => Promise<void>;
+  cancelWeeklyReminder: () => Promise<void>;
+  /** Also reports the press that launched the app. Returns a function that unsubscribes. */
+  subscribeToPress: (listener: () => void) => () => void;
+}
+
 /** Dates are ISO calendar dates. */
 export interface DatePickerProps {
   title: string;
@@ -39,6 +48,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   files: FileService;
   isScreenReaderEnabled: () => Promise<boolean>;
+  reminders: ReminderService;
   /** Resolves to null when the user cancels. */
   requestGoogleIdToken: () => Promise<string | null>;
   secureStorage: SecureStorage;

@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import { z } from 'zod';
 
 import { getErrorStatus, hasErrorCode } from '@/api/errors';
-import { createSession, deleteSession } from '@/api/generated';
+import { createSession, deleteCurrentUser, deleteSession } from '@/api/generated';
 import { fetchHouseholdId } from '@/api/households';
 import { buildAuthorizationHeaders, configureApiClient } from '@/api/http';
 import { clearHouseholdStorage, clearUserStorage, parseStoredValue } from '@/lib/storage';
@@ -57,6 +57,16 @@ export class SessionStore {
     deleteSession({ headers: buildAuthorizationHeaders(token) }).catch(noop);
     await this.saveSession(null);
     await clearUserStorage(userId);
+  };
+
+  deleteAccount = async (successorId: string | undefined): Promise<void> => {
+    // Read first: a concurrent request can get a 401 and end the session before this one returns.
+    const userId = this.session?.userId;
+    await deleteCurrentUser({ query: { successorId } });
+    await this.saveSession(null);
+    if (userId) {
+      await clearUserStorage(userId);
+    }
   };
 
   /** Opens the household `householdId`, or Household Setup when it is null. */

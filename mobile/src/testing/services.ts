@@ -14,6 +14,12 @@ export function createMockServices(): Services {
       shareTextFile: jest.fn(async () => undefined),
     },
     isScreenReaderEnabled: async () => false,
+    reminders: {
+      requestPermission: jest.fn(async () => true),
+      scheduleWeeklyReminder: jest.fn(async () => undefined),
+      cancelWeeklyReminder: jest.fn(async () => undefined),
+      subscribeToPress: jest.fn(() => () => undefined),
+    },
     requestGoogleIdToken: jest.fn(async () => 'id-token'),
     secureStorage: {
       getItem: async (key) => secureValues.get(key) ?? null,

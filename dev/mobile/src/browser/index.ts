@@ -12,6 +12,12 @@ export function createBrowserServices(apiUrl: string): Services {
     DatePicker,
     files,
     isScreenReaderEnabled: async () => false,
+    reminders: {
+      requestPermission: async () => true,
+      scheduleWeeklyReminder: async () => undefined,
+      cancelWeeklyReminder: async () => undefined,
+      subscribeToPress: () => () => undefined,
+    },
     requestGoogleIdToken: () => Promise.reject(new Error('Google sign-in requires a phone')),
     secureStorage: AsyncStorage,
     shareText: async (message) => window.alert(message),

@@ -40,7 +40,7 @@ export function FirstSyncScreen() {
           <>
             <ErrorState error={error} title={t('sync.firstSyncFailed')} onRetry={sync} />
             {!hasUnsentChanges && (
-              <Button variant="text" label={t('sync.signOut')} onPress={signOut} />
+              <Button variant="text" label={t('settings.signOut.row')} onPress={signOut} />
             )}
           </>
         ) : (

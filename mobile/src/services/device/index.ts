@@ -6,6 +6,7 @@ import type { Services } from '@/services/types';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { requestGoogleIdToken } from './googleSignIn';
+import { reminders } from './reminders';
 
 async function shareText(message: string): Promise<void> {
   await Share.share({ message });
@@ -17,6 +18,7 @@ export function createDeviceServices(apiUrl: string): Services {
     DatePicker,
     files,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    reminders,
     requestGoogleIdToken,
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
     shareText,
