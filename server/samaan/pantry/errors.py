@@ -4,7 +4,7 @@ from samaan.core.errors import ConflictError, InvalidInputError
 
 class DuplicateIdError(ConflictError):
     def __init__(self) -> None:
-        super().__init__("This couldn't be saved. Please add it again.", code="duplicate_id")
+        super().__init__("This couldn't be saved. Try again.", code="id_conflict", field="id")
 
 
 class UnitConversionError(InvalidInputError):

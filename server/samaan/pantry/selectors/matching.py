@@ -94,6 +94,15 @@ class ItemIndex:
         if item.product_id is not None:
             self.item_by_product_id.setdefault(item.product_id, item)
 
+    def are_unrelated(self, first: CatalogProduct | None, second: CatalogProduct | None) -> bool:
+        """Return whether the catalog knows both products, and neither is a kind of the other."""
+        return (
+            first is not None
+            and second is not None
+            and first.id not in list_generic_product_ids(second, self.catalog_index)
+            and second.id not in list_generic_product_ids(first, self.catalog_index)
+        )
+
     def match_item(self, name: str, product_match: ProductMatch) -> ItemMatch | None:
         """Try a correction or equal name, the same product, a similar name, a generic product."""
         product = product_match.product
@@ -103,7 +112,9 @@ class ItemIndex:
             return ItemMatch(item, product_match.score)
         name_match = self.matcher.find_best_match(name)
         if name_match and name_match.score >= MATCH_THRESHOLD:
-            return ItemMatch(self.item_by_id[name_match.key], name_match.score)
+            item = self.item_by_id[name_match.key]
+            if not self.are_unrelated(product, item.product):
+                return ItemMatch(item, name_match.score)
         for generic_id in list_generic_product_ids(product, self.catalog_index):
             if item := self.item_by_product_id.get(generic_id):
                 return ItemMatch(item, product_match.score)

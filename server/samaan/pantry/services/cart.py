@@ -94,7 +94,7 @@ def create_cart_line(
     item_id: UUID | None = None,
 ) -> CartLine:
     """Return the new line, or the item's existing line after merging the new one into it."""
-    if existing_line := find_created_row(CartLine, change.household, id):
+    if existing_line := find_created_row(change, CartLine, id):
         return follow_merges(existing_line)
     item = get_item(change.household, item_id) if item_id else None
     line = CartLine(
@@ -164,7 +164,7 @@ def stock_cart_line(change: HouseholdChange, actor: Membership, *, id: UUID, ite
         raise ConflictError(f"{line.name} isn't ticked as bought.", code="line_not_bought")
     if line.item_id is not None:
         return
-    item = find_created_row(PantryItem, change.household, item_id) or create_empty_item(
+    item = find_created_row(change, PantryItem, item_id) or create_empty_item(
         change, id=item_id, name=line.name, category=line.category, unit=line.unit
     )
     line.item = require_active_item(item)

@@ -67,7 +67,7 @@ def create_item(
     change: HouseholdChange, actor: Membership, *, id: UUID, quantity: Decimal, **values: Any
 ) -> PantryItem:
     """Create an item from the fields of CreateItemSerializer; `quantity` is its first purchase."""
-    if existing_item := find_created_row(PantryItem, change.household, id):
+    if existing_item := find_created_row(change, PantryItem, id):
         return existing_item
     item = create_empty_item(change, id=id, **values)
     event = build_purchase_event(change, actor, item, quantity, StockEventSource.MANUAL)

@@ -7,20 +7,19 @@ from uuid import UUID
 
 from django.db.models import Model
 
-from samaan.households.models import Household
+from samaan.households.changes import HouseholdChange
 from samaan.pantry.errors import DuplicateIdError
 from samaan.pantry.models.items import GroceryRow
 
 AnyModel = TypeVar("AnyModel", bound=Model)
-AnyGroceryRow = TypeVar("AnyGroceryRow", bound=GroceryRow)
 
 
 def find_created_row(
-    model: type[AnyGroceryRow], household: Household, row_id: UUID
-) -> AnyGroceryRow | None:
+    change: HouseholdChange, model: type[AnyModel], row_id: UUID
+) -> AnyModel | None:
     """Return the row that an earlier attempt created; raise a 409 if it is another household's."""
     row = model._default_manager.filter(pk=row_id).first()
-    if row is not None and row.household_id != household.id:
+    if row is not None and row.serializable_value("household") != change.household.id:
         raise DuplicateIdError
     return row
 

@@ -48,6 +48,7 @@ def test_name_matches_the_households_own_item(owner, item_name, printed_name):
         ("Butter", "Peanut Butter 340 g"),
         ("Milk", "Milk Biscuits 100 g"),
         ("Milk", "Coconut Milk 200 ml"),
+        ("Salt", "Black Salt 100 g"),
         ("Potato", "Sweet Potato 500 g"),
         ("Onion", "Spring Onion 100 g"),
     ],
