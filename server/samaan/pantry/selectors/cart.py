@@ -22,7 +22,7 @@ def follow_merges(line: CartLine) -> CartLine:
 
 
 def get_surviving_line(household: Household, line_id: UUID) -> CartLine:
-    line = CartLine.objects.filter(household=household, pk=line_id).first()
+    line = CartLine.objects.select_related("item").filter(household=household, pk=line_id).first()
     if line is None:
         raise NotFoundError("This isn't in your cart.", code="line_not_found")
     return follow_merges(line)

@@ -9,12 +9,13 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from samaan.catalog.classification import ProductMatch
 from samaan.catalog.images import get_product_image_url
 from samaan.catalog.index import CatalogIndex, get_catalog_index
 from samaan.catalog.matching.matcher import MATCH_THRESHOLD, Candidate, Matcher
 from samaan.catalog.matching.tokens import normalize_name
 from samaan.catalog.models import CatalogProduct
-from samaan.catalog.selectors import ProductMatch, match_products
+from samaan.catalog.selectors import match_products
 from samaan.households.models import Household
 from samaan.pantry.choices import StockEventKind, StockEventSource
 from samaan.pantry.models import BillNameCorrection, PantryItem, StockEvent

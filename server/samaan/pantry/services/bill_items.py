@@ -3,9 +3,10 @@
 from collections.abc import Mapping
 from typing import Any
 
+from samaan.catalog.classification import ProductMatch
 from samaan.catalog.models import CatalogProduct
 from samaan.catalog.pack_size import parse_pack_size
-from samaan.catalog.selectors import ProductMatch, match_products
+from samaan.catalog.selectors import match_products
 from samaan.households.changes import HouseholdChange
 from samaan.pantry.models import BillNameCorrection, PantryItem
 from samaan.pantry.selectors.items import get_items_by_id, require_product

@@ -1,8 +1,6 @@
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import timedelta
-
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef
 
 from samaan.households.models import Household
 from samaan.pantry.choices import StockEventKind
@@ -33,15 +31,13 @@ def refresh_purchase_estimates(household: Household, items: Collection[PantryIte
     """Recompute the purchase figures of the stored `items` in memory, with one query."""
     if not items:
         return
-    recent_events = StockEvent.objects.filter(
-        item=OuterRef("pk"), kind=StockEventKind.PURCHASE, is_voided=False
-    ).order_by("-at", "-sort_index")[:MAX_PURCHASE_EVENT_COUNT]
-    item_by_id = {item.id: item for item in items}
-    rows = PantryItem.objects.filter(pk__in=item_by_id).values_list(
-        "id",
-        ArraySubquery(recent_events.values("at")),
-        ArraySubquery(recent_events.values("delta")),
+    events = StockEvent.objects.filter(kind=StockEventKind.PURCHASE, is_voided=False)
+    rows = events.order_by("-at", "-sort_index").values_list("item_id", "at", "delta")
+    first_query, *other_queries = (
+        rows.filter(item_id=item.id)[:MAX_PURCHASE_EVENT_COUNT] for item in items
     )
-    for item_id, instants, quantities in rows:
-        purchases = map(Purchase, map(household.get_local_date, instants), quantities)
-        set_purchase_estimate(item_by_id[item_id], sum_purchases_by_day(purchases))
+    purchases_by_item_id = defaultdict(list)
+    for item_id, at, quantity in first_query.union(*other_queries, all=True):
+        purchases_by_item_id[item_id].append(Purchase(household.get_local_date(at), quantity))
+    for item in items:
+        set_purchase_estimate(item, sum_purchases_by_day(purchases_by_item_id[item.id]))

@@ -18,8 +18,11 @@ def find_created_row(
     change: HouseholdChange, model: type[AnyModel], row_id: UUID
 ) -> AnyModel | None:
     """Return the row that an earlier attempt created; raise a 409 if it is another household's."""
-    row = model._default_manager.filter(pk=row_id).first()
-    if row is not None and row.serializable_value("household") != change.household.id:
+    rows = model._default_manager.filter(pk=row_id)
+    if not rows.exists():
+        return None
+    row = rows.filter(household=change.household).first()
+    if row is None:
         raise DuplicateIdError
     return row
 
