@@ -5,8 +5,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/lib/theme';
 import { CreditsScreen } from '@/screens/CreditsScreen';
+import { DeletedExpensesScreen } from '@/screens/DeletedExpensesScreen';
+import { ExpenseDetailScreen } from '@/screens/ExpenseDetailScreen';
+import { ExpenseFormScreen } from '@/screens/ExpenseFormScreen';
+import { ExpenseSearchScreen } from '@/screens/ExpenseSearchScreen';
 import { HouseholdScreen } from '@/screens/HouseholdScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { RecurringExpenseFormScreen } from '@/screens/RecurringExpenseFormScreen';
+import { RecurringExpensesScreen } from '@/screens/RecurringExpensesScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import { navigationRef } from './navigationRef';
@@ -35,6 +41,12 @@ export function HouseholdNavigator() {
         {/* Bill scanning */}
 
         {/* Expenses */}
+        <Stack.Screen name="DeletedExpenses" component={DeletedExpensesScreen} />
+        <Stack.Screen name="ExpenseDetail" component={ExpenseDetailScreen} />
+        <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+        <Stack.Screen name="ExpenseSearch" component={ExpenseSearchScreen} />
+        <Stack.Screen name="RecurringExpenseForm" component={RecurringExpenseFormScreen} />
+        <Stack.Screen name="RecurringExpenses" component={RecurringExpensesScreen} />
 
         {/* Balances and trips */}
 

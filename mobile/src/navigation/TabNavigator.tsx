@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { BillsScreen } from '@/screens/BillsScreen';
 import { MoreScreen } from '@/screens/MoreScreen';
 import { PantryScreen } from '@/screens/PantryScreen';
 
@@ -15,6 +16,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Pantry" component={PantryScreen} />
+      <Tab.Screen name="Bills" component={BillsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

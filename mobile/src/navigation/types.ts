@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { RecurringExpense } from '@/api/generated';
+
 export type TabParamList = {
   Pantry: undefined;
   Cart: undefined;
@@ -31,6 +33,8 @@ export type StackParamList = {
   DeletedExpenses: { tripId?: string } | undefined;
   ExpenseDetail: { expenseId: string };
   ExpenseForm: { expenseId?: string; tripId?: string; rejectedOperationId?: string } | undefined;
+  ExpenseSearch: undefined;
+  RecurringExpenseForm: { recurring?: RecurringExpense } | undefined;
   RecurringExpenses: undefined;
 
   // Balances and trips

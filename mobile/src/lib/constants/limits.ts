@@ -12,4 +12,5 @@ export const MAX_HOUSEHOLD_NAME_LENGTH = CreateHouseholdRequestSchema.properties
 export const MAX_ITEM_NAME_LENGTH = CreateItemRequestSchema.properties.name.maxLength;
 export const MAX_OPERATIONS_PER_REQUEST = SyncBatchRequestSchema.properties.operations.maxItems;
 export const MAX_QUANTITY = CreateItemRequestSchema.properties.quantity.maximum;
+export const MAX_STORE_LENGTH = CreateExpenseRequestSchema.properties.store.maxLength;
 export const MIN_AMOUNT_PAISE = CreateExpenseRequestSchema.properties.amountPaise.minimum;

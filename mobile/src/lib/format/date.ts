@@ -37,6 +37,11 @@ export function formatMonth(date: ConfigType): string {
   return dayjs(date).format('MMMM YYYY');
 }
 
+/** Formats as "January". */
+export function formatMonthName(date: ConfigType): string {
+  return dayjs(date).format('MMMM');
+}
+
 /** Formats as "9:32 am". */
 export function formatTime(instant: ConfigType): string {
   return dayjs(instant).format('h:mm a');

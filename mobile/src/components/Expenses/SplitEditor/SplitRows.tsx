@@ -1,19 +1,15 @@
 import keyBy from 'lodash/keyBy';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PersonToggleGrid } from '@/components/Expenses/PersonToggle';
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
-import { FieldError } from '@/components/Shared/Field';
 import { Row } from '@/components/Shared/Row';
 import { previewSplit, type SplitDraft, type SplitEntry } from '@/lib/domain/splitDraft';
 import { formatMoney } from '@/lib/format/money';
 import { usePeople } from '@/lib/hooks/usePeople';
 
-import { describeSplitProblem } from './describeSplitProblem';
 import { ShareInput } from './ShareInput';
-import { SplitProgress } from './SplitProgress';
 
 export interface SplitRowsProps {
   amountPaise: number;
@@ -21,7 +17,7 @@ export interface SplitRowsProps {
   onChange: (draft: SplitDraft) => void;
 }
 
-/** The controls of the draft's current mode, with the reason when it cannot be saved. */
+/** The controls of the draft's current mode. Render SplitStatus above the Save button. */
 export function SplitRows({ amountPaise, value, onChange }: SplitRowsProps) {
   const { t } = useTranslation();
   const { getPerson } = usePeople();
@@ -51,15 +47,12 @@ export function SplitRows({ amountPaise, value, onChange }: SplitRowsProps) {
 
   if (mode === 'equal') {
     return (
-      <View>
-        <PersonToggleGrid
-          people={entries.map((entry) => getPerson(entry.participantId))}
-          selectedIds={Object.keys(shareById)}
-          getCaption={(person) => describeShare(person.id)}
-          onChange={setIncludedIds}
-        />
-        <FieldError message={describeSplitProblem(mode, preview)} />
-      </View>
+      <PersonToggleGrid
+        people={entries.map((entry) => getPerson(entry.participantId))}
+        selectedIds={Object.keys(shareById)}
+        getCaption={(person) => describeShare(person.id)}
+        onChange={setIncludedIds}
+      />
     );
   }
 
@@ -85,7 +78,6 @@ export function SplitRows({ amountPaise, value, onChange }: SplitRowsProps) {
           />
         );
       })}
-      <SplitProgress mode={mode} amountPaise={amountPaise} preview={preview} />
     </RowCard>
   );
 }

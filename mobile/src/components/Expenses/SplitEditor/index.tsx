@@ -17,7 +17,7 @@ export function SplitEditor({ amountPaise, value, onChange }: SplitRowsProps) {
   return (
     <Stack>
       <Segmented
-        label={t('expenses.split.label')}
+        label={t('expenses.fields.split')}
         options={modeOptions}
         value={value.mode}
         onChange={(mode) => onChange({ ...value, mode })}

@@ -5,35 +5,37 @@ import { AppText } from '@/components/Shared/AppText';
 import { FieldError } from '@/components/Shared/Field';
 import { ProgressBar } from '@/components/Shared/ProgressBar';
 import { Inline } from '@/components/Shared/Stack';
-import { type SplitPreview, TOTAL_BASIS_POINTS } from '@/lib/domain/splitDraft';
+import { previewSplit, type SplitDraft, TOTAL_BASIS_POINTS } from '@/lib/domain/splitDraft';
 import { formatMoney } from '@/lib/format/money';
 import { formatBasisPoints } from '@/lib/format/percent';
 import { SPACING, useTheme } from '@/lib/theme';
 
 import { describeSplitProblem } from './describeSplitProblem';
 
-interface SplitProgressProps {
-  mode: 'exact' | 'percent';
-  amountPaise: number;
-  preview: SplitPreview;
-}
-
-/** How much of the amount, or of 100 percent, has been assigned. */
-export function SplitProgress({ mode, amountPaise, preview }: SplitProgressProps) {
+/**
+ * How much of a split is assigned, and why it cannot be saved. It belongs in the footer above Save,
+ * where neither the keyboard nor a long list of people hides it.
+ */
+export function SplitStatus({ amountPaise, draft }: { amountPaise: number; draft: SplitDraft }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const total = mode === 'exact' ? amountPaise : TOTAL_BASIS_POINTS;
-  const formatValue = mode === 'exact' ? formatMoney : formatBasisPoints;
-  const assigned = total - preview.remaining;
+  const preview = previewSplit(amountPaise, draft);
+  const reason = <FieldError message={describeSplitProblem(draft.mode, preview)} />;
+  if (draft.mode === 'equal') {
+    return reason;
+  }
 
+  const total = draft.mode === 'exact' ? amountPaise : TOTAL_BASIS_POINTS;
+  const formatValue = draft.mode === 'exact' ? formatMoney : formatBasisPoints;
+  const assigned = total - preview.remaining;
   return (
-    <View style={styles.progress}>
+    <View style={styles.status}>
       <ProgressBar
         fraction={total > 0 ? assigned / total : 0}
         hexColor={preview.problem ? colors.danger : colors.success}
       />
       <Inline style={styles.captions}>
-        <FieldError message={describeSplitProblem(mode, preview)} />
+        {reason}
         <AppText variant="detail" color="secondary" style={styles.assigned}>
           {t('expenses.split.assigned', {
             assigned: formatValue(assigned),
@@ -46,7 +48,7 @@ export function SplitProgress({ mode, amountPaise, preview }: SplitProgressProps
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  status: { gap: 2, paddingHorizontal: SPACING.xs },
   captions: { flexWrap: 'wrap', rowGap: 0 },
   assigned: { marginTop: 6, marginLeft: 'auto' },
 });

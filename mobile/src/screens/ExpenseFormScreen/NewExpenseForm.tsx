@@ -1,0 +1,46 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DuplicateBillSheet } from '@/components/Expenses/DuplicateBillSheet';
+import { SaveFooter } from '@/components/Expenses/TermsForm/SaveFooter';
+import { DiscardSheet } from '@/components/Shared/DiscardGuard';
+import { CloseButton, Header } from '@/components/Shared/Header';
+import { Screen, ScrollBody } from '@/components/Shared/Screen';
+
+import { ExpenseFields } from './ExpenseFields';
+import { RejectionNotice } from './RejectionNotice';
+import { type NewExpenseParams, useNewExpenseController } from './useNewExpenseController';
+
+export function NewExpenseForm(params: NewExpenseParams) {
+  const { t } = useTranslation();
+  const { form, trip, people, rejected, ...controller } = useNewExpenseController(params);
+  const title = trip ? t('expenses.form.tripTitle', { name: trip.name }) : t('expenses.add.manual');
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<Header title={title} leading={<CloseButton />} />}
+        footer={
+          <SaveFooter
+            allowedPeople={people}
+            isSaving={controller.isSaving}
+            onSave={controller.submitForm}
+          />
+        }
+      >
+        <ScrollBody isForm>
+          {rejected && (
+            <RejectionNotice
+              {...rejected}
+              addsToPantry={controller.addsToPantry}
+              onChangeAddsToPantry={controller.setAddsToPantry}
+            />
+          )}
+          <ExpenseFields people={people} isMoneyShared={controller.isMoneyShared} />
+        </ScrollBody>
+        <DuplicateBillSheet warning={controller.duplicateWarning} />
+        <DiscardSheet guard={controller.discardGuard} />
+      </Screen>
+    </FormProvider>
+  );
+}
