@@ -65,11 +65,19 @@ def find_header(text: str, delimiter: str) -> Header | None:
     return None
 
 
+def find_fixed_column_indexes(header: Header) -> list[int]:
+    """Locate English headers by name, and localised ones by Splitwise's column order."""
+    labels = [cell.casefold() for cell in header.cells]
+    if set(FIXED_HEADERS).issubset(labels):
+        return [labels.index(label) for label in FIXED_HEADERS]
+    return list(range(FIXED_COLUMN_COUNT))
+
+
 def choose_header(text: str) -> Header:
     candidates = filter(None, (find_header(text, delimiter) for delimiter in DELIMITERS))
     header = min(candidates, key=lambda candidate: candidate.row_number, default=None)
     # A digit in the date column means that the row is data and the header is missing.
-    if header is None or has_digit(header.cells[0]):
+    if header is None or has_digit(header.cells[find_fixed_column_indexes(header)[0]]):
         raise InvalidFileError(
             "This doesn't look like a Splitwise export. It needs the columns Date, Description, "
             "Category, Cost and Currency, then one for each person."
@@ -90,14 +98,6 @@ def read_body_rows(text: str, header: Header) -> Iterator[NumberedCells]:
         if any(cells[column_count:]):
             raise InvalidRowError(number, "it has more columns than the header.")
         yield number, cells[:column_count] + [""] * (column_count - len(cells))
-
-
-def find_fixed_column_indexes(header: Header) -> list[int]:
-    """Locate English headers by name, and localised ones by Splitwise's column order."""
-    labels = [cell.casefold() for cell in header.cells]
-    if set(FIXED_HEADERS).issubset(labels):
-        return [labels.index(label) for label in FIXED_HEADERS]
-    return list(range(FIXED_COLUMN_COUNT))
 
 
 def build_table(header: Header, rows: list[NumberedCells]) -> Table:
