@@ -90,12 +90,22 @@ def infer_image_key(index: CatalogIndex, category: str, matches: list[Match[UUID
     return get_category_image_key(category)
 
 
+def select_accepted_match(index: CatalogIndex, matches: list[Match[UUID]]) -> Match[UUID] | None:
+    """Return the best match at or above the threshold, or a brand of it that also qualifies."""
+    accepted_matches = [match for match in matches if match.score >= MATCH_THRESHOLD]
+    for match in accepted_matches:
+        product = index.product_by_id[match.key]
+        if product.brand and product.generic_product_id == matches[0].key:
+            return match
+    return next(iter(accepted_matches), None)
+
+
 def match_product(index: CatalogIndex, name: str) -> ProductMatch:
     terms = index.matcher.parser.parse_terms(name)
     matches = find_nearest_products(index, terms)
+    if match := select_accepted_match(index, matches):
+        product = index.product_by_id[match.key]
+        return ProductMatch(product, match.score, product.category, product.image_key)
     score = matches[0].score if matches else 0.0
-    if score >= MATCH_THRESHOLD:
-        product = index.product_by_id[matches[0].key]
-        return ProductMatch(product, score, product.category, product.image_key)
     category = infer_category(index, terms, matches)
     return ProductMatch(None, score, category, infer_image_key(index, category, matches))

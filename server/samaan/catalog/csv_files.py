@@ -9,6 +9,7 @@ from typing import TypeVar
 Record = TypeVar("Record")
 Row = dict[str, str]
 
+DELIMITERS = ",;\t"
 MAX_REPORTED_ERRORS = 20
 
 
@@ -38,14 +39,16 @@ def read_records(
     path: Path, columns: Collection[str], parse_row: Callable[[Row], Record]
 ) -> list[Record]:
     """Return `parse_row` of each row, or raise DataFileError with the ValueErrors it raised."""
-    reader = csv.reader(io.StringIO(read_text(path)), strict=True, skipinitialspace=True)
+    text = read_text(path)
+    delimiter = max(DELIMITERS, key=text.lstrip().partition("\n")[0].count)
+    reader = csv.reader(io.StringIO(text), delimiter=delimiter, strict=True, skipinitialspace=True)
     rows = (cells for cells in reader if "".join(cells).strip())
     records, errors = [], []
     try:
-        header = [cell.strip().lower() for cell in next(rows, [])]
+        header = ["_".join(cell.lower().split()) for cell in next(rows, [])]
         if invalid_columns := [column for column in columns if header.count(column) != 1]:
             raise DataFileError(
-                f"{path}:{reader.line_num or 1}: the header must be comma-separated and have "
+                f"{path}:{reader.line_num or 1}: the first row must be a header with "
                 f"each of these columns once: {', '.join(invalid_columns)}"
             )
         for cells in rows:
