@@ -46,7 +46,7 @@ def is_plausible_category(category: str, brand_category: str) -> bool:
     if brand_category in NON_FOOD_CATEGORIES:
         return category in NON_FOOD_CATEGORIES
     if category == Category.SPICES:
-        return brand_category != Category.BEVERAGES
+        return brand_category not in (Category.BEVERAGES, Category.SNACKS)
     return category != Category.PRODUCE or brand_category == Category.PRODUCE
 
 

@@ -73,7 +73,12 @@ class Matcher(Generic[Key]):
         name = IndexedName(
             profile,
             {token: WEIGHT_BY_ROLE[role] / total_weight for token, role in role_by_token.items()},
-            frozenset(token for token, role in role_by_token.items() if role != Role.DESCRIPTOR),
+            frozenset(
+                token
+                for token, role in role_by_token.items()
+                # One character weighs little, but it tells Parle-G from Parle.
+                if role != Role.DESCRIPTOR or len(token) == 1
+            ),
             is_alias,
         )
         for token in role_by_token:

@@ -26,6 +26,8 @@ WEIGHT_BY_ROLE = {
 DECISIVE_ROLES = frozenset({Role.FLAVOURED_FORM, Role.PREPARED_FORM})
 FORM_ROLES = DECISIVE_ROLES | {Role.BASIC_FORM}
 NOUN_ROLES = FORM_ROLES | {Role.NOUN}
+# Forms that name no product without an ingredient, which follows in "Powder - Chilli".
+DEPENDENT_FORMS = frozenset({"flour", "masala", "mix", "oil", "paste", "powder", "premix"})
 
 
 class Position(Enum):
@@ -67,12 +69,16 @@ def find_head_index(terms: list[Term]) -> int | None:
 def assign_positions(segments: list[list[Term]]) -> None:
     """The first segment with a noun has the head, the next is the subtitle, the rest remarks."""
     for segment_index, terms in enumerate(segments):
-        if (head_index := find_head_index(terms)) is not None:
-            set_position([terms[head_index]], Position.HEAD)
-            set_position(terms[head_index + 1 :], Position.AFTER_HEAD)
-            for offset, later_terms in enumerate(segments[segment_index + 1 :]):
-                set_position(later_terms, Position.REMARK if offset else Position.SUBTITLE)
-            return
+        head_index = find_head_index(terms)
+        if head_index is None:
+            continue
+        set_position([terms[head_index]], Position.HEAD)
+        set_position(terms[head_index + 1 :], Position.AFTER_HEAD)
+        later_segments = segments[segment_index + 1 :]
+        if not {term.token for term in terms if term.role in NOUN_ROLES} <= DEPENDENT_FORMS:
+            set_position(chain.from_iterable(later_segments[:1]), Position.SUBTITLE)
+        set_position(chain.from_iterable(later_segments[1:]), Position.REMARK)
+        return
 
 
 class QueryParser:

@@ -5,14 +5,20 @@ from dataclasses import dataclass
 
 from samaan.catalog.matching.completion import PREFIX_SIMILARITY
 from samaan.catalog.matching.lexicon import Role
-from samaan.catalog.matching.query import DECISIVE_ROLES, FORM_ROLES, Position, Term
+from samaan.catalog.matching.query import (
+    DECISIVE_ROLES,
+    DEPENDENT_FORMS,
+    FORM_ROLES,
+    Position,
+    Term,
+)
 
 # Below the match threshold, so that one conflict or one missing word prevents a match.
 CONFLICT_FACTOR = 0.75
 UNMATCHED_BRAND_FACTOR = 0.1
 FLAVOUR_FACTOR = 0.4
 SYNONYM_FACTOR = 0.93
-WORD_ORDER_FACTOR = 0.99
+WORD_ORDER_FACTOR = 0.997
 SEARCH_ALIAS_FACTOR = 0.95
 SEARCH_ALIAS_PREFIX_FACTOR = 0.88
 SEARCH_SYNONYM_SIMILARITY = 0.6
@@ -54,7 +60,9 @@ def is_conflict(term: Term, name: IndexedName) -> bool:
     if name.required_tokens <= BROAD_NOUNS:
         return True
     if profile.has_flavours:
-        return term.role in DECISIVE_ROLES
+        # Masala noodles are noodles, but noodles masala is not.
+        is_derivative = term.position is Position.AFTER_HEAD and term.token in DEPENDENT_FORMS
+        return is_derivative or term.role in DECISIVE_ROLES
     if term.role is Role.UNKNOWN:
         # It may be the real head noun, as in "onion chopper".
         return term.position is Position.AFTER_HEAD and not profile.has_brand

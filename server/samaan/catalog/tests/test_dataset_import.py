@@ -69,7 +69,7 @@ def test_changed_photo_gets_a_new_url(imported_dataset, dataset_directory):
 
 def test_spreadsheet_export_is_read_like_a_plain_file(dataset_directory):
     content = (
-        "\ufeffName, Barcode,Brand,Pack_Size,Source_Category\r\n\r\nGhee, 9520000000035,,,\r\n"
+        "\ufeffName; Barcode;Brand;Pack size;Source category\r\n\r\nGhee; 9520000000035;;;\r\n"
     )
     (dataset_directory / "barcodes.csv").write_bytes(content.encode())
 

@@ -28,6 +28,7 @@ def match_item(name, item_names):
         ("Rice Flour", "Rice"),
         ("Sweet Potato", "Potato"),
         ("Onion Slicer", "Onion"),
+        ("Vitamin C", "Vitamin D"),
         ("Nandini Butter", "Amul Butter"),
     ],
 )

@@ -26,7 +26,8 @@ def test_bill_line_matches_its_product(name, expected_slug):
 
 
 @pytest.mark.parametrize(
-    "name", ["Delivery charge", "Butter Naan", "Argan Oil", "Tropicana Guava", ""]
+    "name",
+    ["Delivery charge", "Butter Naan", "Argan Oil", "Tropicana Guava", "Milkshake Powder", ""],
 )
 def test_line_without_a_catalog_product_stays_unmatched(name):
     [match] = match_products([name])
