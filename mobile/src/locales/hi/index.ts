@@ -1,15 +1,11 @@
 export { default as about } from './about.json';
 export { default as common } from './common.json';
+export { default as expenses } from './expenses.json';
 export { default as household } from './household.json';
 export { default as items } from './items.json';
-export { default as expenses } from './expenses.json';
 export { default as more } from './more.json';
 export { default as onboarding } from './onboarding.json';
 export { default as pantry } from './pantry.json';
-export { default as settings } from './settings.json';
-export { default as expenses } from './expenses.json';
-export { default as items } from './items.json';
-export { default as onboarding } from './onboarding.json';
-export { default as pantry } from './pantry.json';
 export { default as recurring } from './recurring.json';
+export { default as settings } from './settings.json';
 export { default as sync } from './sync.json';
