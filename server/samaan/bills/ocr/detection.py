@@ -1,4 +1,4 @@
-"""Finds text boxes: a coarse pass locates the text, a second sees it upright at a fixed size."""
+"""Finds text boxes. Small or tilted text gets a second pass: cropped, upright and enlarged."""
 
 import math
 
@@ -14,10 +14,17 @@ from samaan.bills.ocr.boxes import (
 )
 from samaan.bills.ocr.engines import get_detector
 
-COARSE_SHORT_SIDE = 640
-TARGET_TEXT_HEIGHT = 26
+FIRST_PASS_PIXELS = 550_000
+SECOND_PASS_MAX_PIXELS = 1_500_000
+# The pixel budgets are for this aspect ratio or less, and grow with a longer image.
+BUDGET_ASPECT_RATIO = 2.2
+# The first pass suffices for boxes at least this high in its view, tilted by at most this much.
+MIN_TEXT_HEIGHT = 21
+MAX_TILT_DEGREES = 6
+TARGET_TEXT_HEIGHT = 32
 MAX_SCALE = 2.5
-MARGIN_IN_TEXT_HEIGHTS = 3
+# The first pass may miss small text, so the second adds this fraction of the image around it.
+MARGIN_FRACTION = 0.08
 # The detector takes sides that are multiples of its stride.
 STRIDE = 32
 MAX_WIDTH = 1600
@@ -41,11 +48,15 @@ def detect_in_tiles(image: Pixels) -> Boxes:
     return np.concatenate(boxes_by_tile).astype(np.float32)
 
 
-def detect_in_region(image: Pixels, region: Boxes, angle: float, scale: float) -> Boxes:
-    """Detect within the bounds of `region`, rotated and scaled; return image coordinates."""
+def detect_in_region(
+    image: Pixels, region: Boxes, angle: float, max_scale: float, max_pixels: int
+) -> tuple[Boxes, float]:
+    """Return the boxes within the bounds of `region`, in image coordinates, and the scale used."""
     corners = transform_boxes(region, cv2.getRotationMatrix2D((0, 0), angle, 1)).reshape(-1, 2)
     origin, size = corners.min(axis=0), np.maximum(np.ptp(corners, axis=0), 1)
-    scale = min(scale, float(MAX_WIDTH / size[0]), float(MAX_HEIGHT / size[1]))
+    budget = max_pixels * max(1, max(image.shape) / min(image.shape) / BUDGET_ASPECT_RATIO)
+    limits = (math.sqrt(budget / size.prod()), MAX_WIDTH / size[0], MAX_HEIGHT / size[1])
+    scale = float(min(max_scale, *limits))
     matrix = cv2.getRotationMatrix2D((0, 0), angle, scale)
     matrix[:, 2] -= origin * scale
     width, height = (math.ceil(side * scale / STRIDE) * STRIDE for side in size)
@@ -54,18 +65,19 @@ def detect_in_region(image: Pixels, region: Boxes, angle: float, scale: float) -
     view = cv2.warpAffine(
         source, matrix, (width, height), flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE
     )
-    return transform_boxes(detect_in_tiles(view), cv2.invertAffineTransform(matrix))
+    return transform_boxes(detect_in_tiles(view), cv2.invertAffineTransform(matrix)), scale
 
 
 def detect_text_boxes(image: Pixels) -> Boxes:
-    height, width = image.shape[:2]
-    bounds = np.array([[[0, 0], [width, 0], [width, height], [0, height]]], dtype=np.float32)
-    coarse_scale = min(1, COARSE_SHORT_SIDE / min(width, height))
-    coarse_boxes = detect_in_region(image, bounds, 0, coarse_scale)
-    if len(coarse_boxes) == 0:
-        return coarse_boxes
-    text_height = measure_text_height(coarse_boxes)
-    margin = MARGIN_IN_TEXT_HEIGHTS * text_height * np.array([[-1, -1], [1, -1], [1, 1], [-1, 1]])
-    region = np.clip(coarse_boxes + margin, 0, (width, height))
-    scale = min(MAX_SCALE, TARGET_TEXT_HEIGHT / text_height)
-    return detect_in_region(image, region, measure_text_angle(coarse_boxes), scale)
+    size = np.array(image.shape[::-1], dtype=np.float32)
+    unit_square = np.array([[0, 0], [1, 0], [1, 1], [0, 1]], dtype=np.float32)
+    bounds = (unit_square * size)[None]
+    boxes, scale = detect_in_region(image, bounds, 0, MAX_SCALE, FIRST_PASS_PIXELS)
+    if len(boxes) == 0:
+        return boxes
+    text_height, angle = measure_text_height(boxes), measure_text_angle(boxes)
+    if text_height * scale >= MIN_TEXT_HEIGHT and abs(angle) <= MAX_TILT_DEGREES:
+        return boxes
+    region = np.clip(boxes + MARGIN_FRACTION * size * (2 * unit_square - 1), 0, size)
+    max_scale = min(MAX_SCALE, TARGET_TEXT_HEIGHT / text_height)
+    return detect_in_region(image, region, angle, max_scale, SECOND_PASS_MAX_PIXELS)[0]

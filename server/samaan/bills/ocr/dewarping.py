@@ -1,5 +1,7 @@
 """Maps the boxes of a tilted or curled page to coordinates in which its rows are horizontal."""
 
+from statistics import median
+
 import cv2
 import numpy as np
 
@@ -15,6 +17,11 @@ from samaan.bills.ocr.boxes import (
 # How far a box's slope is assumed to hold, in text heights along x and y.
 SLOPE_RADIUS = (8, 2.5)
 INTEGRATION_STEP_COUNT = 4
+ALIGNMENT_PASS_COUNT = 3
+# These three are in text heights. A horizontal gap counts as a vertical offset of gap / GAP_RATIO.
+MAX_ROW_OFFSET = 0.6
+COLUMN_RADIUS = 3.5
+GAP_RATIO = 30
 
 
 def rotate_upright(boxes: Boxes) -> Boxes:
@@ -34,6 +41,28 @@ def estimate_slopes(boxes: Boxes, points: Values) -> Values:
     return np.asarray((weights * slopes).sum(axis=1) / (weights.sum(axis=1) + 1e-3))
 
 
+def align_columns(boxes: Boxes, center_ys: Values) -> Values:
+    """Level each column of figures with its rows. Its boxes are too short to show a curl.
+
+    A box moves by the median offset that it and its column neighbours have from their rows, so one
+    that lies midway between two rows follows the others.
+    """
+    text_height = measure_text_height(boxes)
+    lefts, rights = boxes[:, :, 0].min(axis=1), boxes[:, :, 0].max(axis=1)
+    gaps = (lefts[:, None] - rights) / text_height
+    is_same_column = (gaps < -0.5) & (gaps.T < -0.5)
+    for _ in range(ALIGNMENT_PASS_COUNT):
+        offsets = (center_ys[:, None] - center_ys) / text_height
+        is_left_in_row = (gaps >= -0.5) & (lefts[:, None] > lefts) & (abs(offsets) < MAX_ROW_OFFSET)
+        distances = np.where(is_left_in_row, abs(offsets) + gaps / GAP_RATIO, np.inf)
+        row_offsets = offsets[np.arange(len(boxes)), distances.argmin(axis=1)]
+        has_row = is_left_in_row.any(axis=1)
+        voters = is_same_column & (abs(offsets) < COLUMN_RADIUS) & has_row & has_row[:, None]
+        shifts = [median(row_offsets[mask].tolist() or [0]) for mask in voters]
+        center_ys = center_ys - text_height * np.array(shifts)
+    return center_ys
+
+
 def flatten_boxes(boxes: Boxes) -> Boxes:
     """Move each box vertically to where its row crosses the middle of the page."""
     upright_boxes = rotate_upright(boxes)
@@ -44,5 +73,5 @@ def flatten_boxes(boxes: Boxes) -> Boxes:
         points[:, 0] += step_x / 2
         points[:, 1] += step_x * estimate_slopes(upright_boxes, points)
         points[:, 0] += step_x / 2
-    upright_boxes[:, :, 1] += (points[:, 1] - centers[:, 1])[:, None]
+    upright_boxes[:, :, 1] += (align_columns(upright_boxes, points[:, 1]) - centers[:, 1])[:, None]
     return upright_boxes

@@ -1,4 +1,4 @@
-"""One RapidOCR instance for each of its three bundled models. A model loads on first use."""
+"""One RapidOCR instance for each bundled model that we use. A model loads on first use."""
 
 from collections.abc import Callable
 from functools import cache
@@ -23,7 +23,7 @@ def create_engine(stage: str, thread_count: int, parameters: dict[str, Any]) -> 
     return RapidOCR(
         params={
             "Global.use_det": stage == "det",
-            "Global.use_cls": stage == "cls",
+            "Global.use_cls": False,
             "Global.use_rec": stage == "rec",
             "Global.use_preprocess_img": False,
             "Global.log_level": "error",
@@ -39,11 +39,6 @@ def get_detector() -> Engine:
     # The caller chooses the scale; limit_side_len would otherwise enlarge the image to 736 px.
     parameters = {"Det.limit_side_len": 32, "Det.thresh": 0.2, "Det.box_thresh": 0.35}
     return create_engine("det", settings.BILL_OCR_THREAD_COUNT, parameters)
-
-
-@cache
-def get_orientation_classifier() -> Engine:
-    return create_engine("cls", 1, {})
 
 
 @cache

@@ -1,10 +1,10 @@
 import numpy as np
 from PIL import Image
 
-from samaan.bills.ocr.boxes import measure_boxes
+from samaan.bills.ocr.boxes import Boxes, measure_boxes
 from samaan.bills.ocr.detection import detect_text_boxes
 from samaan.bills.ocr.dewarping import flatten_boxes
-from samaan.bills.ocr.recognition import is_upside_down, recognize_boxes
+from samaan.bills.ocr.recognition import RecognizedWord, calibrate_page, recognize_boxes
 from samaan.bills.parser.words import Page, Word
 
 # The detector pads its boxes; the text fills about this much of their height.
@@ -13,15 +13,7 @@ TEXT_HEIGHT_FRACTION = 0.75
 MAX_CONFIDENCE = 0.999
 
 
-def read_page_image(page_image: Image.Image) -> Page:
-    """Return the words of a grayscale image, positioned as on the flat, upright page."""
-    image = np.asarray(page_image)
-    boxes = detect_text_boxes(image)
-    if len(boxes) == 0:
-        return []
-    if is_upside_down(image, boxes):
-        boxes = np.roll(boxes, 2, axis=1)
-
+def position_words(boxes: Boxes, words_by_box: list[list[RecognizedWord]]) -> Page:
     centers = flatten_boxes(boxes).mean(axis=1).tolist()
     widths, heights = measure_boxes(boxes)
     return [
@@ -34,7 +26,17 @@ def read_page_image(page_image: Image.Image) -> Page:
             confidence=min(word.confidence, MAX_CONFIDENCE),
         )
         for words, (center_x, center_y), width, height in zip(
-            recognize_boxes(image, boxes), centers, widths.tolist(), heights.tolist(), strict=True
+            words_by_box, centers, widths.tolist(), heights.tolist(), strict=True
         )
         for word in words
     ]
+
+
+def read_page_image(page_image: Image.Image) -> Page:
+    """Return the words of a grayscale image, positioned as on the flat, upright page."""
+    image = np.asarray(page_image)
+    boxes = detect_text_boxes(image)
+    if len(boxes) == 0:
+        return []
+    boxes, width_factor = calibrate_page(image, boxes)
+    return position_words(boxes, recognize_boxes(image, boxes, width_factor))

@@ -1,18 +1,30 @@
 """Reads the words inside detected boxes."""
 
+import re
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from functools import partial
+from statistics import fmean, median
 
 import numpy as np
 from django.conf import settings
 
 from samaan.bills.ocr.boxes import Boxes, Pixels, Values, crop_box, measure_boxes
-from samaan.bills.ocr.engines import CROP_HEIGHT, get_orientation_classifier, get_recognizer
+from samaan.bills.ocr.engines import CROP_HEIGHT, get_recognizer
 
-ORIENTATION_SAMPLE_COUNT = 10
-# Recognition time is proportional to a crop's width, and the model reads condensed text well.
-WIDTH_FACTOR = 0.8
+SAMPLE_COUNT = 4
+SAMPLE_ASPECT_RATIO = 5
+# Upright print scores above this and upside-down print well below it.
+UPRIGHT_CONFIDENCE = 0.88
+# Recognition time is proportional to a crop's width, so each page's crops are scaled to the
+# fewest of the model's output columns for a character that it still reads well.
+COLUMNS_PER_CHARACTER = 1.9
+WIDTH_FACTOR_RANGE = (0.6, 1.15)
+# A number with a character below this confidence is read again from a wider crop.
+RETRY_CONFIDENCE = 0.9
+RETRY_WIDENING = 1.4
+NUMBER_PATTERN = re.compile(r"\D?\d[\d.,/-]{1,9}")
+MAX_CROP_WIDTH = 2400
 
 
 @dataclass(frozen=True)
@@ -24,35 +36,68 @@ class RecognizedWord:
     confidence: float
 
 
-def crop_text(image: Pixels, box: Values, width_factor: float) -> Pixels:
+@dataclass(frozen=True)
+class RecognizedText:
+    words: list[RecognizedWord]
+    confidence: float
+    columns_per_character: float
+
+
+def recognize_box(image: Pixels, box: Values, width_factor: float) -> RecognizedText:
     (width,), (height,) = measure_boxes(box[None])
-    crop_width = max(16, round(CROP_HEIGHT * width / height * width_factor))
-    return crop_box(image, box, crop_width, CROP_HEIGHT)
-
-
-def is_upside_down(image: Pixels, boxes: Boxes) -> bool:
-    widths, _ = measure_boxes(boxes)
-    widest_boxes = boxes[np.argsort(widths)[-ORIENTATION_SAMPLE_COUNT:]]
-    classifier = get_orientation_classifier()
-    votes = [classifier(crop_text(image, box, 1)).cls_res[0] for box in widest_boxes]
-    return bool(sum(score if label == "180" else -score for label, score in votes) > 0)
-
-
-def recognize_box(image: Pixels, box: Values) -> list[RecognizedWord]:
-    result = get_recognizer()(crop_text(image, box, WIDTH_FACTOR)).word_results[0]
-    return [
+    crop_width = int(np.clip(CROP_HEIGHT * width / height * width_factor, 16, MAX_CROP_WIDTH))
+    output = get_recognizer()(crop_box(image, box, crop_width, CROP_HEIGHT))
+    details = output.word_results[0]
+    column_count = details.line_txt_len
+    words = [
         RecognizedWord(
             text="".join(characters),
-            start=(columns[0] - 0.5) / result.line_txt_len,
-            end=(columns[-1] + 1.5) / result.line_txt_len,
+            start=(columns[0] - 0.5) / column_count,
+            end=(columns[-1] + 1.5) / column_count,
             confidence=min(confidences),
         )
         for characters, columns, confidences in zip(
-            result.words, result.word_cols, result.char_confs, strict=True
+            details.words, details.word_cols, details.char_confs, strict=True
         )
     ]
+    return RecognizedText(words, output.scores[0], column_count / max(1, len(output.txts[0])))
 
 
-def recognize_boxes(image: Pixels, boxes: Boxes) -> list[list[RecognizedWord]]:
+def recognize_with_retry(image: Pixels, box: Values, width_factor: float) -> RecognizedText:
+    text = recognize_box(image, box, width_factor)
+    numbers = [word for word in text.words if NUMBER_PATTERN.fullmatch(word.text)]
+    if all(number.confidence >= RETRY_CONFIDENCE for number in numbers):
+        return text
+    second_text = recognize_box(image, box, width_factor * RETRY_WIDENING)
+    return max(text, second_text, key=lambda each: each.confidence)
+
+
+def map_boxes(recognize: Callable[[Values], RecognizedText], boxes: Boxes) -> list[RecognizedText]:
     with ThreadPoolExecutor(settings.BILL_OCR_THREAD_COUNT) as executor:
-        return list(executor.map(partial(recognize_box, image), boxes))
+        return list(executor.map(recognize, boxes))
+
+
+def read_sample(image: Pixels, boxes: Boxes) -> tuple[float, float]:
+    """Return the mean confidence of a few typical boxes, and the width factor that suits them."""
+    widths, heights = measure_boxes(boxes)
+    sample = boxes[np.argsort(abs(widths / heights - SAMPLE_ASPECT_RATIO))[:SAMPLE_COUNT]]
+    texts = map_boxes(lambda box: recognize_box(image, box, 1), sample)
+    columns = max(1, median(text.columns_per_character for text in texts))
+    width_factor = float(np.clip(COLUMNS_PER_CHARACTER / columns, *WIDTH_FACTOR_RANGE))
+    return fmean(text.confidence for text in texts), width_factor
+
+
+def calibrate_page(image: Pixels, boxes: Boxes) -> tuple[Boxes, float]:
+    """Return the boxes, turned by 180° if the page is upside down, and their width factor."""
+    confidence, width_factor = read_sample(image, boxes)
+    if confidence < UPRIGHT_CONFIDENCE:
+        turned_boxes = np.roll(boxes, 2, axis=1)
+        turned_confidence, turned_width_factor = read_sample(image, turned_boxes)
+        if turned_confidence > confidence:
+            return turned_boxes, turned_width_factor
+    return boxes, width_factor
+
+
+def recognize_boxes(image: Pixels, boxes: Boxes, width_factor: float) -> list[list[RecognizedWord]]:
+    texts = map_boxes(lambda box: recognize_with_retry(image, box, width_factor), boxes)
+    return [text.words for text in texts]

@@ -33,19 +33,22 @@ YEARLESS_PATTERNS = [
     re.compile(pattern, re.IGNORECASE | re.ASCII)
     for pattern in (rf"\b{DAY} {MONTH}", rf"\b{MONTH} {DAY}\b")
 ]
-SCORE_BY_CONTEXT = {
-    compile_phrases([r"(invoice|bill|order|receipt|statement|issue|payment) ?(date|dt)"]): 2,
-    compile_phrases(["dated?", "dt", "placed", "ordered", "delivered", "paid on"]): 2,
-    compile_phrases([r"(bill|invoice|inv) ?no"]): 1,
+SCORE_BY_LABEL = {
+    compile_phrases(
+        "(invoice|bill|receipt|statement|issue) ?(date|dt), date of (invoice|issue)"
+    ): 3,
+    compile_phrases("dated?, dt, placed, ordered, delivered, paid on"): 2,
 }
+# A time or the bill's number on the same row.
+ROW_EVIDENCE_PATTERN = re.compile(r"\d:\d\d|(bill|invoice|inv) ?no", re.IGNORECASE)
 OTHER_DATE_PATTERN = compile_phrases(
     r"""due, exp, expiry, valid, before, after, till, upto, period, duration, from, to,
     [vw]\.?e\.?f, (dis)?connection, previous, last, mfg, pkd, reading, printed"""
 )
 OTHER_DATE_PENALTY = 5
-TIME_PATTERN = re.compile(r"\d:\d\d")
 # The label of a date lies within this many characters before it.
 LABEL_LENGTH = 22
+MAX_ROW_LENGTH = 200
 MIN_YEAR = 2005
 
 
@@ -73,9 +76,8 @@ def parse_date(match: re.Match[str], today: date) -> date | None:
 
 def score_context(match: re.Match[str]) -> int:
     label = match.string[max(0, match.start() - LABEL_LENGTH) : match.start()]
-    context = match.string[max(0, match.start() - 2 * LABEL_LENGTH) : match.end() + LABEL_LENGTH]
-    score = sum(score for pattern, score in SCORE_BY_CONTEXT.items() if pattern.search(context))
-    score += bool(TIME_PATTERN.search(context))
+    score = sum(score for pattern, score in SCORE_BY_LABEL.items() if pattern.search(label))
+    score += bool(ROW_EVIDENCE_PATTERN.search(match.string[:MAX_ROW_LENGTH]))
     return score - OTHER_DATE_PENALTY * bool(OTHER_DATE_PATTERN.search(label))
 
 
@@ -89,9 +91,12 @@ def list_scored_dates(
                     yield parsed_date, score_context(match)
 
 
+def has_date(row: Row) -> bool:
+    return any(pattern.search(row.text) for pattern in DATE_PATTERNS)
+
+
 def find_date(rows: list[Row], today: date) -> date | None:
-    has_year = any(pattern.search(row.text) for row in rows for pattern in DATE_PATTERNS)
-    patterns = DATE_PATTERNS if has_year else YEARLESS_PATTERNS
+    patterns = DATE_PATTERNS if any(has_date(row) for row in rows) else YEARLESS_PATTERNS
     scored_dates = list(list_scored_dates(rows, patterns, today))
     counts = Counter(candidate for candidate, _ in scored_dates)
     best = max(scored_dates, key=lambda pair: (pair[1], counts[pair[0]]), default=None)

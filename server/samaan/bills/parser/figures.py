@@ -101,7 +101,8 @@ def split_merged_prices(amount: Number) -> list[int]:
 
 def read_figures(item: Item, header: Header | None) -> Figures:
     amount = item.amount
-    words = [word for word in item.priced_row.figures[-MAX_FIGURE_COUNT:] if word != amount.word]
+    words = [word for row in item.rows for word in row.figures if word != amount.word]
+    words = words[-MAX_FIGURE_COUNT:]
     numbers = [number for word in words if (number := parse_number(word))]
     if header:
         prefix = [word for row in item.rows for word in row.prefix][:MAX_FIGURE_COUNT]

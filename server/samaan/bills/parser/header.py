@@ -63,10 +63,16 @@ class Header:
 
     @property
     def figures_left(self) -> float:
-        """The left edge of the first column after the name."""
-        name_right = min((word.right for word in self.get_titles(Column.NAME)), default=-math.inf)
+        """The left edge of the first column after the name, if the name has a column of its own."""
+        names = self.get_titles(Column.NAME)
+        if not names:
+            return -math.inf
+        name = min(names, key=lambda word: word.right)
+        figure_titles = self.get_titles(Column.QUANTITY, Column.RATE)
+        if any(word.left < name.center_x < word.right for word in figure_titles):
+            return -math.inf
         lefts = (word.left for column, word in self.titles if column != Column.NAME)
-        return min((left for left in lefts if left >= name_right), default=name_right)
+        return min((left for left in lefts if left >= name.center_x), default=-math.inf)
 
 
 def read_titles(row: Row) -> list[tuple[Column, Word]]:

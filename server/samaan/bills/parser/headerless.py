@@ -1,14 +1,23 @@
 """Finds the item list of a bill without column titles: a screenshot, slip or message."""
 
 from dataclasses import replace
+from itertools import pairwise
 from statistics import median
 
-from samaan.bills.parser.dates import DATE_PATTERNS
+from samaan.bills.parser.dates import has_date
+from samaan.bills.parser.knowledge import compile_phrases
 from samaan.bills.parser.table_rows import TableRow
 
 # Both distances are in text heights.
 MAX_PRICE_INDENT = 4
-MAX_STACKED_PRICE_PITCH = 2.6
+MAX_STACKED_PRICE_PITCH = 2.2
+LIST_TITLE_PATTERN = compile_phrases(
+    r"items? in (this |your )?(order|cart), ^items? (details|ordered)$, ^your (order|items)$"
+)
+PREAMBLE_PATTERN = compile_phrases(
+    r"""invoice, receipt, bill, order, memo, estimate, gstin, fssai, cashier, phone, tel, table,
+    token, delivered, arrived, namaste, \d+ items?"""
+)
 
 
 def keep_aligned_prices(rows: list[TableRow]) -> list[TableRow]:
@@ -26,33 +35,45 @@ def keep_aligned_prices(rows: list[TableRow]) -> list[TableRow]:
     ]
 
 
+def is_stacked_pair(upper: TableRow, lower: TableRow) -> bool:
+    if len(upper.figures) != 1 or len(lower.figures) != 1:
+        return False
+    pitch = lower.figures[0].center_y - upper.figures[0].center_y
+    return pitch < MAX_STACKED_PRICE_PITCH * upper.row.height and not (
+        upper.has_name and lower.has_name
+    )
+
+
 def merge_stacked_prices(rows: list[TableRow]) -> list[TableRow]:
-    """An app may show the struck-out MRP above or below the price; the lower one was paid."""
-    merged_rows: list[TableRow] = []
-    upper_index = None
-    for row in rows:
-        upper = None if upper_index is None else merged_rows[upper_index]
-        if (
-            upper
-            and upper.amount
-            and row.amount
-            and len(row.figures) == len(upper.figures) == 1
-            and not (upper.has_name and row.has_name)
-            and row.amount.word.center_y - upper.amount.word.center_y
-            < MAX_STACKED_PRICE_PITCH * upper.row.height
-            and upper_index == len(merged_rows) - 1
-        ):
-            price, mrp = sorted([upper.amount, row.amount], key=lambda amount: amount.value)
-            merged_rows[-1] = replace(upper, figures=[mrp.word, price.word], amount=price)
-            merged_rows.append(replace(row, figures=[], amount=None))
-        else:
-            upper_index = len(merged_rows) if row.amount else upper_index
-            merged_rows.append(row)
-    return merged_rows
+    """An app may show the struck-out MRP above or below the price. The smaller was paid."""
+    merged_rows = list(rows)
+    for upper_index, lower_index in pairwise(i for i, row in enumerate(rows) if row.amount):
+        upper, lower = merged_rows[upper_index], merged_rows[lower_index]
+        if upper.amount and lower.amount and is_stacked_pair(upper, lower):
+            price, mrp = sorted([upper.amount, lower.amount], key=lambda amount: amount.value)
+            merged_rows[upper_index] = replace(upper, figures=[mrp.word, price.word], amount=price)
+            merged_rows[lower_index] = replace(lower, figures=[], amount=None)
+    return [row for row in merged_rows if row.name_words or row.figures]
 
 
-def select_list_rows(rows: list[TableRow]) -> list[TableRow]:
-    undated_rows = [
-        row for row in rows if not any(pattern.search(row.row.text) for pattern in DATE_PATTERNS)
-    ]
-    return merge_stacked_prices(keep_aligned_prices(undated_rows))
+def select_prices(rows: list[TableRow]) -> list[TableRow]:
+    return merge_stacked_prices(keep_aligned_prices([row for row in rows if not has_date(row.row)]))
+
+
+def find_list_start(rows: list[TableRow]) -> int:
+    """Return the index after the list's title, or else after the bill's date and numbers."""
+    for index, row in enumerate(rows):
+        if LIST_TITLE_PATTERN.search(row.row.text):
+            return index + 1
+    amounts = {index: row.amount for index, row in enumerate(rows) if row.amount and not row.label}
+    money_indexes = [index for index, amount in amounts.items() if amount.is_money]
+    priced_indexes = money_indexes if 2 * len(money_indexes) >= len(amounts) else list(amounts)
+    first_index = next((index for index in priced_indexes if not has_date(rows[index].row)), 0)
+    return max(
+        (
+            index + 1
+            for index, row in enumerate(rows[:first_index])
+            if has_date(row.row) or PREAMBLE_PATTERN.search(row.row.text)
+        ),
+        default=0,
+    )

@@ -1,10 +1,8 @@
 """Attaches the rows of wrapped names to the priced row that they belong to."""
 
-import re
 from dataclasses import dataclass, field
 from itertools import pairwise
 
-from samaan.bills.parser.labels import Label
 from samaan.bills.parser.numbers import Number
 from samaan.bills.parser.table_rows import TableRow
 
@@ -15,11 +13,6 @@ NAMELESS_PENALTY = 3
 # Text farther than this many text heights from an item's nearest row is not part of it.
 MAX_ROW_PITCH = 3.2
 MAX_WRAPPED_ROW_COUNT = 12
-SECTION_TITLE_PATTERN = re.compile(
-    r"[=*<-]{2}.*|\W*((non.?)?foods?( items)?|beverages?|liquor|dine.?in|take.?away)\W*"
-    r"|.*\bitems? in (this )?order.*|(bill|order|item) (details|summary)",
-    re.IGNORECASE,
-)
 
 
 @dataclass
@@ -66,12 +59,6 @@ def choose_boundary(upper: Item, rows: list[TableRow], lower: Item, expected_ind
     return max(range(len(rows) + 1), key=score_boundary)
 
 
-def is_name_row(row: TableRow) -> bool:
-    is_annotation = row.label in {Label.NOTE, Label.TAX, Label.DISCOUNT}
-    is_section_title = SECTION_TITLE_PATTERN.fullmatch(row.row.text)
-    return bool(row.name_words) and not is_annotation and not is_section_title
-
-
 def group_items(rows: list[TableRow]) -> list[Item]:
     items: list[Item] = []
     # gaps[index] holds the unpriced rows before items[index]; the last, those after all items.
@@ -80,7 +67,7 @@ def group_items(rows: list[TableRow]) -> list[Item]:
         if row.amount:
             items.append(Item(row, row.amount))
             gaps.append([])
-        elif is_name_row(row):
+        else:
             gaps[-1].append(row)
     if not items:
         return []

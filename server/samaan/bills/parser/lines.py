@@ -25,7 +25,9 @@ class DraftLine:
 
 
 def build_line(item: Item, header: Header | None) -> DraftLine:
-    name, count_in_name = split_count(clean_name(" ".join(row.name for row in item.rows)))
+    name, count_in_name = split_count(
+        clean_name(" ".join(row.name for row in item.rows)), has_header=header is not None
+    )
     figures = read_figures(item, header)
     label = classify_label(name)
     is_discount = label == Label.DISCOUNT or item.amount.is_negative

@@ -3,6 +3,7 @@
 import re
 
 from samaan.bills.limits import MAX_NAME_LENGTH
+from samaan.catalog.pack_size import UNIT
 
 CODE_PATTERN = re.compile(
     r"""
@@ -21,6 +22,10 @@ COUNT_PATTERNS = [
         r"(?<=[a-z)]) (\d{1,3}) ?units?$",
     )
 ]
+# "2 bread" in a list without columns. The exceptions are brands and units.
+LEADING_COUNT_PATTERN = re.compile(
+    rf"^(\d\d?) (?!(?:star|roses|mantra|minute|{UNIT})\b)(?=[^\W\d]{{3}})", re.IGNORECASE
+)
 
 
 def clean_name(text: str) -> str:
@@ -28,9 +33,9 @@ def clean_name(text: str) -> str:
     return name[:MAX_NAME_LENGTH].strip(" []|:;,.=@*#-").removesuffix(" x")
 
 
-def split_count(name: str) -> tuple[str, int | None]:
+def split_count(name: str, *, has_header: bool) -> tuple[str, int | None]:
     """Split "Butter Naan x 2" or "2 x Butter Naan" into the name and the count."""
-    for pattern in COUNT_PATTERNS:
+    for pattern in COUNT_PATTERNS if has_header else [*COUNT_PATTERNS, LEADING_COUNT_PATTERN]:
         if match := pattern.search(name):
             return clean_name(f"{name[: match.start()]} {name[match.end() :]}"), int(match[1])
     return name, None

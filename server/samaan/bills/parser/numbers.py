@@ -12,7 +12,7 @@ NUMBER_PATTERN = re.compile(
     [:=@|\[+*]? (?P<minus>-|\(-\))? (?P<currency>{CURRENCY}|[fzr])? (?P<inner_minus>-)?
     (?P<integer> \d{{1,3}}(?:,\d{{2,3}})?,\d{{3}} | \d{{1,2}}\.\d{{3}}(?=\.\d\d) | \d{{1,7}} )
     (?: (?: \.(?P<fraction>\d{{1,4}}) | [,=-](?P<paise>\d\d) ) (?:sr|zr|[sztk*\#])? )?
-    [.,|\]]? (?P<suffix>/[-=]?|rs?\.?|₹)? -?
+    [.,|\]]? (?P<suffix>/[-=]?|/[a-z]{{1,3}}|rs?\.?|₹)? -?
     """,
     re.IGNORECASE | re.VERBOSE,
 )

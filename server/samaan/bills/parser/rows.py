@@ -10,7 +10,8 @@ from samaan.bills.parser.words import Page, Word, join_text
 
 # Both distances are in text heights.
 MAX_CENTER_OFFSET = 0.55
-MIN_CELL_GAP = 1.2
+MIN_CELL_GAP = 1.0
+MIN_CELL_GAP_IN_CHARACTERS = 1.9
 
 
 @dataclass(frozen=True, eq=False)
@@ -45,9 +46,12 @@ class Row:
 
     @cached_property
     def cells(self) -> list["Row"]:
+        width = sum(word.right - word.left for word in self.words)
+        character_width = width / sum(len(word.text) for word in self.words)
+        min_gap = max(MIN_CELL_GAP * self.height, MIN_CELL_GAP_IN_CHARACTERS * character_width)
         groups = [[self.words[0]]]
         for word in self.words[1:]:
-            if word.left - groups[-1][-1].right < MIN_CELL_GAP * self.height:
+            if word.left - groups[-1][-1].right < min_gap:
                 groups[-1].append(word)
             else:
                 groups.append([word])

@@ -12,6 +12,8 @@ MAX_ROUNDING_PAISE = 100
 # How far below its label an amount may stand, in rows and in text heights.
 MAX_ROW_OFFSET = 3
 MAX_VERTICAL_OFFSET = 4
+# In text heights.
+MIN_UNRELATED_GAP = 5
 
 
 @dataclass(frozen=True)
@@ -34,11 +36,15 @@ def split_segments(row: Row) -> list[tuple[list[Word], list[Number]]]:
 
 
 def classify_words(words: list[Word]) -> Label | None:
-    """Unrelated text may share the row, so the cell nearest to the amount is tried too."""
-    if not words:
+    """Unrelated text may share the row, so the words nearest to the amount are tried too."""
+    cells = [cell for cell in Row(words).cells if split_letters(cell.text)] if words else []
+    if not cells:
         return None
-    cells = [cell for cell in Row(words).cells if split_letters(cell.text)]
-    return classify_label(join_text(words)) or (classify_label(cells[-1].text) if cells else None)
+    row_label, cell_label = classify_label(join_text(words)), classify_label(cells[-1].text)
+    if len(cells) > 1 and cells[-1].left - cells[-2].right > MIN_UNRELATED_GAP * cells[-1].height:
+        return cell_label or row_label
+    is_total_after_text = len(words) > 3 and words[-1].text.lower() == "total"
+    return row_label or cell_label or (Label.TOTAL if is_total_after_text else None)
 
 
 def refine_label(label: Label, numbers: list[Number]) -> Label:

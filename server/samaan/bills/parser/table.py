@@ -1,20 +1,20 @@
 """Finds where a page's item table starts and ends, and reads its lines."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 from samaan.bills.parser.figures import read_figures
 from samaan.bills.parser.header import Header, find_header
-from samaan.bills.parser.headerless import select_list_rows
+from samaan.bills.parser.headerless import find_list_start, select_prices
 from samaan.bills.parser.items import Item, group_items
 from samaan.bills.parser.labels import TOTAL_LABELS, Label
 from samaan.bills.parser.lines import DraftLine, build_line
+from samaan.bills.parser.row_filters import remove_annotations, select_item_rows
 from samaan.bills.parser.rows import Row
 from samaan.bills.parser.summary import read_entry
 from samaan.bills.parser.table_rows import TableRow, split_rows
 
 # After a section's subtotal, the next item follows within this many rows.
 SECTION_LOOKAHEAD = 4
-UNPRICED_LABELS = {*TOTAL_LABELS, Label.TAX, Label.ROUNDING, Label.COUNT, Label.CHANGE, Label.NOTE}
 
 
 @dataclass(frozen=True)
@@ -55,41 +55,14 @@ def find_end(rows: list[TableRow], header: Header | None) -> int:
     return len(rows)
 
 
-def is_unlabelled_subtotal(row: TableRow, earlier_rows: list[TableRow]) -> bool:
-    if row.amount is None or row.has_name or not earlier_rows:
-        return False
-    sum_paise = sum(each.amount.paise for each in earlier_rows if each.amount)
-    if all(each.has_name for each in earlier_rows) and not row.prefix:
-        return row.amount.paise >= 0.9 * sum_paise and len(row.figures) != len(
-            earlier_rows[-1].figures
-        )
-    is_shorter = len(row.figures) < len(earlier_rows[-1].figures)
-    return is_shorter and abs(row.amount.paise - sum_paise) < 100
-
-
-def remove_summary_amounts(rows: list[TableRow]) -> list[TableRow]:
-    """Drop tax rows and the like. An item's figures may share a row with its HSN code."""
-    kept_rows = []
-    for row in rows:
-        if row.label == Label.NOTE and row.amount and len(row.figures) > 2:
-            kept_rows.append(replace(row, name_words=[]))
-        elif not row.amount or row.label not in UNPRICED_LABELS:
-            kept_rows.append(row)
-    return kept_rows
-
-
 def read_table(rows: list[Row]) -> Table:
     header = find_header(rows)
-    start = header.end_index if header else 0
+    start = header.end_index if header else find_list_start(split_rows(rows, None))
     end = start + find_end(split_rows(rows[start:], header), header)
-    table_rows = remove_summary_amounts(split_rows(rows[start:end], header))
+    table_rows = remove_annotations(split_rows(rows[start:end], header))
     if header is None:
-        table_rows = select_list_rows(table_rows)
-
-    priced_rows = [row for row in table_rows if row.amount and not row.label]
-    if priced_rows and is_unlabelled_subtotal(priced_rows[-1], priced_rows[:-1]):
-        table_rows = table_rows[: table_rows.index(priced_rows[-1])]
-    items = [item for item in group_items(table_rows) if item.has_name]
+        table_rows = select_prices(table_rows)
+    items = [item for item in group_items(select_item_rows(table_rows)) if item.has_name]
     if not items:
         return Table([], [], rows)
     return Table(

@@ -20,6 +20,10 @@ FIGURE_TOKENS = {*UNIT_SIZE_BY_SPELLING, "each", "plt", "plate", "btl", "qty", "
 NOUN_UNIT_PATTERN = re.compile(r"(bag|roll|egg|stick|slice|cube|pad|wipe|tablet|sheet|item)s?")
 CODE_PATTERN = re.compile(r"[\W\d]*\d{4}[\W\d]*|[A-Z]{0,3}\d{6,}\w?")
 SERIAL_PATTERN = re.compile(r"\(?\d{1,3}[.)]|[-#>*]")
+# "0.850 kg @ 60.00/kg", beside the row that has the name and amount.
+RATE_ROW_PATTERN = re.compile(
+    r"[\d.]+ ?[a-z]{0,4} [x@*] (₹[\d,.]+|[\d,]+\.\d\d)(/\S+| each)?", re.I
+)
 LEADING_FIGURE_PATTERN = re.compile(r"[\W\d]+|[\dlI.]+[a-zA-Z]{1,3}")
 
 
@@ -38,7 +42,7 @@ class TableRow:
 
     @cached_property
     def has_name(self) -> bool:
-        return self.label != Label.NOTE and any(is_name_word(word) for word in self.name_words)
+        return any(is_name_word(word) for word in self.name_words)
 
     @cached_property
     def label(self) -> Label | None:
@@ -55,6 +59,10 @@ def is_name_word(word: Word) -> bool:
         and (token not in FIGURE_TOKENS or NOUN_UNIT_PATTERN.fullmatch(token))
         for token in split_letters(word.text)
     )
+
+
+def is_unit(word: Word) -> bool:
+    return word.text.lower().strip(".,)]") in UNIT_SIZE_BY_SPELLING
 
 
 def find_amount(row: Row, header: Header | None) -> Number | None:
@@ -91,13 +99,14 @@ def find_figures_start(words: list[Word], amount: Number, header: Header | None)
         is_after_gap = index == 0 or word.left - words[index - 1].right > word.height
         if word.right < figures_left - (2 * word.height if is_number and is_after_gap else 0):
             break
-        is_column_text = header is not None and word.left > figures_left and is_after_gap
-        if is_name_word(word) and not is_column_text:
+        is_in_column = is_after_gap and -math.inf < figures_left < word.center_x
+        if is_name_word(word) and not (is_in_column and index > 0):
             break
         # In "Toor Dal 500 g" the number is part of the name.
-        is_pack_size = words[index + 1].text.lower().strip(".,)") in UNIT_SIZE_BY_SPELLING
+        is_pack_size = is_unit(words[index + 1])
         is_quantity = header and is_after_gap and re.match(r"[\d.]|[lI][A-Zk]", word.text)
-        if (is_number and not is_pack_size) or is_quantity or CODE_PATTERN.fullmatch(word.text):
+        is_code = CODE_PATTERN.fullmatch(word.text) and not is_pack_size
+        if (is_number and not is_pack_size) or is_quantity or is_code or is_in_column:
             start = index
     return start
 
@@ -114,6 +123,8 @@ def is_prefix_word(word: Word, header: Header | None, text_left: float) -> bool:
 
 
 def split_row(row: Row, header: Header | None, text_left: float) -> TableRow:
+    if RATE_ROW_PATTERN.fullmatch(row.text):
+        return TableRow(row, [], [], row.words, None)
     amount = find_amount(row, header)
     end = find_figures_start(row.words, amount, header) if amount else len(row.words)
     words = [word for word in row.words[:end] if not header or word.left >= header.name_left]
@@ -125,6 +136,9 @@ def split_row(row: Row, header: Header | None, text_left: float) -> TableRow:
     start = 0
     while start < len(words) and is_prefix_word(words[start], header, text_left):
         start += 1
+    is_quantity = header and start and header.find_column(words[start - 1]) == Column.QUANTITY
+    if is_quantity and start < len(words) and not is_name_word(words[start]):
+        start += is_unit(words[start])
     return TableRow(row, words[:start], words[start:], row.words[end:], amount)
 
 

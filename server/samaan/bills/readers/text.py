@@ -13,6 +13,10 @@ PRICE_COLUMN_END = 200
 # "[08/01/27, 9:12 am] Sharma Kirana: ", which a messaging app adds to a copied message.
 SENDER_PATTERN = re.compile(r"^\[?([\d/]{3,10},? [^\]\n-]{4,14})(?:\]| -) ([^:\n]{1,40}): ", re.M)
 ITEM_SEPARATOR_PATTERN = re.compile(r"(?:(?<=\d)|(?<=/-)|(?<=\drs)|(?<=\d rs))(?:[,;] |,(?=\D))")
+# Text copied from a page has the size, count and price on lines of their own.
+DETAIL_LINE_PATTERN = re.compile(
+    r"\n{1,2}(?=(?:-?(?:₹|rs\.?) ?[\d,.]+|qty\W*\d+|[\d.]+ ?[a-z]{1,5}(?: x \d+)?) ?$)", re.I | re.M
+)
 COLUMN_GAP_PATTERN = re.compile(r"\S(?: {3}|\t)")
 PRICE_PATTERN = re.compile(
     r"""
@@ -34,11 +38,11 @@ def align_price(line: str) -> str:
 
 
 def read_text(text: str) -> Page:
-    text = SENDER_PATTERN.sub(r"\2\n\1\n", text)
+    text = SENDER_PATTERN.sub(r"\2\n\1\n", "\n".join(text.splitlines()))
     lines = text.splitlines()
     has_columns = 3 * sum(bool(COLUMN_GAP_PATTERN.search(line)) for line in lines) > len(lines)
     if not has_columns:
-        items = ITEM_SEPARATOR_PATTERN.sub("\n", text).splitlines()
+        items = ITEM_SEPARATOR_PATTERN.sub("\n", DETAIL_LINE_PATTERN.sub(" ", text)).splitlines()
         lines = [align_price(" ".join(item.split())) for item in items]
     pitch = LINE_PITCH if has_columns else MESSAGE_LINE_PITCH
     return [

@@ -1,0 +1,95 @@
+"""Removes the rows of an item table that belong to no item."""
+
+import re
+from dataclasses import replace
+
+from samaan.bills.parser.labels import Label
+from samaan.bills.parser.table_rows import TableRow, is_name_word
+
+PRICED_LABELS = {None, Label.FEE, Label.DISCOUNT}
+ANNOTATION_LABELS = {Label.NOTE, Label.TAX, Label.DISCOUNT}
+SECTION_TITLE_PATTERN = re.compile(
+    r"[=*<-]{2}.*|\W*((non.?)?foods?( items)?|beverages?|liquor|dine.?in|take.?away)\W*",
+    re.IGNORECASE,
+)
+# In text heights.
+MAX_COMPONENT_INDENT = 3
+
+
+def remove_annotations(rows: list[TableRow]) -> list[TableRow]:
+    """Drop tax rows, codes and the like. An item's figures may share a row with its HSN code."""
+    kept_rows = []
+    for row in rows:
+        if row.amount is None:
+            is_annotation = row.label in ANNOTATION_LABELS or not (row.name_words or row.figures)
+            if not is_annotation and not SECTION_TITLE_PATTERN.fullmatch(row.row.text):
+                kept_rows.append(row)
+        elif row.label in PRICED_LABELS or not row.has_name:
+            kept_rows.append(row)
+        elif row.label == Label.NOTE and len(row.figures) > 2:
+            kept_rows.append(replace(row, name_words=[]))
+    return kept_rows
+
+
+def remove_unlabelled_subtotal(rows: list[TableRow]) -> list[TableRow]:
+    """Cut the table at a last priced row that has no name and sums the rows above it."""
+    priced_rows = [(row, row.amount.paise) for row in rows if row.amount and not row.label]
+    if len(priced_rows) < 2:
+        return rows
+    *earlier, (last_row, last_paise) = priced_rows
+    if last_row.has_name or len(last_row.figures) == len(earlier[-1][0].figures) > 1:
+        return rows
+    sum_paise = sum(paise for _, paise in earlier)
+    is_sum = abs(last_paise - sum_paise) < 100 and (len(earlier) > 1 or earlier[0][0].has_name)
+    is_only_nameless = all(row.has_name for row, _ in earlier) and not last_row.name_words
+    if is_sum or (is_only_nameless and len(earlier) > 1 and last_paise >= 0.9 * sum_paise):
+        return rows[: rows.index(last_row)]
+    return rows
+
+
+def remove_category_titles(rows: list[TableRow]) -> list[TableRow]:
+    """Drop text that starts in the column of the serial numbers."""
+    priced_rows = [row for row in rows if row.amount]
+    if not priced_rows or not all(row.prefix and row.has_name for row in priced_rows):
+        return rows
+    if not all(len(row.row.cells[0].words) == 1 for row in priced_rows):
+        return rows
+    serial_right = max(row.prefix[0].right for row in priced_rows)
+    return [
+        row
+        for row in rows
+        if re.search(r"\d", row.row.text)
+        or not row.has_name
+        or row.name_words[0].left > serial_right
+    ]
+
+
+def starts_with_count(row: TableRow) -> bool:
+    words = row.row.words
+    return (
+        len(words) > 1
+        and len(words[0].text) == 1
+        and words[0].text.isdigit()
+        and is_name_word(words[1])
+    )
+
+
+def remove_combo_components(rows: list[TableRow]) -> list[TableRow]:
+    """Drop "1 Medium Fries" under "1 Burger Meal 229.00": it has a count but no price."""
+    components: set[TableRow] = set()
+    pending: set[TableRow] = set()
+    parent = None
+    for row in rows:
+        if row.amount:
+            # Without a count of its own, this row ends a name that began on a pending row.
+            parent = row if starts_with_count(row) else None
+            components |= pending if parent else set()
+            pending = set()
+        elif parent and starts_with_count(row):
+            if abs(row.row.left - parent.row.left) < MAX_COMPONENT_INDENT * row.row.height:
+                pending.add(row)
+    return [row for row in rows if row not in components and row not in pending]
+
+
+def select_item_rows(rows: list[TableRow]) -> list[TableRow]:
+    return remove_combo_components(remove_category_titles(remove_unlabelled_subtotal(rows)))
