@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useDebouncedValue } from '@/lib/hooks/useDebouncedValue';
 
-import { listPhotoCredits, searchProducts } from './generated';
+import { type BarcodeLookup, listPhotoCredits, lookUpBarcode, searchProducts } from './generated';
 import { PERSISTED_QUERY_OPTIONS } from './queryPersister';
 
 /** Searches once typing pauses, and keeps the previous results meanwhile. Blank `text` has none. */
@@ -26,4 +26,9 @@ export function usePhotoCredit(imageUrl: string) {
     queryKey: ['photoCredit', imageUrl],
     queryFn: async () => (await listPhotoCredits({ query: { imageUrl } })).data[0] ?? null,
   });
+}
+
+/** Finds the catalog product and the household's item that have `barcode`. */
+export async function fetchBarcodeLookup(barcode: string): Promise<BarcodeLookup> {
+  return (await lookUpBarcode({ query: { barcode } })).data;
 }

@@ -4,8 +4,11 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/lib/theme';
+import { AddItemScreen } from '@/screens/AddItemScreen';
+import { BillTextScreen } from '@/screens/BillTextScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { DeletedExpensesScreen } from '@/screens/DeletedExpensesScreen';
+import { EditItemScreen } from '@/screens/EditItemScreen';
 import { ExpenseDetailScreen } from '@/screens/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '@/screens/ExpenseFormScreen';
 import { ExpenseSearchScreen } from '@/screens/ExpenseSearchScreen';
@@ -13,11 +16,15 @@ import { HouseholdScreen } from '@/screens/HouseholdScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { RecurringExpenseFormScreen } from '@/screens/RecurringExpenseFormScreen';
 import { RecurringExpensesScreen } from '@/screens/RecurringExpensesScreen';
+import { ReviewBillScreen } from '@/screens/ReviewBillScreen';
+import { ScanBarcodeScreen } from '@/screens/ScanBarcodeScreen';
+import { ScanBillScreen } from '@/screens/ScanBillScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
+import { useIncomingShares } from './useIncomingShares';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -28,6 +35,7 @@ export function HouseholdNavigator() {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, scheme]);
+  useIncomingShares();
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
@@ -37,8 +45,14 @@ export function HouseholdNavigator() {
         {/* Pantry */}
 
         {/* Adding and editing items */}
+        <Stack.Screen name="AddItem" component={AddItemScreen} />
+        <Stack.Screen name="EditItem" component={EditItemScreen} />
+        <Stack.Screen name="ScanBarcode" component={ScanBarcodeScreen} />
 
         {/* Bill scanning */}
+        <Stack.Screen name="ScanBill" component={ScanBillScreen} />
+        <Stack.Screen name="BillText" component={BillTextScreen} />
+        <Stack.Screen name="ReviewBill" component={ReviewBillScreen} />
 
         {/* Expenses */}
         <Stack.Screen name="DeletedExpenses" component={DeletedExpensesScreen} />

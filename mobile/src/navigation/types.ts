@@ -4,7 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { RecurringExpense } from '@/api/generated';
+import type { BarcodeLookup, ExtractedBill, RecurringExpense } from '@/api/generated';
+import type { LocalFile } from '@/services/types';
 
 export type TabParamList = {
   Pantry: undefined;
@@ -22,12 +23,15 @@ export type StackParamList = {
   StockCheck: undefined;
 
   // Adding and editing items
-  AddItem: { name?: string } | undefined;
+  AddItem: { name?: string; lookup?: BarcodeLookup } | undefined;
   EditItem: { itemId: string };
   ScanBarcode: undefined;
 
   // Bill scanning
-  ScanBill: { tripId?: string } | undefined;
+  ScanBill: { tripId?: string; sharedFiles?: LocalFile[] } | undefined;
+  BillText: { tripId?: string };
+  /** Without `bill` the form is blank. The screen deletes `pages` when it closes. */
+  ReviewBill: { tripId?: string; bill?: ExtractedBill; pages?: LocalFile[] };
 
   // Expenses
   DeletedExpenses: { tripId?: string } | undefined;

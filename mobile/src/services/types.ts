@@ -1,4 +1,6 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
+
+import type { ImageLayout, Size } from '@/lib/domain/imageLayout';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -17,6 +19,7 @@ export interface FileService {
   /** Resolves to a temporary copy of the chosen file, or to null when the user cancels. */
   pickDocument: (mimeTypes: string[]) => Promise<LocalFile | null>;
   appendToFormData: (formData: FormData, fieldName: string, file: LocalFile) => Promise<void>;
+  getByteCount: (uri: string) => Promise<number>;
   deleteFile: (uri: string) => void;
   /** Offers `text` as a file in the system's share sheet. */
   shareTextFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
@@ -29,6 +32,42 @@ export interface ReminderService {
   cancelWeeklyReminder: () => Promise<void>;
   /** Also reports the press that launched the app. Returns a function that unsubscribes. */
   subscribeToPress: (listener: () => void) => () => void;
+}
+
+export interface CameraHandle {
+  takePhoto: () => Promise<LocalFile>;
+}
+
+export interface CameraPreviewProps {
+  ref?: Ref<CameraHandle>;
+  isTorchOn: boolean;
+  /** Runs for every frame that shows a product barcode. */
+  onBarcodeRead?: (barcode: string) => void;
+  onMountError: () => void;
+}
+
+export interface CameraService {
+  /** Fills its parent. */
+  Preview: ComponentType<CameraPreviewProps>;
+  hasPermission: () => Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
+}
+
+/** Every file in a result is a temporary copy. */
+export interface ImageService {
+  pickImages: (maxCount: number) => Promise<LocalFile[]>;
+  /** Resolves to one JPEG for each strip of the layout. */
+  renderStrips: (uri: string, getLayout: (size: Size) => ImageLayout) => Promise<LocalFile[]>;
+  /** Resolves to one JPEG a page. Rejects a PDF that is locked, damaged or too long. */
+  renderPdfPages: (uri: string) => Promise<LocalFile[]>;
+}
+
+/** Files that other apps share. A share is kept until it is taken, across signing in too. */
+export interface IncomingShareService {
+  /** Resolves to temporary copies of the pending share's files, or to none. */
+  takeFiles: () => Promise<LocalFile[]>;
+  /** Runs `listener` when a share arrives. Returns a function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
 }
 
 /** Dates are ISO calendar dates. */
@@ -45,8 +84,11 @@ export interface DatePickerProps {
 /** Everything that needs a phone. The entry point passes the implementations to App. */
 export interface Services {
   apiUrl: string;
+  camera: CameraService;
   DatePicker: ComponentType<DatePickerProps>;
   files: FileService;
+  images: ImageService;
+  incomingShares: IncomingShareService;
   isScreenReaderEnabled: () => Promise<boolean>;
   reminders: ReminderService;
   /** Resolves to null when the user cancels. */

@@ -1,5 +1,20 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Replaces the text of the field labelled `label`. */
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Chooses `value` in the wheel of the OptionPicker labelled `label`. */
+export async function selectPickerValue(label: string, value: string) {
+  await pressButton(new RegExp(`^${label}: `));
+  const picker = screen.UNSAFE_getByType(Picker);
+  fireEvent(picker, 'valueChange', value);
+  fireEvent(picker, 'requestClose');
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Picker).length).toBe(0));
 }

@@ -1,18 +1,28 @@
 import type { Services } from '@/services/types';
 
+import { buildImageFile, createMockCamera } from './camera';
+
 /** Services whose functions are Jest mocks, with secure storage in memory. */
 export function createMockServices(): Services {
   const secureValues = new Map<string, string>();
 
   return {
     apiUrl: '',
+    camera: createMockCamera(),
     DatePicker: jest.fn(() => null),
     files: {
       pickDocument: jest.fn(async () => null),
       appendToFormData: jest.fn(async () => undefined),
+      getByteCount: async () => 1000,
       deleteFile: jest.fn(),
       shareTextFile: jest.fn(async () => undefined),
     },
+    images: {
+      pickImages: jest.fn(async () => [buildImageFile('gallery')]),
+      renderStrips: jest.fn(async (uri) => [buildImageFile(`resized-${uri}`)]),
+      renderPdfPages: jest.fn(async () => [buildImageFile('pdf-page')]),
+    },
+    incomingShares: { takeFiles: jest.fn(async () => []), subscribe: jest.fn(() => jest.fn()) },
     isScreenReaderEnabled: async () => false,
     reminders: {
       requestPermission: jest.fn(async () => true),

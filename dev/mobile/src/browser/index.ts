@@ -2,15 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@/services/types';
 
+import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { images } from './images';
+import { createIncomingShares } from './incomingShares';
 
 /** Stand-ins for the browser preview. */
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    camera,
     DatePicker,
     files,
+    images,
+    incomingShares: createIncomingShares(),
     isScreenReaderEnabled: async () => false,
     reminders: {
       requestPermission: async () => true,

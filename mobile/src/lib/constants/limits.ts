@@ -1,13 +1,19 @@
 // The server declares each limit. These are read from its OpenAPI file.
 import {
+  BillLineRequestSchema,
   CreateExpenseRequestSchema,
   CreateHouseholdRequestSchema,
   CreateItemRequestSchema,
+  ExtractBillRequestSchema,
   SyncBatchRequestSchema,
 } from '@/api/generated/schemas.gen';
 
 export const MAX_AMOUNT_PAISE = CreateExpenseRequestSchema.properties.amountPaise.maximum;
 export const MAX_EXPENSE_TITLE_LENGTH = CreateExpenseRequestSchema.properties.title.maxLength;
+export const MAX_BILL_LINE_COUNT = CreateExpenseRequestSchema.properties.lines.maxItems;
+export const MAX_BILL_LINE_NAME_LENGTH = BillLineRequestSchema.properties.name.maxLength;
+export const MAX_BILL_PAGE_COUNT = ExtractBillRequestSchema.properties.pages.maxItems;
+export const MAX_BILL_TEXT_LENGTH = ExtractBillRequestSchema.properties.text.maxLength;
 export const MAX_HOUSEHOLD_NAME_LENGTH = CreateHouseholdRequestSchema.properties.name.maxLength;
 export const MAX_ITEM_NAME_LENGTH = CreateItemRequestSchema.properties.name.maxLength;
 export const MAX_OPERATIONS_PER_REQUEST = SyncBatchRequestSchema.properties.operations.maxItems;

@@ -95,3 +95,6 @@ export const EXPENSE_TYPE_COLORS: Record<ExpenseType, string> = {
 
 export const AVATAR_COLORS = ['#c4b5fd', '#8fdcf0', '#ffc2a1', '#a7e8bd', '#f9b4d6', '#f5dd8c'];
 export const AVATAR_TEXT_COLOR = DARK_COLORS.background;
+
+/** A line as printed on a bill, in both themes. */
+export const PAPER_COLORS = { background: '#f3eee6', text: '#2b2722' };

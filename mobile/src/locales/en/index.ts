@@ -7,5 +7,7 @@ export { default as more } from './more.json';
 export { default as onboarding } from './onboarding.json';
 export { default as pantry } from './pantry.json';
 export { default as recurring } from './recurring.json';
+export { default as review } from './review.json';
+export { default as scan } from './scan.json';
 export { default as settings } from './settings.json';
 export { default as sync } from './sync.json';

@@ -23,6 +23,8 @@ export const files: FileService = {
     formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
   },
 
+  getByteCount: async (uri) => new File(uri).size,
+
   deleteFile(uri) {
     const file = new File(uri);
     if (file.exists) {

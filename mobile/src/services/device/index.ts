@@ -3,9 +3,12 @@ import { AccessibilityInfo, Share } from 'react-native';
 
 import type { Services } from '@/services/types';
 
+import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { requestGoogleIdToken } from './googleSignIn';
+import { images } from './images';
+import { incomingShares } from './incomingShares';
 import { reminders } from './reminders';
 
 async function shareText(message: string): Promise<void> {
@@ -15,8 +18,11 @@ async function shareText(message: string): Promise<void> {
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    camera,
     DatePicker,
     files,
+    images,
+    incomingShares,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     reminders,
     requestGoogleIdToken,
