@@ -2,8 +2,7 @@ import runpy
 
 import pytest
 
-from samaan.accounts.google import get_certificate_transport
-from tests.production.google_mock import CLIENT_IDS, run_certificate_server
+from tests.google_mock import CLIENT_IDS
 
 PRODUCTION_ENVIRONMENT = {
     "SECRET_KEY": "0123456789" * 5,
@@ -27,13 +26,3 @@ def production_settings(production_environment, settings):
     for name, value in runpy.run_module("config.settings.production").items():
         if name.isupper() and not name.startswith(BACKEND_SETTING_PREFIXES):
             setattr(settings, name, value)
-
-
-@pytest.fixture
-def certificate_server(monkeypatch):
-    get_certificate_transport.cache_clear()
-    with run_certificate_server() as server:
-        url = f"http://127.0.0.1:{server.server_port}/certs"
-        monkeypatch.setattr("google.oauth2.id_token._GOOGLE_OAUTH2_CERTS_URL", url)
-        monkeypatch.setenv("no_proxy", "127.0.0.1")
-        yield server

@@ -6,7 +6,7 @@ import pytest
 from rest_framework.test import APIClient
 
 from samaan.accounts.models import User
-from tests.production.google_mock import CLIENT_IDS, generate_private_key, sign_id_token
+from tests.google_mock import CLIENT_IDS, generate_private_key, sign_id_token
 
 pytestmark = pytest.mark.usefixtures("db", "production_settings", "certificate_server")
 
