@@ -28,10 +28,11 @@ def filter_own_expenses(
     """Return the `expenses` that `participants` paid, created or have one of `shares` in."""
     own_shares = shares.filter(participant__in=participants)
     is_payer = Q(payer__in=participants)
-    return expenses.filter(
+    own_expenses: QuerySet[Any] = expenses.filter(
         is_payer | Q(created_by__in=participants) | Exists(own_shares),
         household__in=[participant.household_id for participant in participants],
     ).annotate(is_paid_by_me=is_payer, my_share_paise=Subquery(own_shares.values("amount_paise")))
+    return own_expenses
 
 
 def export_money_data(participants: list[Participant]) -> dict[str, Any]:

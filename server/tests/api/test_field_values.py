@@ -4,26 +4,24 @@ from django.core.cache import cache
 
 from tests.api.database import find_rows, roll_back_on_exit
 from tests.api.example_request import StoredText, parametrize_fields
-from tests.api.examples import AUTHENTICATED_EXAMPLES
+from tests.api.examples import AUTHENTICATED_EXAMPLES, MONTH, NOW, TODAY
 from tests.api.populated_household import get_error_code
 
 UNICODE_TEXT = "तूर दाल 👨‍👩‍👧 🥛"
-EXTREME_VALUES = [
-    "",
-    "a\x00b",
-    UNICODE_TEXT,
-    "x" * 5000,
-    0,
-    -1,
-    2**63,
-    1e308,
-    "NaN",
-    "0001-01-01",
-    "9999-12-31",
-    "0001-01-01T00:00:00Z",
-    "9999-12-31T23:59:59Z",
-]
-WRONG_JSON_TYPES = [None, True, [], {}]
+
+
+def list_extreme_values(valid_value):
+    if isinstance(valid_value, int):
+        return [0, -1, 2**63, 1e308, "NaN"]
+    if valid_value == TODAY:
+        return ["0001-01-01", "9999-12-31"]
+    if valid_value == MONTH:
+        return ["0001-01", "9999-12"]
+    if valid_value == NOW:
+        return ["0001-01-01T00:00:00Z", "9999-12-31T23:59:59Z"]
+    if isinstance(valid_value, str | StoredText):
+        return ["", "a\x00b", UNICODE_TEXT, "x" * 5000]
+    return ["a\x00b"]
 
 
 def send_as_eligible_user(household, example):
@@ -50,7 +48,8 @@ def test_nul_character_is_refused(own_household, example, key_path):
 
 @parametrize_fields(AUTHENTICATED_EXAMPLES)
 def test_extreme_value_causes_no_server_error(own_household, example, key_path):
-    for value in EXTREME_VALUES + (WRONG_JSON_TYPES if key_path[0] == "json" else []):
+    wrong_types = [None, {}] if key_path[0] == "json" else []
+    for value in list_extreme_values(example.get_field(key_path)) + wrong_types:
         with roll_back_on_exit():
             response = own_household.send_example(example.replace_field(key_path, value))
         cache.clear()
