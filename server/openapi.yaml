@@ -3497,10 +3497,6 @@ components:
           $ref: '#/components/schemas/Nutrients'
         coverage:
           $ref: '#/components/schemas/PantryCoverage'
-        imageCredit:
-          allOf:
-          - $ref: '#/components/schemas/PhotoCredit'
-          nullable: true
         region:
           type: string
         course:
@@ -3525,7 +3521,6 @@ components:
       - deductions
       - diet
       - id
-      - imageCredit
       - imageUrl
       - ingredients
       - leadTimeHours

@@ -13,12 +13,16 @@ import { ExpenseDetailScreen } from '@/screens/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '@/screens/ExpenseFormScreen';
 import { ExpenseSearchScreen } from '@/screens/ExpenseSearchScreen';
 import { HouseholdScreen } from '@/screens/HouseholdScreen';
+import { NutritionGoalScreen } from '@/screens/NutritionGoalScreen';
+import { NutritionScreen } from '@/screens/NutritionScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
 import { RecurringExpenseFormScreen } from '@/screens/RecurringExpenseFormScreen';
 import { RecurringExpensesScreen } from '@/screens/RecurringExpensesScreen';
 import { ReviewBillScreen } from '@/screens/ReviewBillScreen';
 import { ScanBarcodeScreen } from '@/screens/ScanBarcodeScreen';
 import { ScanBillScreen } from '@/screens/ScanBillScreen';
+import { RecipeDetailScreen } from '@/screens/RecipeDetailScreen';
+import { RecipeListScreen } from '@/screens/RecipeListScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import { navigationRef } from './navigationRef';
@@ -65,6 +69,15 @@ export function HouseholdNavigator() {
         {/* Balances and trips */}
 
         {/* Nutrition */}
+        <Stack.Screen
+          name="Nutrition"
+          component={NutritionScreen}
+          // On iOS 26 a back swipe can start anywhere, which would capture slider drags.
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="NutritionGoal" component={NutritionGoalScreen} />
+        <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+        <Stack.Screen name="RecipeList" component={RecipeListScreen} />
 
         {/* Household and account */}
         <Stack.Screen name="Household" component={HouseholdScreen} />

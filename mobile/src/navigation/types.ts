@@ -4,8 +4,9 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { BarcodeLookup, ExtractedBill, RecurringExpense } from '@/api/generated';
+import type { BarcodeLookup, ExtractedBill, NutritionGoal, RecurringExpense } from '@/api/generated';
 import type { LocalFile } from '@/services/types';
+import type { Nutrient } from '@/lib/domain/nutrition';
 
 export type TabParamList = {
   Pantry: undefined;
@@ -48,6 +49,9 @@ export type StackParamList = {
 
   // Nutrition
   Nutrition: undefined;
+  NutritionGoal: { goal: NutritionGoal | null };
+  RecipeDetail: { recipeId: string; nutrient?: Nutrient };
+  RecipeList: { fromPantry: boolean };
 
   // Household and account
   Household: undefined;

@@ -2,8 +2,7 @@
 
 from typing import Any
 
-from samaan.catalog.choices import ImageCollection
-from samaan.catalog.images import get_photo, get_product_image_url, get_recipe_image_url
+from samaan.catalog.images import get_product_image_url, get_recipe_image_url
 from samaan.catalog.models import CatalogProduct
 from samaan.nutrition.availability import (
     Coverage,
@@ -65,7 +64,6 @@ def build_recipe_detail(recipe: Recipe, servings: int, stock: Stock) -> dict[str
     detail = {
         **build_recipe_summary(recipe, compute_coverage(availabilities)),
         "servings": servings,
-        "image_credit": get_photo(ImageCollection.RECIPES, recipe.id),
         "region": recipe.region,
         "course": recipe.course,
         "lead_time_hours": recipe.lead_time_hours,

@@ -93,6 +93,15 @@ export const EXPENSE_TYPE_COLORS: Record<ExpenseType, string> = {
   other: '#06b6d4',
 };
 
+export const NUTRIENT_COLORS = {
+  calories: '#7c5cff',
+  proteinG: '#ec4899',
+  carbsG: '#eab308',
+  fatG: '#06b6d4',
+};
+
+export const DIET_COLORS = { vegetarian: '#22c55e', egg: '#eab308', non_vegetarian: '#ef4444' };
+
 export const AVATAR_COLORS = ['#c4b5fd', '#8fdcf0', '#ffc2a1', '#a7e8bd', '#f9b4d6', '#f5dd8c'];
 export const AVATAR_TEXT_COLOR = DARK_COLORS.background;
 

@@ -4,6 +4,7 @@ export { default as expenses } from './expenses.json';
 export { default as household } from './household.json';
 export { default as items } from './items.json';
 export { default as more } from './more.json';
+export { default as nutrition } from './nutrition.json';
 export { default as onboarding } from './onboarding.json';
 export { default as pantry } from './pantry.json';
 export { default as recurring } from './recurring.json';

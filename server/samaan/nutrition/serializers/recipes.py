@@ -5,7 +5,6 @@ from rest_framework import serializers
 
 from samaan.catalog.choices import Unit
 from samaan.catalog.fields import QuantityField
-from samaan.catalog.serializers import PhotoCreditSerializer
 from samaan.nutrition.choices import Aim, Course, Diet, KitchenMeasure, Nutrient, StockStatus
 
 MAX_RECIPE_SERVINGS = 20
@@ -104,7 +103,6 @@ class RecipeSummarySerializer(BaseRecipeSerializer):
 
 
 class RecipeDetailSerializer(BaseRecipeSerializer):
-    image_credit = PhotoCreditSerializer(allow_null=True)
     region = serializers.CharField()
     course = serializers.ChoiceField(Course.choices)
     lead_time_hours = serializers.IntegerField()

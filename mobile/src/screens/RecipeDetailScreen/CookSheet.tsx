@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { RecipeDetail } from '@/api/generated';
+import { ServingStepper } from '@/components/Nutrition/Stepper';
+import { Banner } from '@/components/Shared/Banner';
+import { Button } from '@/components/Shared/Button';
+import { DiscardSheet } from '@/components/Shared/DiscardGuard';
+import { FormErrorBanner, FormTextField } from '@/components/Shared/Field';
+import { ProductImage } from '@/components/Shared/ProductImage';
+import { Row } from '@/components/Shared/Row';
+import { SectionHeader } from '@/components/Shared/SectionHeader';
+import { Sheet } from '@/components/Shared/Sheet';
+import { Inline } from '@/components/Shared/Stack';
+import { Checkbox } from '@/components/Shared/Toggle';
+import { MAX_MEAL_SERVINGS } from '@/lib/constants/limits';
+import { formatQuantity } from '@/lib/format/quantity';
+import { useSheet } from '@/lib/hooks/useSheet';
+
+import { useStyles } from './styles';
+import { useCookForm } from './useCookForm';
+
+/** Confirms what cooking took from the pantry. It opens when it is mounted. */
+export function CookSheet({ recipe, onClosed }: { recipe: RecipeDetail; onClosed: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(true);
+  const discardSheet = useSheet();
+  const closeSheet = () => setIsOpen(false);
+  const { form, convertible, unconvertible, submitForm } = useCookForm(recipe, closeSheet);
+  const { control, formState } = form;
+
+  const footer = (
+    <>
+      <FormErrorBanner control={control} />
+      <Button
+        label={t('nutrition.cook.confirm')}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      isFullHeight={convertible.length > 0}
+      title={t('nutrition.cook.title')}
+      isOpen={isOpen}
+      footer={footer}
+      onClose={formState.isDirty ? discardSheet.open : closeSheet}
+      onClosed={onClosed}
+    >
+      <Row
+        isFlush
+        title={t('nutrition.cook.servingsEaten')}
+        subtitle={recipe.title}
+        leading={<ProductImage imageUrl={recipe.imageUrl} />}
+        trailingControl={
+          <Controller
+            control={control}
+            name="servings"
+            render={({ field }) => (
+              <ServingStepper
+                name={t('nutrition.cook.servingsEaten')}
+                value={field.value}
+                maximum={Math.min(recipe.servings, MAX_MEAL_SERVINGS)}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        }
+      />
+      {convertible.length > 0 && (
+        <SectionHeader
+          title={t('nutrition.cook.deductions')}
+          hint={t('nutrition.servingCount', { count: recipe.servings })}
+        />
+      )}
+      {convertible.map(({ itemId, name, unit, availableQuantity }, index) => (
+        <Inline key={itemId} align="flex-start" gap="xs">
+          <View style={styles.deductionCheckbox}>
+            <Controller
+              control={control}
+              name={`uses.${index}.isIncluded`}
+              rules={{ deps: `uses.${index}.quantity` }}
+              render={({ field }) => (
+                <Checkbox
+                  label={t('nutrition.cook.include', { name })}
+                  isChecked={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </View>
+          <View style={styles.flexible}>
+            <FormTextField
+              control={control}
+              name={`uses.${index}.quantity`}
+              label={name}
+              inputMode="decimal"
+              selectTextOnFocus
+              suffix={t('nutrition.cook.available', {
+                unit: t(`common.units.${unit}`),
+                quantity: formatQuantity(availableQuantity, unit),
+              })}
+            />
+          </View>
+        </Inline>
+      ))}
+      {unconvertible.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('nutrition.cook.leftOut', {
+            names: unconvertible.map(({ name }) => name).join(', '),
+          })}
+          message={t('nutrition.cook.leftOutHint')}
+        />
+      )}
+      {recipe.deductions.length === 0 && (
+        <Banner
+          tone="neutral"
+          icon="information-circle"
+          title={t('nutrition.cook.nothingToDeduct')}
+        />
+      )}
+      <DiscardSheet
+        guard={{
+          isOpen: isOpen && discardSheet.isOpen,
+          keepEditing: discardSheet.close,
+          discardChanges: closeSheet,
+        }}
+      />
+    </Sheet>
+  );
+}
