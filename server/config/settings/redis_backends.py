@@ -3,7 +3,7 @@
 from config.settings.base import env
 
 REDIS_URL: str = env.str("REDIS_URL")
-# A request waits this long for Redis before it continues without it.
+# Seconds that each Redis call may take, so that an outage delays a request only briefly.
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
 CACHES = {

@@ -6,6 +6,7 @@ from uuid import UUID
 from samaan.core.errors import ConflictError
 from samaan.expenses.selectors.trips import list_changed_trips
 from samaan.expenses.serializers.trips import TripSerializer
+from samaan.households.cursor_epochs import is_cursor_valid
 from samaan.households.models import Household, Participant
 from samaan.households.serializers import HouseholdSerializer, ParticipantSerializer
 from samaan.pantry.selectors.replica import list_changed_items, list_changed_lines
@@ -14,8 +15,8 @@ COLLECTION_NAMES = ["participants", "pantry_items", "cart_lines", "suggestions",
 
 
 def check_replica(household: Household, since: int, household_id: UUID | None) -> None:
-    """Raise a 409 if the caller's replica is another household's, or ahead of the server."""
-    if household_id not in (None, household.id) or since > household.change_sequence:
+    """Raise a 409 if the caller's replica is another household's, or predates a restore."""
+    if household_id not in (None, household.id) or not is_cursor_valid(household, since):
         raise ConflictError("Your pantry needs to be loaded again.", code="resync_required")
 
 

@@ -63,6 +63,17 @@ def test_request_with_own_ids_does_not_reach_another_household(
     assert find_rows(*other_household.ids.values()) == initial_rows
 
 
+@pytest.mark.parametrize("example", AUTHENTICATED_EXAMPLES, ids=str)
+def test_request_that_is_valid_in_another_household_does_not_change_it(
+    own_household, other_household, example
+):
+    initial_rows = find_rows(*other_household.ids.values())
+
+    other_household.send_example(example, own_household.owner_client)
+
+    assert find_rows(*other_household.ids.values()) == initial_rows
+
+
 @parametrize_fields(AUTHENTICATED_EXAMPLES, RowId | NewId)
 def test_id_of_another_household_neither_reads_nor_changes_its_rows(
     own_household, other_household, example, key_path
