@@ -21,6 +21,7 @@ interface SnackbarContent {
 type ShowSnackbar = (content: SnackbarContent) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const SnackbarOffsetContext = createContext<((bottomOffset: number) => void) | null>(null);
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [content, setContent] = useState<SnackbarContent | null>(null);
   // With a screen reader, an action stays until it is dismissed.
   const [isPersistent, setIsPersistent] = useState(false);
+  const [bottomOffset, setBottomOffset] = useState(0);
 
   useEffect(() => {
     if (content) {
@@ -52,9 +54,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   return (
     <SnackbarContext value={setContent}>
-      {children}
+      <SnackbarOffsetContext value={setBottomOffset}>{children}</SnackbarOffsetContext>
       {content && (
-        <Snackbar message={content.message} leading={content.leading}>
+        <Snackbar message={content.message} leading={content.leading} bottomOffset={bottomOffset}>
           {content.action && (
             <TextLink color="inverseAccentText" label={content.action.label} onPress={runAction} />
           )}
@@ -74,6 +76,15 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 /** The returned function keeps its identity, so memoised rows can depend on it. */
 export function useShowSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+}
+
+/** Raises the snackbar by `bottomOffset`, for a screen that has both a Footer and the tab bar. */
+export function useSnackbarOffset(bottomOffset: number): void {
+  const setBottomOffset = useRequiredContext(SnackbarOffsetContext, 'SnackbarProvider');
+  useEffect(() => {
+    setBottomOffset(bottomOffset);
+    return () => setBottomOffset(0);
+  }, [bottomOffset, setBottomOffset]);
 }
 
 /** Returns a function that shows why an action failed, for actions that have no form. */

@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { PagedList, type PagedListProps } from '@/components/Shared/PagedList';
 import type { ListedExpense } from '@/lib/domain/pendingExpenses';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 import { ExpenseListRow } from './ExpenseListRow';
-import { PagedList, type PagedListProps } from './PagedList';
 import type { ExpenseListState } from './useExpenseList';
 
 interface ExpenseListProps extends Pick<
@@ -17,6 +18,7 @@ interface ExpenseListProps extends Pick<
 
 /** The body of a Screen that lists expenses. A row opens Expense Detail. */
 export function ExpenseList({ list, ...props }: ExpenseListProps) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { getPerson } = usePeople();
   const openExpense = useCallback(
@@ -26,6 +28,7 @@ export function ExpenseList({ list, ...props }: ExpenseListProps) {
 
   return (
     <PagedList
+      errorTitle={t('expenses.list.loadFailed')}
       query={list.query}
       rows={list.rows}
       renderRow={(expense) => (

@@ -4,12 +4,12 @@ import { flattenPages, useDeletedExpensesQuery } from '@/api/expenses';
 import type { ExpenseRow } from '@/api/generated';
 import { ExpenseTypeTile } from '@/components/Expenses/expenseTypes';
 import { useCanDelete } from '@/components/Expenses/ledgerHooks';
-import { PagedList } from '@/components/Expenses/PagedList';
 import { useRestoreExpense } from '@/components/Expenses/useRestoreExpense';
 import { Button } from '@/components/Shared/Button';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Footnote } from '@/components/Shared/Footnote';
 import { Header } from '@/components/Shared/Header';
+import { PagedList } from '@/components/Shared/PagedList';
 import { Row } from '@/components/Shared/Row';
 import { Screen } from '@/components/Shared/Screen';
 import { formatCompactDate } from '@/lib/format/date';
@@ -47,6 +47,7 @@ export function DeletedExpensesScreen({ route }: StackScreenProps<'DeletedExpens
   return (
     <Screen header={<Header title={t('expenses.deleted.title')} />}>
       <PagedList
+        errorTitle={t('expenses.list.loadFailed')}
         query={query}
         rows={rows}
         renderRow={renderRow}

@@ -79,7 +79,7 @@ export function BalanceCard({ tripId, isHiddenWhenSettled = false }: BalanceCard
       <Banner
         tone="danger"
         title={t('expenses.balances.loadFailed')}
-        message={t('expenses.tapToRetry')}
+        message={t('common.tapToRetry')}
         onPress={refetch}
       />
     ) : null;

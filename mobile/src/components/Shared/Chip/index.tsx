@@ -9,10 +9,11 @@ import { useStyles } from './styles';
 
 interface ChipProps {
   label: string;
-  isSelected: boolean;
+  /** Omitted for the role `button`. */
+  isSelected?: boolean;
   onPress: () => void;
   leading?: ReactNode;
-  role?: 'radio' | 'checkbox';
+  role?: 'radio' | 'checkbox' | 'button';
 }
 
 export function Chip({ label, isSelected, onPress, leading, role = 'radio' }: ChipProps) {

@@ -11,8 +11,10 @@ import { styles } from './styles';
 export interface RowProps {
   title: string;
   titleColor?: ColorName;
+  isStruckThrough?: boolean;
   /** A string, or nested AppText and Icon elements. */
   subtitle?: ReactNode;
+  subtitleIcon?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Controls are siblings of the pressable area, so a screen reader reaches them separately. */
@@ -28,7 +30,9 @@ export interface RowProps {
 export function Row({
   title,
   titleColor,
+  isStruckThrough = false,
   subtitle,
+  subtitleIcon,
   leading,
   trailing,
   leadingControl,
@@ -42,13 +46,21 @@ export function Row({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <AppText
+          variant="rowTitle"
+          color={titleColor}
+          numberOfLines={2}
+          style={isStruckThrough && styles.struckThrough}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="detail" color="secondary">
-            {subtitle}
-          </AppText>
+          <View style={styles.subtitle}>
+            <AppText variant="detail" color="secondary" style={styles.subtitleText}>
+              {subtitle}
+            </AppText>
+            {subtitleIcon}
+          </View>
         ) : null}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

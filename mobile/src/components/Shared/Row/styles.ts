@@ -14,6 +14,9 @@ export const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  struckThrough: { textDecorationLine: 'line-through' },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  subtitleText: { flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '55%' },
   // The negative margins align a control's visible part, not its touch target, with the padding.
   leadingControl: { marginLeft: -10, marginRight: 2 },

@@ -9,14 +9,15 @@ import { createStyles, FOOTER_HEIGHT, RADIUS, SPACING } from '@/lib/theme';
 interface SnackbarProps {
   message: string;
   leading?: ReactNode;
+  bottomOffset: number;
   /** TextLinks in the colour `inverseAccentText`. */
   children: ReactNode;
 }
 
 /** Floats above the tab bar, a Footer or the keyboard. */
-export function Snackbar({ message, leading, children }: SnackbarProps) {
+export function Snackbar({ message, leading, bottomOffset, children }: SnackbarProps) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + FOOTER_HEIGHT;
+  const bottom = useSafeAreaInsets().bottom + FOOTER_HEIGHT + bottomOffset;
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.container, { bottom }]}>

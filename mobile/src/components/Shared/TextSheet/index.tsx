@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
@@ -21,6 +22,8 @@ interface TextSheetProps extends Pick<
   savedText: string;
   schema: z.ZodType<string, string>;
   onSave: (text: string) => Promise<unknown>;
+  /** Shown below the field. */
+  children?: ReactNode;
 }
 
 /** Edits one saved text. Closing it keeps what was typed, for when it is opened again. */
@@ -30,6 +33,7 @@ export function TextSheet({
   savedText,
   schema,
   onSave,
+  children,
   ...fieldProps
 }: TextSheetProps) {
   const { t } = useTranslation();
@@ -65,6 +69,7 @@ export function TextSheet({
         onSubmitEditing={saveText}
         {...fieldProps}
       />
+      {children}
     </Sheet>
   );
 }

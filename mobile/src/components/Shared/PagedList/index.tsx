@@ -23,14 +23,14 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
   const { colors } = useTheme();
 
   if (query.isPaused) {
-    return <Footnote icon="cloud-offline-outline" text={t('expenses.list.nextPageOffline')} />;
+    return <Footnote icon="cloud-offline-outline" text={t('common.nextPageOffline')} />;
   }
   if (query.isError && !query.isFetching) {
     return (
       <Banner
         tone="danger"
-        title={t('expenses.list.nextPageFailed')}
-        message={t('expenses.tapToRetry')}
+        title={t('common.nextPageFailed')}
+        message={t('common.tapToRetry')}
         onPress={query.fetchNextPage}
       />
     );
@@ -44,19 +44,20 @@ export interface PagedListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   header?: ReactElement;
   emptyState: ReactNode;
+  errorTitle: string;
   footer?: ReactNode;
 }
 
-/** The body of a Screen that lists expenses in one card, and loads a page near its end. */
+/** The body of a Screen that lists rows in one card, and loads a page near its end. */
 export function PagedList<Item extends { id: string }>({
   query,
   rows,
   renderRow,
   header,
   emptyState,
+  errorTitle,
   footer,
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
   const refreshHousehold = useRefreshHousehold();
 
   async function loadNextPage(): Promise<void> {
@@ -81,7 +82,7 @@ export function PagedList<Item extends { id: string }>({
       )}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <QueryBoundary query={query} skeleton={SKELETON} errorTitle={t('expenses.list.loadFailed')}>
+        <QueryBoundary query={query} skeleton={SKELETON} errorTitle={errorTitle}>
           {() => (
             <>
               {rows.length === 0 && emptyState}
