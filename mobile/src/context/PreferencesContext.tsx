@@ -11,6 +11,7 @@ import {
 import { useColorScheme } from 'react-native';
 import { z } from 'zod';
 
+import { STORES } from '@/lib/domain/stores';
 import { useRequiredContext } from '@/lib/hooks/useRequiredContext';
 import { parseStoredValue } from '@/lib/storage';
 import { ThemeContext, THEMES } from '@/lib/theme';
@@ -22,6 +23,7 @@ const preferencesSchema = z.object({
   appearance: z.enum(['system', 'dark', 'light']).default('system'),
   language: z.enum(['system', 'en', 'hi']).default('system'),
   isReminderEnabled: z.boolean().default(true),
+  orderStore: z.enum(STORES).catch('Blinkit'),
 });
 
 /** Settings of this phone, which outlive signing out. */

@@ -13,17 +13,20 @@ import { ExpenseDetailScreen } from '@/screens/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '@/screens/ExpenseFormScreen';
 import { ExpenseSearchScreen } from '@/screens/ExpenseSearchScreen';
 import { HouseholdScreen } from '@/screens/HouseholdScreen';
+import { ItemDetailScreen } from '@/screens/ItemDetailScreen';
+import { ItemHistoryScreen } from '@/screens/ItemHistoryScreen';
 import { NutritionGoalScreen } from '@/screens/NutritionGoalScreen';
 import { NutritionScreen } from '@/screens/NutritionScreen';
 import { PrivacyScreen } from '@/screens/PrivacyScreen';
+import { RecipeDetailScreen } from '@/screens/RecipeDetailScreen';
+import { RecipeListScreen } from '@/screens/RecipeListScreen';
 import { RecurringExpenseFormScreen } from '@/screens/RecurringExpenseFormScreen';
 import { RecurringExpensesScreen } from '@/screens/RecurringExpensesScreen';
 import { ReviewBillScreen } from '@/screens/ReviewBillScreen';
 import { ScanBarcodeScreen } from '@/screens/ScanBarcodeScreen';
 import { ScanBillScreen } from '@/screens/ScanBillScreen';
-import { RecipeDetailScreen } from '@/screens/RecipeDetailScreen';
-import { RecipeListScreen } from '@/screens/RecipeListScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { StockCheckScreen } from '@/screens/StockCheckScreen';
 
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
@@ -47,6 +50,9 @@ export function HouseholdNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
 
         {/* Pantry */}
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
+        <Stack.Screen name="StockCheck" component={StockCheckScreen} />
 
         {/* Adding and editing items */}
         <Stack.Screen name="AddItem" component={AddItemScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { BillsScreen } from '@/screens/BillsScreen';
+import { CartScreen } from '@/screens/CartScreen';
 import { MoreScreen } from '@/screens/MoreScreen';
 import { PantryScreen } from '@/screens/PantryScreen';
 
@@ -16,6 +17,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Pantry" component={PantryScreen} />
+      <Tab.Screen name="Cart" component={CartScreen} />
       <Tab.Screen name="Bills" component={BillsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -4,9 +4,14 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { BarcodeLookup, ExtractedBill, NutritionGoal, RecurringExpense } from '@/api/generated';
-import type { LocalFile } from '@/services/types';
+import type {
+  BarcodeLookup,
+  ExtractedBill,
+  NutritionGoal,
+  RecurringExpense,
+} from '@/api/generated';
 import type { Nutrient } from '@/lib/domain/nutrition';
+import type { LocalFile } from '@/services/types';
 
 export type TabParamList = {
   Pantry: undefined;
@@ -21,6 +26,7 @@ export type StackParamList = {
 
   // Pantry
   ItemDetail: { itemId: string };
+  ItemHistory: { itemId: string };
   StockCheck: undefined;
 
   // Adding and editing items

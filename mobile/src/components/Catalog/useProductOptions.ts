@@ -1,5 +1,6 @@
 import { useProductSearch } from '@/api/catalog';
-import { mergeProductOptions, searchItems } from '@/lib/domain/productOptions';
+import { searchItems } from '@/lib/domain/itemSearch';
+import { mergeProductOptions } from '@/lib/domain/productOptions';
 import { useReplica } from '@/sync/hooks';
 
 /** The household's items that match `text`, which need no connection, then catalog products. */

@@ -58,10 +58,3 @@ export function getPackAmount({ unit, packSize }: ProductOption): PackSize {
   const isPackComparable = packSize !== null && (packSize.unit === 'pc') === (unit === 'pc');
   return isPackComparable ? packSize : { quantity: DEFAULT_QUANTITIES[unit], unit };
 }
-
-export function searchItems(items: PantryItem[], text: string): PantryItem[] {
-  const searchText = text.trim().toLowerCase();
-  return items.filter((item) =>
-    [item.name, ...item.aliases].some((name) => name.toLowerCase().includes(searchText)),
-  );
-}

@@ -32,6 +32,11 @@ export function formatCompactDate(date: ConfigType): string {
   return dayjs().isSame(date, 'year') ? formatShortDate(date) : formatDate(date);
 }
 
+/** Formats as "Monday, 18 Jan" in the current year, and as "18 Jan 2026" in another. */
+export function formatWeekdayDate(date: ConfigType): string {
+  return dayjs().isSame(date, 'year') ? dayjs(date).format('dddd, D MMM') : formatDate(date);
+}
+
 /** Formats as "January 2027". */
 export function formatMonth(date: ConfigType): string {
   return dayjs(date).format('MMMM YYYY');

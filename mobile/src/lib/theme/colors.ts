@@ -1,4 +1,5 @@
 import type { Category, ExpenseType } from '@/api/generated';
+import type { Store } from '@/lib/domain/stores';
 
 /** Returns `hexColor` (#rrggbb) with an alpha channel of `opacity` (0 to 1). */
 export function applyOpacity(hexColor: string, opacity: number): string {
@@ -82,6 +83,17 @@ export const CATEGORY_COLORS: Record<Category, string> = {
   household: '#14b8a6',
   personal_care: '#a855f7',
   other: '#64748b',
+};
+
+export const STORE_COLORS: Record<Store, string> = {
+  Blinkit: '#eab308',
+  Zepto: '#a855f7',
+  Instamart: '#f97316',
+  BigBasket: '#22c55e',
+  JioMart: '#06b6d4',
+  Amazon: '#f59e0b',
+  Flipkart: '#3b82f6',
+  DMart: '#14b8a6',
 };
 
 export const EXPENSE_TYPE_COLORS: Record<ExpenseType, string> = {

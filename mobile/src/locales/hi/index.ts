@@ -1,7 +1,9 @@
 export { default as about } from './about.json';
+export { default as cart } from './cart.json';
 export { default as common } from './common.json';
 export { default as expenses } from './expenses.json';
 export { default as household } from './household.json';
+export { default as itemDetail } from './itemDetail.json';
 export { default as items } from './items.json';
 export { default as more } from './more.json';
 export { default as nutrition } from './nutrition.json';
@@ -11,4 +13,5 @@ export { default as recurring } from './recurring.json';
 export { default as review } from './review.json';
 export { default as scan } from './scan.json';
 export { default as settings } from './settings.json';
+export { default as stockCheck } from './stockCheck.json';
 export { default as sync } from './sync.json';

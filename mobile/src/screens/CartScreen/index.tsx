@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/Shared/Button';
+import { EmptyState } from '@/components/Shared/EmptyState';
+import { Header } from '@/components/Shared/Header';
+import { ProfileButton } from '@/components/Shared/Header/ProfileButton';
+import { IconButton } from '@/components/Shared/IconButton';
+import { ListBody, Screen } from '@/components/Shared/Screen';
+import { SyncBanner } from '@/components/Sync/SyncBanner';
+import { useSnackbarOffset } from '@/context/SnackbarContext';
+import { TAB_BAR_HEIGHT } from '@/lib/theme';
+import { useRefreshHousehold } from '@/sync/hooks';
+
+import { CartListRow } from './CartListRow';
+import { CartSummary } from './CartSummary';
+import { EntryField } from './EntryField';
+import { LineSheet } from './LineSheet';
+import { OrderSheet } from './OrderSheet';
+import { useStyles } from './styles';
+import { useCartController } from './useCartController';
+
+export function CartScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const controller = useCartController();
+  const refreshHousehold = useRefreshHousehold();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { entries, openLines, lineSheet, orderSheet } = controller;
+  const hasFooter = openLines.length > 0 && !isKeyboardVisible;
+  useSnackbarOffset(useIsFocused() && hasFooter ? TAB_BAR_HEIGHT : 0);
+
+  const shareButton = openLines.length > 0 && (
+    <IconButton
+      icon="share-social-outline"
+      label={t('cart.share.button')}
+      onPress={controller.shareList}
+    />
+  );
+  const orderButton = (
+    <Button
+      icon="bag-handle-outline"
+      label={t('cart.order.button')}
+      onPress={orderSheet.open}
+      style={styles.orderButton}
+    />
+  );
+  // While typing, the field is first on the screen, where no keyboard reaches it or its button.
+  const listHeader = (
+    <>
+      {!isKeyboardVisible && <SyncBanner />}
+      {!isKeyboardVisible && entries.length > 0 && (
+        <CartSummary lineCount={openLines.length} {...controller.estimate} />
+      )}
+      <EntryField />
+    </>
+  );
+  const emptyState = (
+    <View style={styles.emptyState}>
+      <EmptyState
+        illustration="emptyCart"
+        title={t('cart.emptyTitle')}
+        hint={t('cart.emptyHint')}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header title={t('common.tabs.Cart')} leading={<ProfileButton />} actions={shareButton} />
+      }
+      footer={hasFooter && orderButton}
+    >
+      <ListBody
+        data={entries}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        renderItem={({ item }) => <CartListRow entry={item} controller={controller} />}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={emptyState}
+        onRefresh={refreshHousehold}
+      />
+      {lineSheet.value && (
+        <LineSheet
+          edit={lineSheet.value}
+          isOpen={lineSheet.isOpen}
+          onClose={lineSheet.close}
+          onRemove={controller.lineActions.removeLine}
+        />
+      )}
+      <OrderSheet lines={openLines} isOpen={orderSheet.isOpen} onClose={orderSheet.close} />
+    </Screen>
+  );
+}
