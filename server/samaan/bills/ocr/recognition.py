@@ -23,7 +23,10 @@ WIDTH_FACTOR_RANGE = (0.6, 1.15)
 # A number with a character below this confidence is read again from a wider crop.
 RETRY_CONFIDENCE = 0.9
 RETRY_WIDENING = 1.4
-NUMBER_PATTERN = re.compile(r"\D?\d[\d.,/-]{1,9}")
+# In a denser crop the model skips characters without losing confidence.
+MIN_COLUMNS_PER_CHARACTER = 1.45
+# An amount or a date.
+NUMBER_PATTERN = re.compile(r"\D?\d{2,4}|\D{0,5}\d[\d,]*\.\d\d|\D{0,5}\d+[-/.]\w+[-/.]\d+")
 MAX_CROP_WIDTH = 2400
 
 
@@ -66,6 +69,8 @@ def recognize_box(image: Pixels, box: Values, width_factor: float) -> Recognized
 def recognize_with_retry(image: Pixels, box: Values, width_factor: float) -> RecognizedText:
     text = recognize_box(image, box, width_factor)
     numbers = [word for word in text.words if NUMBER_PATTERN.fullmatch(word.text)]
+    if numbers and text.columns_per_character < MIN_COLUMNS_PER_CHARACTER:
+        return recognize_box(image, box, width_factor * RETRY_WIDENING)
     if all(number.confidence >= RETRY_CONFIDENCE for number in numbers):
         return text
     second_text = recognize_box(image, box, width_factor * RETRY_WIDENING)

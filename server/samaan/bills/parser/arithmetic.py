@@ -4,6 +4,7 @@ from samaan.bills.parser.labels import ADJUSTMENT_LABELS, Label
 from samaan.bills.parser.summary import MAX_ROUNDING_PAISE, Entry
 
 MAX_ADJUSTMENT_COUNT = 8
+MAX_UNKNOWN_COUNT = 3
 # Each printed figure is rounded separately.
 TOLERANCE_PAISE = 5
 
@@ -24,7 +25,10 @@ def list_adjustments(entries: list[Entry]) -> list[int]:
 def list_adjustment_sums(entries: list[Entry]) -> set[int]:
     """Return the sum of each subset: a printed tax or discount may already be in the prices."""
     sums = {0}
-    for paise in list_adjustments(entries)[:MAX_ADJUSTMENT_COUNT]:
+    unknown_amounts = [entry.number.paise for entry in entries if entry.label == Label.UNKNOWN]
+    for paise in [*list_adjustments(entries), *unknown_amounts[:MAX_UNKNOWN_COUNT]][
+        :MAX_ADJUSTMENT_COUNT
+    ]:
         sums |= {partial_sum + paise for partial_sum in sums}
     return sums
 

@@ -1,16 +1,13 @@
 from datetime import date
 
 from samaan.bills.contracts import ExtractedBill
-from samaan.bills.parser.bill_type import classify_bill
+from samaan.bills.parser.bill_type import TYPES_WITH_GOODS, classify_bill
 from samaan.bills.parser.dates import find_date
 from samaan.bills.parser.invoices import read_invoice, read_service_total, read_tables
 from samaan.bills.parser.overlap import merge_overlapping_pages
 from samaan.bills.parser.rows import group_rows
 from samaan.bills.parser.stores import find_store
 from samaan.bills.parser.words import Page
-from samaan.core.choices import ExpenseType
-
-TYPES_WITHOUT_GOODS = {ExpenseType.UTILITIES, ExpenseType.RENT, ExpenseType.TRANSPORT}
 
 
 def parse_bill(word_pages: list[Page], today: date) -> ExtractedBill | None:
@@ -28,8 +25,8 @@ def parse_bill(word_pages: list[Page], today: date) -> ExtractedBill | None:
         letterhead_rows=tables[0].rows_before if tables[0].lines else rows,
         other_rows=[row for table in tables for row in table.rows_before + table.rows_after],
     )
-    bill_type = classify_bill("\n".join(row.text for row in rows), store, lines)
-    if bill_type in TYPES_WITHOUT_GOODS:
+    bill_type = classify_bill("\n".join(row.text for row in rows), store, lines, total_paise)
+    if bill_type not in TYPES_WITH_GOODS:
         lines, total_paise = (), read_service_total(pages) or total_paise
     if not lines and not total_paise:
         return None

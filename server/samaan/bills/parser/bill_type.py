@@ -1,6 +1,5 @@
 """Proposes the expense type from the bill's words, seller and lines."""
 
-import re
 from collections import Counter
 from collections.abc import Sequence
 
@@ -8,30 +7,50 @@ from samaan.bills.contracts import ExtractedLine
 from samaan.bills.parser.knowledge import compile_phrases, load_data
 from samaan.bills.parser.stores import Store
 from samaan.catalog.choices import Unit
+from samaan.catalog.pack_size import parse_pack_size
 from samaan.core.choices import ExpenseType
 
+TYPES_WITH_GOODS = (ExpenseType.GROCERIES, ExpenseType.FOOD_OUT, ExpenseType.OTHER)
 SCORE_BY_STRENGTH = {"strong": 3, "weak": 1}
 KNOWN_STORE_SCORE = 6
 # Dishes have no weight or volume.
 MEASURED_LINE_SCORE = 2
-EVIDENCE = [
-    (ExpenseType(name), score, compile_phrases(re.split(r",\s+", phrases[strength].strip())))
-    for name, phrases in load_data("types").items()
-    for strength, score in SCORE_BY_STRENGTH.items()
-]
+# A restaurant adds 5% GST, and perhaps a service charge; a shop's prices include their tax.
+ADDED_TAX_SCORE = 2
+ADDED_TAX_RATIO_RANGE = (1.04, 1.2)
+MAX_ITEMISED_SCORE = 5
+PATTERN_BY_TYPE_AND_STRENGTH = {
+    (ExpenseType(name), strength): compile_phrases(phrases)
+    for name, phrases_by_strength in load_data("types").items()
+    for strength, phrases in phrases_by_strength.items()
+}
 
 
-def classify_bill(text: str, store: Store | None, lines: Sequence[ExtractedLine]) -> ExpenseType:
+def is_product_name(name: str) -> bool:
+    pattern = PATTERN_BY_TYPE_AND_STRENGTH[ExpenseType.GROCERIES, "weak"]
+    return bool(pattern.search(name) or parse_pack_size(name).pack_size)
+
+
+def score_lines(lines: Sequence[ExtractedLine], total_paise: int) -> Counter[ExpenseType]:
     scores: Counter[ExpenseType] = Counter()
-    for expense_type, score, pattern in EVIDENCE:
-        matches = {match.group().lower() for match in pattern.finditer(text)}
-        scores[expense_type] += score * len(matches)
-    if store and store.type:
-        scores[store.type] += KNOWN_STORE_SCORE
+    sum_paise = sum(line.price_paise for line in lines)
+    min_ratio, max_ratio = ADDED_TAX_RATIO_RANGE
+    if sum_paise - 100 < total_paise < max_ratio * sum_paise:
+        scores.update(dict.fromkeys(TYPES_WITH_GOODS, min(len(lines), MAX_ITEMISED_SCORE)))
+        scores[ExpenseType.FOOD_OUT] += ADDED_TAX_SCORE * (total_paise > min_ratio * sum_paise)
     measured_count = sum(line.unit != Unit.PIECE for line in lines)
     scores[ExpenseType.GROCERIES] += MEASURED_LINE_SCORE * measured_count
+    return scores
 
+
+def classify_bill(
+    text: str, store: Store | None, lines: Sequence[ExtractedLine], total_paise: int
+) -> ExpenseType:
+    scores = score_lines(lines, total_paise)
+    for (expense_type, strength), pattern in PATTERN_BY_TYPE_AND_STRENGTH.items():
+        matches = {match.group().lower() for match in pattern.finditer(text)}
+        scores[expense_type] += SCORE_BY_STRENGTH[strength] * len(matches)
+    if store and store.type:
+        scores[store.type] += KNOWN_STORE_SCORE
     ((best_type, best_score),) = scores.most_common(1)
-    if best_score == 0:
-        return ExpenseType.GROCERIES if lines else ExpenseType.OTHER
-    return best_type
+    return best_type if best_score else ExpenseType.OTHER

@@ -3,13 +3,13 @@
 import re
 from dataclasses import dataclass
 from decimal import Decimal
-from itertools import permutations
 
 from samaan.bills.parser.header import Column, Header
 from samaan.bills.parser.items import Item
 from samaan.bills.parser.numbers import (
     Number,
     convert_to_paise,
+    is_mrp_and_price,
     list_alternative_paise,
     parse_number,
 )
@@ -86,17 +86,10 @@ def infer_count(rates: list[Number], amount: Number) -> int | None:
     return None
 
 
-def split_merged_prices(amount: Number) -> list[int]:
-    """Return the price in "6054", where OCR joined a struck-out MRP of 60 to a price of 54."""
-    digits = str(int(amount.value))
-    if amount.word.is_exact or amount.has_decimals or len(digits) < 4:
-        return []
-    middle = (len(digits) + 1) // 2
-    return [
-        price * 100
-        for mrp, price in permutations([int(digits[:middle]), int(digits[middle:])])
-        if mrp / 3 < price < mrp
-    ]
+def is_struck_out_pair(first: Number, second: Number) -> bool:
+    """An app shows the struck-out MRP on either side of the price."""
+    is_till_row = all(each.has_decimals and not each.has_currency for each in (first, second))
+    return not is_till_row and is_mrp_and_price(first.value, second.value)
 
 
 def read_figures(item: Item, header: Header | None) -> Figures:
@@ -104,6 +97,10 @@ def read_figures(item: Item, header: Header | None) -> Figures:
     words = [word for row in item.rows for word in row.figures if word != amount.word]
     words = words[-MAX_FIGURE_COUNT:]
     numbers = [number for word in words if (number := parse_number(word))]
+    if not header and len(numbers) == len(words) == 1 and is_struck_out_pair(numbers[0], amount):
+        price, mrp = sorted([numbers[0], amount], key=lambda number: number.value)
+        alternatives = [*list_alternative_paise(price), *list_alternative_paise(mrp)]
+        return Figures(None, 1, [price.paise, mrp.paise, *alternatives], is_verified=False)
     if header:
         prefix = [word for row in item.rows for word in row.prefix][:MAX_FIGURE_COUNT]
         words += [word for word in prefix if header.find_column(word) == Column.QUANTITY]
@@ -114,11 +111,8 @@ def read_figures(item: Item, header: Header | None) -> Figures:
 
     inferred_count = None if quantity else infer_count(rates, amount)
     count = quantity.value if quantity else Decimal(inferred_count or 1)
-    readings = [amount.paise, *list_alternative_paise(amount), *split_merged_prices(amount)]
+    readings = [amount.paise, *list_alternative_paise(amount)]
     verified = [paise for paise in readings if any(is_product(count, r, paise) for r in rates)]
     products = [convert_to_paise(count * rate.value) for rate in reversed(rates) if rate.value]
     options = [*verified, *readings, *products]
-    if not header and not quantity and not verified and rates and rates[-1].has_currency:
-        # An app shows the struck-out MRP on either side of the price.
-        options.insert(0, min(rates[-1].paise, amount.paise))
     return Figures(quantity, inferred_count or 1, list(dict.fromkeys(options)), bool(verified))

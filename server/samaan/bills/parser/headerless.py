@@ -6,10 +6,11 @@ from statistics import median
 
 from samaan.bills.parser.dates import has_date
 from samaan.bills.parser.knowledge import compile_phrases
+from samaan.bills.parser.screenshots import remove_side_text
 from samaan.bills.parser.table_rows import TableRow
 
 # Both distances are in text heights.
-MAX_PRICE_INDENT = 4
+MAX_PRICE_INDENT = 3
 MAX_STACKED_PRICE_PITCH = 2.2
 LIST_TITLE_PATTERN = compile_phrases(
     r"items? in (this |your )?(order|cart), ^items? (details|ordered)$, ^your (order|items)$"
@@ -22,14 +23,21 @@ PREAMBLE_PATTERN = compile_phrases(
 
 def keep_aligned_prices(rows: list[TableRow]) -> list[TableRow]:
     """Drop the amounts that lie left of the price column; their words stay as text."""
-    amounts = [row.amount for row in rows if row.amount]
-    money_amounts = [amount for amount in amounts if amount.is_money] or amounts
-    if not money_amounts:
+    priced_rows = [row for row in rows if row.amount]
+    money_rows = [row for row in priced_rows if any(each.is_money for each in row.row.numbers)]
+    column_rows = money_rows or priced_rows
+    if not column_rows:
         return rows
-    column_right = median(amount.word.right for amount in money_amounts)
+    column_left = median(row.figures[0].left for row in column_rows)
+    column_right = median(row.figures[-1].right for row in column_rows)
+    aligned_rows = {
+        row
+        for row in priced_rows
+        if column_right - row.figures[-1].right < MAX_PRICE_INDENT * row.row.height
+    } | {row for row in money_rows if abs(row.figures[0].left - column_left) < row.row.height}
     return [
         replace(row, name_words=row.name_words + row.figures, figures=[], amount=None)
-        if row.amount and column_right - row.amount.word.right > MAX_PRICE_INDENT * row.row.height
+        if row.amount and row not in aligned_rows
         else row
         for row in rows
     ]
@@ -57,7 +65,12 @@ def merge_stacked_prices(rows: list[TableRow]) -> list[TableRow]:
 
 
 def select_prices(rows: list[TableRow]) -> list[TableRow]:
-    return merge_stacked_prices(keep_aligned_prices([row for row in rows if not has_date(row.row)]))
+    rows = keep_aligned_prices([row for row in rows if not has_date(row.row)])
+    # A till indents its wrapped names, which would look like the names' left edge.
+    is_till = all(
+        row.amount.has_decimals and not row.amount.has_currency for row in rows if row.amount
+    )
+    return merge_stacked_prices(rows if is_till else remove_side_text(rows))
 
 
 def find_list_start(rows: list[TableRow]) -> int:

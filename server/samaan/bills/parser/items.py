@@ -9,6 +9,7 @@ from samaan.bills.parser.table_rows import TableRow
 # Evidence for where one item ends and the next starts, in text heights of vertical gap.
 ALIGNMENT_WEIGHT = 0.45
 PREFIX_WEIGHT = 1.5
+FEE_PENALTY = 1
 NAMELESS_PENALTY = 3
 # Text farther than this many text heights from an item's nearest row is not part of it.
 MAX_ROW_PITCH = 3.2
@@ -51,6 +52,9 @@ def choose_boundary(upper: Item, rows: list[TableRow], lower: Item, expected_ind
         score += ALIGNMENT_WEIGHT * (index == expected_index)
         if index < len(rows) and rows[index].has_name and not lower.priced_row.prefix:
             score += PREFIX_WEIGHT * bool(rows[index].prefix)
+        if upper.priced_row.label:
+            # The name of a fee does not continue with that of a product.
+            score -= FEE_PENALTY * sum(row.has_name and not row.label for row in rows[:index])
         if named_indexes:
             score -= NAMELESS_PENALTY * (not upper.has_name and index <= named_indexes[0])
             score -= NAMELESS_PENALTY * (not lower.has_name and index > named_indexes[-1])
@@ -81,7 +85,8 @@ def group_items(rows: list[TableRow]) -> list[Item]:
             expected_index = len(gap)
         else:
             expected_index = min(len(upper.rows_above), len(gap)) if last.rows_below else 0
-        index = choose_boundary(upper, gap, lower, expected_index)
+        is_too_long = len(gap) > 2 * MAX_WRAPPED_ROW_COUNT
+        index = len(gap) // 2 if is_too_long else choose_boundary(upper, gap, lower, expected_index)
         upper.rows_below = take_adjacent_rows(upper.priced_row, gap[:index])
         lower.rows_above = take_adjacent_rows(lower.priced_row, gap[index:][::-1])[::-1]
     return items

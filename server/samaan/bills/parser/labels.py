@@ -19,6 +19,8 @@ class Label(StrEnum):
     ROUNDING = auto()
     # A figure that is no part of the sum, such as a phone number or the savings.
     NOTE = auto()
+    # An amount whose label is missing or misread. Only arithmetic can give it a meaning.
+    UNKNOWN = auto()
 
 
 TOTAL_LABELS = {Label.GRAND_TOTAL, Label.TOTAL, Label.SUBTOTAL, Label.PAYMENT}

@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 
+from samaan.bills.parser.bill_type import is_product_name
 from samaan.bills.parser.figures import read_figures
 from samaan.bills.parser.header import Header
 from samaan.bills.parser.items import Item
 from samaan.bills.parser.labels import Label, classify_label
-from samaan.bills.parser.names import clean_name, split_count
+from samaan.bills.parser.names import clean_name, repair_unit, split_count
 from samaan.bills.parser.quantities import compute_quantity
 from samaan.catalog.units import PackSize
 
@@ -21,13 +22,15 @@ class DraftLine:
     is_goods: bool
     # Whether quantity × rate gives the likeliest price.
     is_verified: bool
+    # False for text that merely ends in a number, such as "Meet me at 5".
+    is_evidently_priced: bool
     confidence: float
 
 
 def build_line(item: Item, header: Header | None) -> DraftLine:
-    name, count_in_name = split_count(
-        clean_name(" ".join(row.name for row in item.rows)), has_header=header is not None
-    )
+    text = " ".join(row.name for row in item.rows if row.name)
+    name = clean_name(text if item.amount.word.is_exact else repair_unit(text))
+    name, count_in_name = split_count(name, has_header=header is not None)
     figures = read_figures(item, header)
     label = classify_label(name)
     is_discount = label == Label.DISCOUNT or item.amount.is_negative
@@ -37,5 +40,6 @@ def build_line(item: Item, header: Header | None) -> DraftLine:
         price_options=[-paise if is_discount else paise for paise in figures.price_options],
         is_goods=not is_discount and Label.FEE not in (label, item.priced_row.label),
         is_verified=figures.is_verified,
+        is_evidently_priced=bool(header or item.amount.is_money or is_product_name(name)),
         confidence=item.amount.word.confidence,
     )

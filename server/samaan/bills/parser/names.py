@@ -26,6 +26,18 @@ COUNT_PATTERNS = [
 LEADING_COUNT_PATTERN = re.compile(
     rf"^(\d\d?) (?!(?:star|roses|mantra|minute|{UNIT})\b)(?=[^\W\d]{{3}})", re.IGNORECASE
 )
+# OCR reads the unit of "1 l" as "I" or "1", and that of "150G" as "6" or "9".
+SIZE_END = r"(?=\]?$| x \d| \d units?| Qty)"
+UNIT_BY_MISREADING = {
+    re.compile(rf"(?<=\d) ?[I|]{SIZE_END}|(?<= [125]) ?1{SIZE_END}"): " l",
+    re.compile(rf"(?<=\d\d[05])[69]{SIZE_END}"): "g",
+}
+
+
+def repair_unit(text: str) -> str:
+    for pattern, unit in UNIT_BY_MISREADING.items():
+        text = pattern.sub(unit, text)
+    return text
 
 
 def clean_name(text: str) -> str:

@@ -20,6 +20,7 @@ MISREAD_DECIMAL_PATTERN = re.compile(r"(?=.*\d.*\d)[\dOoDlISB]+\.[\dOoD]{2}|[1-9
 DIGIT_BY_LOOKALIKE = str.maketrans("OoDlISB", "0001158")
 # Longer bare integers are PIN, HSN or phone numbers.
 MAX_BARE_DIGIT_COUNT = 5
+MAX_MRP_RATIO = 3
 RUPEE_SIGN_LOOKALIKES = "237"
 
 
@@ -68,8 +69,21 @@ def parse_number(word: Word) -> Number | None:
     )
 
 
+def is_mrp_and_price(first: Decimal | int, second: Decimal | int) -> bool:
+    return first != second and first < MAX_MRP_RATIO * second and second < MAX_MRP_RATIO * first
+
+
+def find_merged_price(digits: str) -> int | None:
+    """Return the price in "6054", where OCR joined a struck-out MRP of 60 to a price of 54."""
+    for index in ((len(digits) + 1) // 2, len(digits) // 2):
+        first, second = int(digits[:index]), int(digits[index:])
+        if not digits[index:].startswith("0") and is_mrp_and_price(first, second):
+            return min(first, second)
+    return None
+
+
 def list_alternative_paise(number: Number) -> list[int]:
-    """Return what the amount is if OCR lost its decimal point or read "₹" as a digit."""
+    """Return what the amount is if OCR read "₹" as a digit, or lost a point or a space."""
     if number.word.is_exact:
         return []
     digits = str(number.paise)
@@ -78,4 +92,6 @@ def list_alternative_paise(number: Number) -> list[int]:
         alternatives.append(int(digits[1:]))
     if not number.has_decimals and number.value >= 100:
         alternatives.append(int(number.value))
-    return alternatives
+    if not number.has_decimals and number.value >= 1000:
+        alternatives.append(100 * (find_merged_price(digits[:-2]) or 0))
+    return [paise for paise in alternatives if paise or number.has_decimals]

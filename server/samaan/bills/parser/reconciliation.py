@@ -4,9 +4,10 @@ from dataclasses import dataclass
 
 from samaan.bills.contracts import ExtractedLine
 from samaan.bills.parser.arithmetic import is_derived_from, list_adjustments
+from samaan.bills.parser.labels import Label
 from samaan.bills.parser.lines import DraftLine
 from samaan.bills.parser.summary import Entry
-from samaan.bills.parser.totals import MAX_ENTRY_COUNT, list_candidates
+from samaan.bills.parser.totals import list_candidates
 from samaan.catalog.choices import Unit
 
 ALTERNATIVE_COST = 1
@@ -58,10 +59,11 @@ def choose_prices(lines: list[DraftLine], entries: list[Entry]) -> list[int | No
     """Return a price for each line such that they add up, or None when no reading does."""
     prices: dict[int, int | None] = dict(enumerate(line.price_options[0] for line in lines))
     sum_paise = sum(line.price_options[0] for line in lines)
-    candidates = list_candidates(entries[:MAX_ENTRY_COUNT])
+    candidates = list_candidates(entries)
     if any(is_derived_from(each.paise, sum_paise, entries[: each.index]) for each in candidates):
         return list(prices.values())
 
+    candidates = [each for each in candidates if each.label != Label.UNKNOWN or each.index == 0]
     targets = {each.paise for each in candidates}
     targets |= {each.paise - sum(list_adjustments(entries[: each.index])) for each in candidates}
     readings = search_readings(lines)

@@ -9,7 +9,8 @@ from samaan.bills.parser.table_rows import TableRow, is_name_word
 PRICED_LABELS = {None, Label.FEE, Label.DISCOUNT}
 ANNOTATION_LABELS = {Label.NOTE, Label.TAX, Label.DISCOUNT}
 SECTION_TITLE_PATTERN = re.compile(
-    r"[=*<-]{2}.*|\W*((non.?)?foods?( items)?|beverages?|liquor|dine.?in|take.?away)\W*",
+    r"[=*<-]{2}.*|\W*((non.?)?foods?( items)?|beverages?|liquor|dine.?in|take.?away)\W*"
+    r"|(bill|order|payment|price) (details|summary)",
     re.IGNORECASE,
 )
 # In text heights.

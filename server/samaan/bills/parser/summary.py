@@ -65,12 +65,15 @@ def read_entry(row: Row) -> Entry | None:
     numbers = segments[-1][1]
     if len(numbers) > 1 and numbers[-2].is_money and not numbers[-1].is_money:
         numbers = numbers[:-1]
-    if trailing_words and not numbers[-1].is_money and trailing_words[0].text.lower() != "only":
-        return None
-    if join_text(trailing_words).lower() == "free":
+    trailing_text = join_text(trailing_words).lower()
+    is_sentence = len(trailing_text) > 2 and trailing_text != "only" and not numbers[-1].is_money
+    if is_sentence or trailing_text in {"free", "kg", "km", "am", "pm"}:
         return None
     for words, _ in segments[:-3:-1]:
         if label := classify_words(words):
+            # A count after a product's name belongs to that product.
+            if label == Label.COUNT and not classify_words(segments[0][0]):
+                return None
             return Entry(refine_label(label, numbers), numbers[-1])
     return None
 
@@ -100,14 +103,12 @@ def read_stacked_entries(row: Row, rows_below: list[Row]) -> list[Entry]:
 
 
 def read_entries(rows: list[Row]) -> list[Entry]:
-    entries = []
+    entries: list[Entry] = []
     for index, row in enumerate(rows):
         if entry := read_entry(row):
             entries.append(entry)
-        elif (
-            index == 0 and row.numbers and not split_letters(row.text) and row.numbers[-1].is_money
-        ):
-            entries.append(Entry(Label.SUBTOTAL, row.numbers[-1]))
-        else:
-            entries += read_stacked_entries(row, rows[index + 1 : index + 1 + MAX_ROW_OFFSET])
+        elif stacked := read_stacked_entries(row, rows[index + 1 : index + 1 + MAX_ROW_OFFSET]):
+            entries += stacked
+        elif row.numbers and row.numbers[-1].is_money and row.numbers[-1].word is row.words[-1]:
+            entries.append(Entry(Label.UNKNOWN, row.numbers[-1]))
     return entries

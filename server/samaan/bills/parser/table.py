@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+from rapidfuzz import fuzz
+
 from samaan.bills.parser.figures import read_figures
 from samaan.bills.parser.header import Header, find_header
 from samaan.bills.parser.headerless import find_list_start, select_prices
@@ -15,6 +17,7 @@ from samaan.bills.parser.table_rows import TableRow, split_rows
 
 # After a section's subtotal, the next item follows within this many rows.
 SECTION_LOOKAHEAD = 4
+MIN_TOTAL_SIMILARITY = 65
 
 
 @dataclass(frozen=True)
@@ -25,7 +28,7 @@ class Table:
 
 
 def is_verified_item(row: TableRow, header: Header | None) -> bool:
-    if row.amount is None or not row.amount.value:
+    if row.amount is None or not row.amount.value or row.label:
         return False
     figures = read_figures(Item(row, row.amount), header)
     return figures.is_verified and figures.quantity is not None
@@ -40,18 +43,29 @@ def is_closing_row(row: TableRow) -> bool:
     return row.label == Label.COUNT and row.has_name and bool(row.row.numbers)
 
 
+def is_misread_subtotal(row: TableRow, last_item_row: TableRow, sum_paise: int) -> bool:
+    """Whether `row` states the sum of the items above it under a label that OCR garbled."""
+    if row.amount is None or row.amount.paise != sum_paise or not row.has_name or row.label:
+        return False
+    is_like_total = fuzz.partial_ratio("total", row.name.lower()) >= MIN_TOTAL_SIMILARITY
+    is_short = len(row.figures) == 1 and len(last_item_row.figures) > 2
+    return not row.amount.word.is_exact and (is_short or (is_like_total and len(row.figures) < 3))
+
+
 def find_end(rows: list[TableRow], header: Header | None) -> int:
     """Return the index of the first row of the bill's summary."""
-    has_item = False
+    last_item_row = None
+    sum_paise = 0
     for index, row in enumerate(rows):
-        if has_item and is_closing_row(row):
-            following_rows = rows[index + 1 : index + 1 + SECTION_LOOKAHEAD]
-            if not any(
-                not each.label and is_verified_item(each, header) for each in following_rows
-            ):
+        if last_item_row and (
+            is_closing_row(row) or is_misread_subtotal(row, last_item_row, sum_paise)
+        ):
+            next_rows = rows[index + 1 : index + 1 + SECTION_LOOKAHEAD]
+            if not any(is_verified_item(each, header) for each in next_rows):
                 return index
-        elif row.amount and row.label in {None, Label.FEE, Label.NOTE if header else None}:
-            has_item = True
+        elif row.amount and (row.label in {None, Label.FEE} or len(row.figures) > 2):
+            last_item_row = row
+            sum_paise += row.amount.paise
     return len(rows)
 
 

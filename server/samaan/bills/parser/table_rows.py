@@ -65,6 +65,15 @@ def is_unit(word: Word) -> bool:
     return word.text.lower().strip(".,)]") in UNIT_SIZE_BY_SPELLING
 
 
+def is_count_in_name(words: list[Word], index: int) -> bool:
+    """Whether words[index] is the 2 of "500 g x 2" or "Qty: 2", and not the rate in "2 x 40"."""
+    marker = words[index - 1].text.lower() if index else ""
+    if marker.startswith("qty"):
+        return True
+    is_after_name = index > 1 and not parse_number(words[index - 2])
+    return marker == "x" and is_after_name and len(words[index].text) == 1
+
+
 def find_amount(row: Row, header: Header | None) -> Number | None:
     """Return the number in the row's amount column, which by default is the last."""
     numbers = row.numbers
@@ -82,7 +91,9 @@ def find_amount(row: Row, header: Header | None) -> Number | None:
     following_text = join_text(row.words[index + 1 :]).lower().strip(".)]")
     if len(following_text) > 3 and not re.fullmatch(r"[\d.]+ ?%|free", following_text):
         return None
-    if following_text in UNIT_SIZE_BY_SPELLING:
+    if (following_text in UNIT_SIZE_BY_SPELLING and not amount.has_currency) or is_count_in_name(
+        row.words, index
+    ):
         return None
     starts_cell = any(cell.words[0] is amount.word for cell in row.cells)
     follows_number = index > 0 and parse_number(row.words[index - 1]) is not None
@@ -101,6 +112,8 @@ def find_figures_start(words: list[Word], amount: Number, header: Header | None)
             break
         is_in_column = is_after_gap and -math.inf < figures_left < word.center_x
         if is_name_word(word) and not (is_in_column and index > 0):
+            break
+        if not header and is_count_in_name(words, index):
             break
         # In "Toor Dal 500 g" the number is part of the name.
         is_pack_size = is_unit(words[index + 1])
