@@ -16,6 +16,8 @@ from samaan.bills.ocr.boxes import (
 
 # How far a box's slope is assumed to hold, in text heights along x and y.
 SLOPE_RADIUS = (8, 2.5)
+LONG_BOX_ASPECT_RATIO = 5
+MAX_FLAT_SLOPE = 0.003
 INTEGRATION_STEP_COUNT = 4
 ALIGNMENT_PASS_COUNT = 3
 # These three are in text heights. A horizontal gap counts as a vertical offset of gap / GAP_RATIO.
@@ -28,6 +30,13 @@ def rotate_upright(boxes: Boxes) -> Boxes:
     direction_x, direction_y = get_width_vectors(boxes).sum(axis=0)
     angle = float(np.degrees(np.arctan2(direction_y, direction_x)))
     return transform_boxes(boxes, cv2.getRotationMatrix2D((0, 0), angle, 1))
+
+
+def is_flat(boxes: Boxes) -> bool:
+    """Whether the long boxes are level, as on a screenshot or a rendered page."""
+    widths, heights = measure_boxes(boxes)
+    slopes = (get_width_vectors(boxes)[:, 1] / widths)[widths > LONG_BOX_ASPECT_RATIO * heights]
+    return len(slopes) > 0 and bool(np.percentile(abs(slopes), 75) < MAX_FLAT_SLOPE)
 
 
 def estimate_slopes(boxes: Boxes, points: Values) -> Values:
@@ -66,6 +75,8 @@ def align_columns(boxes: Boxes, center_ys: Values) -> Values:
 def flatten_boxes(boxes: Boxes) -> Boxes:
     """Move each box vertically to where its row crosses the middle of the page."""
     upright_boxes = rotate_upright(boxes)
+    if is_flat(upright_boxes):
+        return upright_boxes
     centers = upright_boxes.mean(axis=1)
     step_x = (centers[:, 0].mean() - centers[:, 0]) / INTEGRATION_STEP_COUNT
     points = centers.copy()

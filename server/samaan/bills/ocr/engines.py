@@ -37,7 +37,7 @@ def create_engine(stage: str, thread_count: int, parameters: dict[str, Any]) -> 
 @cache
 def get_detector() -> Engine:
     # The caller chooses the scale; limit_side_len would otherwise enlarge the image to 736 px.
-    parameters = {"Det.limit_side_len": 32, "Det.thresh": 0.2, "Det.box_thresh": 0.35}
+    parameters = {"Det.limit_side_len": 32, "Det.thresh": 0.2, "Det.box_thresh": 0.22}
     return create_engine("det", settings.BILL_OCR_THREAD_COUNT, parameters)
 
 

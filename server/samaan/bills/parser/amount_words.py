@@ -1,7 +1,7 @@
 """Reads an amount in words: "Rupees One Hundred Twenty-Five and Fifty Paise Only"."""
 
 from samaan.bills.parser.rows import Row
-from samaan.bills.parser.spelling import split_letters
+from samaan.bills.parser.spelling import correct_spelling, split_letters
 
 UNITS = """zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
 fifteen sixteen seventeen eighteen nineteen"""
@@ -12,6 +12,7 @@ VALUE_BY_WORD = {word: value for value, word in enumerate(UNITS.split())} | {
 SCALE_BY_WORD = {"thousand": 1000, "lakh": 100_000, "lakhs": 100_000}
 RUPEE_WORDS = {"rupee", "rupees"}
 PAISE_WORDS = {"paisa", "paise"}
+VOCABULARY = {*VALUE_BY_WORD, *SCALE_BY_WORD, *RUPEE_WORDS, *PAISE_WORDS, "hundred", "point"}
 MAX_WORD_COUNT = 30
 
 
@@ -43,6 +44,12 @@ def find_amount_in_words(rows: list[Row]) -> int | None:
     """Return the first amount written in words, in paise."""
     for row in rows:
         tokens = split_letters(row.text)[:MAX_WORD_COUNT]
-        if {"only", *RUPEE_WORDS} & set(tokens) and (paise := parse_amount_words(tokens)):
+        if not {"only", *RUPEE_WORDS} & set(tokens):
+            continue
+        if not row.words[0].is_exact and any(token in VALUE_BY_WORD for token in tokens):
+            tokens = [correct_spelling(token, VOCABULARY) for token in tokens]
+        # "Exchange within seven days only" is not an amount.
+        is_amount = RUPEE_WORDS & set(tokens) or tokens[tokens.index("only") - 1] in VOCABULARY
+        if is_amount and (paise := parse_amount_words(tokens)):
             return paise
     return None

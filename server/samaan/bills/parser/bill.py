@@ -3,11 +3,13 @@ from datetime import date
 from samaan.bills.contracts import ExtractedBill
 from samaan.bills.parser.bill_type import TYPES_WITH_GOODS, classify_bill
 from samaan.bills.parser.dates import find_date
-from samaan.bills.parser.invoices import read_invoice, read_service_total, read_tables
+from samaan.bills.parser.invoices import read_invoice, read_service_total
 from samaan.bills.parser.overlap import merge_overlapping_pages
+from samaan.bills.parser.pages import read_tables
 from samaan.bills.parser.rows import group_rows
 from samaan.bills.parser.stores import find_store
 from samaan.bills.parser.words import Page
+from samaan.core.choices import ExpenseType
 
 
 def parse_bill(word_pages: list[Page], today: date) -> ExtractedBill | None:
@@ -28,6 +30,9 @@ def parse_bill(word_pages: list[Page], today: date) -> ExtractedBill | None:
     bill_type = classify_bill("\n".join(row.text for row in rows), store, lines, total_paise)
     if bill_type not in TYPES_WITH_GOODS:
         lines, total_paise = (), read_service_total(pages) or total_paise
+    if bill_type == ExpenseType.FOOD_OUT:
+        # A free grocery enters the pantry, but a free dish is part of a combo.
+        lines = tuple(line for line in lines if line.price_paise)
     if not lines and not total_paise:
         return None
     return ExtractedBill(

@@ -35,9 +35,10 @@ def score_lines(lines: Sequence[ExtractedLine], total_paise: int) -> Counter[Exp
     scores: Counter[ExpenseType] = Counter()
     sum_paise = sum(line.price_paise for line in lines)
     min_ratio, max_ratio = ADDED_TAX_RATIO_RANGE
-    if sum_paise - 100 < total_paise < max_ratio * sum_paise:
+    if len(lines) > 1 and sum_paise - 100 < total_paise < max_ratio * sum_paise:
         scores.update(dict.fromkeys(TYPES_WITH_GOODS, min(len(lines), MAX_ITEMISED_SCORE)))
-        scores[ExpenseType.FOOD_OUT] += ADDED_TAX_SCORE * (total_paise > min_ratio * sum_paise)
+    if min_ratio * sum_paise < total_paise < max_ratio * sum_paise:
+        scores[ExpenseType.FOOD_OUT] += ADDED_TAX_SCORE
     measured_count = sum(line.unit != Unit.PIECE for line in lines)
     scores[ExpenseType.GROCERIES] += MEASURED_LINE_SCORE * measured_count
     return scores

@@ -6,6 +6,7 @@ from decimal import Decimal
 
 from samaan.bills.parser.header import Column, Header
 from samaan.bills.parser.items import Item
+from samaan.bills.parser.names import repair_unit
 from samaan.bills.parser.numbers import (
     Number,
     convert_to_paise,
@@ -17,7 +18,9 @@ from samaan.bills.parser.words import Word
 
 QUANTITY_PATTERN = re.compile(r"[\[|]?(\d{1,4}(?:\.\d{1,3})?|\.\d{1,3}|[lI])\.?([a-zA-Z]{0,5})")
 MAX_FIGURE_COUNT = 20
-MAX_INFERRED_COUNT = 50
+MAX_TILL_FIGURE_COUNT = 4
+# A larger count is accepted only when arithmetic confirms it.
+MAX_COUNT = 50
 
 
 @dataclass(frozen=True)
@@ -41,7 +44,7 @@ class Figures:
 def list_quantities(words: list[Word]) -> list[BilledQuantity]:
     quantities = []
     for index, word in enumerate(words):
-        match = QUANTITY_PATTERN.fullmatch(word.text)
+        match = QUANTITY_PATTERN.fullmatch(word.text if word.is_exact else repair_unit(word.text))
         if match and (value := Decimal(1 if match[1] in "lI" else match[1])):
             next_text = words[index + 1].text if index + 1 < len(words) else ""
             quantities.append(BilledQuantity(word, value, match[2] or next_text))
@@ -57,31 +60,34 @@ def is_product(quantity: Decimal, rate: Number, amount_paise: int) -> bool:
 def find_quantity(
     words: list[Word], rates: list[Number], amount: Number, header: Header | None
 ) -> BilledQuantity | None:
+    """Prefer a figure that both stands under the quantity title and multiplies to the amount."""
     quantities = list_quantities(words)
     factors = [
         quantity
         for quantity in quantities
         for rate in rates
-        if rate.word is not quantity.word and is_product(quantity.value, rate, amount.paise)
+        # With a rate of 1, any figure that repeats the amount would pass as the quantity.
+        if rate.word is not quantity.word
+        and rate.value > 1
+        and is_product(quantity.value, rate, amount.paise)
     ]
     if header and header.get_titles(Column.QUANTITY):
-        in_column = [
+        positioned = [
             each for each in quantities if header.find_column(each.word) == Column.QUANTITY
         ]
-        # A rate under a misaligned title is not a quantity.
-        plausible = [each for each in in_column if each.value != amount.value or len(rates) > 1]
-        candidates = [each for each in factors if each in plausible] or factors or plausible
     else:
-        candidates = factors or [
-            each for each in quantities if each.word.text.isdigit() and each.value < 10
-        ]
+        positioned = [each for each in quantities if each.word.text in "123456789"]
+    plausible = [each for each in positioned if each.value <= MAX_COUNT or each.suffix.isalpha()]
+    # Among many figures, such as tax rates and amounts, some product fits by chance.
+    other_factors = factors if len(rates) <= MAX_TILL_FIGURE_COUNT else []
+    candidates = [each for each in factors if each in positioned] or other_factors or plausible
     return min(candidates, key=lambda quantity: quantity.value, default=None)
 
 
 def infer_count(rates: list[Number], amount: Number) -> int | None:
     for rate in reversed(rates):
         count = round(amount.value / rate.value) if rate.value else 0
-        if 1 <= count <= MAX_INFERRED_COUNT and is_product(Decimal(count), rate, amount.paise):
+        if 1 <= count <= MAX_COUNT and is_product(Decimal(count), rate, amount.paise):
             return count
     return None
 
@@ -111,6 +117,8 @@ def read_figures(item: Item, header: Header | None) -> Figures:
 
     inferred_count = None if quantity else infer_count(rates, amount)
     count = quantity.value if quantity else Decimal(inferred_count or 1)
+    if item.priced_row.is_amount_a_rate:
+        return Figures(quantity, 1, [convert_to_paise(count * amount.value)], is_verified=False)
     readings = [amount.paise, *list_alternative_paise(amount)]
     verified = [paise for paise in readings if any(is_product(count, r, paise) for r in rates)]
     products = [convert_to_paise(count * rate.value) for rate in reversed(rates) if rate.value]

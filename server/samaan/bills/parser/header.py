@@ -3,6 +3,7 @@
 import math
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import cached_property
 
 from samaan.bills.parser.knowledge import load_data
 from samaan.bills.parser.labels import Label, classify_label
@@ -30,7 +31,7 @@ MAIN_COLUMNS = {Column.NAME, Column.QUANTITY, Column.RATE, Column.AMOUNT}
 MAX_HEADER_ROW_COUNT = 7
 # Both distances are in text heights.
 MAX_HEADER_ROW_PITCH = 2
-MIN_NAME_COLUMN_GAP = 4
+MIN_NAME_COLUMN_GAP = 2
 
 
 @dataclass(frozen=True)
@@ -46,22 +47,34 @@ class Header:
         """Return the column whose title is horizontally nearest to `word`."""
         return min(self.titles, key=lambda title: abs(title[1].center_x - word.center_x))[0]
 
-    @property
+    @cached_property
     def amount_title(self) -> Word:
         titles = self.get_titles(Column.AMOUNT) or self.get_titles(Column.RATE)
         return max(titles, key=lambda word: word.right)
 
-    @property
+    @cached_property
+    def amount_left(self) -> float:
+        """An amount ends to the right of this, and the previous column's figures to the left."""
+        title = self.amount_title
+        rights = (word.right for column, word in self.titles if column != Column.AMOUNT)
+        previous_right = max((right for right in rights if right < title.left), default=-math.inf)
+        return min(title.center_x, max(title.left - title.height, previous_right + title.height))
+
+    @cached_property
+    def has_columns_after_amount(self) -> bool:
+        title = self.amount_title
+        return any(word.left > title.right + title.height for _, word in self.titles)
+
+    @cached_property
     def name_left(self) -> float:
         """With a "Product" column of categories before "Title", names start at the second."""
-        titles = sorted(self.get_titles(Column.NAME), key=lambda word: word.left)
-        if len(titles) < 2 or titles[-1].left > self.figures_left:
-            return -math.inf
-        previous, last = titles[-2:]
-        is_separate = last.left - previous.right > MIN_NAME_COLUMN_GAP * last.height
-        return last.left - last.height if is_separate else -math.inf
+        titles = [word for word in self.get_titles(Column.NAME) if word.text.lower() == "title"]
+        first_right = min((word.right for word in self.get_titles(Column.NAME)), default=0)
+        if titles and titles[0].left - first_right > MIN_NAME_COLUMN_GAP * titles[0].height:
+            return titles[0].left - titles[0].height
+        return -math.inf
 
-    @property
+    @cached_property
     def figures_left(self) -> float:
         """The left edge of the first column after the name, if the name has a column of its own."""
         names = self.get_titles(Column.NAME)
@@ -109,7 +122,8 @@ def read_header(rows: list[Row], index: int) -> Header:
 def find_header(rows: list[Row]) -> Header | None:
     for index, row in enumerate(rows):
         row_columns = {column for column, _ in read_titles(row)}
-        if not row_columns & {Column.NAME, Column.QUANTITY}:
+        has_price_titles = {Column.RATE, Column.AMOUNT} <= row_columns and len(row.cells) > 1
+        if not row_columns & {Column.NAME, Column.QUANTITY} and not has_price_titles:
             continue
         header = read_header(rows, index)
         columns = {column for column, _ in header.titles}

@@ -41,5 +41,5 @@ def build_line(item: Item, header: Header | None) -> DraftLine:
         is_goods=not is_discount and Label.FEE not in (label, item.priced_row.label),
         is_verified=figures.is_verified,
         is_evidently_priced=bool(header or item.amount.is_money or is_product_name(name)),
-        confidence=item.amount.word.confidence,
+        confidence=0 if item.priced_row.is_amount_a_rate else item.amount.word.confidence,
     )

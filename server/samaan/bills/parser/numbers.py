@@ -7,12 +7,25 @@ from decimal import ROUND_HALF_UP, Decimal
 from samaan.bills.parser.words import Word
 
 CURRENCY = r"(?:[₹$€£¥{?]|r[s5][.,:]?|inr|rm|रु\.?)"
+MISREAD_CURRENCY = r"[fzr] | (?:r[a-z]?|s)[.,](?=\d+[.,]\d)"
 NUMBER_PATTERN = re.compile(
     rf"""
-    [:=@|\[+*]? (?P<minus>-|\(-\))? (?P<currency>{CURRENCY}|[fzr])? (?P<inner_minus>-)?
-    (?P<integer> \d{{1,3}}(?:,\d{{2,3}})?,\d{{3}} | \d{{1,2}}\.\d{{3}}(?=\.\d\d) | \d{{1,7}} )
-    (?: (?: \.(?P<fraction>\d{{1,4}}) | [,=-](?P<paise>\d\d) ) (?:sr|zr|[sztk*\#])? )?
-    [.,|\]]? (?P<suffix>/[-=]?|/[a-z]{{1,3}}|rs?\.?|₹)? -?
+    [:=@|\[+*]?                                  # a separator or table border
+    (?P<minus> - | \(-\) )?
+    (?P<currency> {CURRENCY} | {MISREAD_CURRENCY} )?
+    (?P<inner_minus> - )?
+    (?P<integer>
+        \d{{1,3}} (?:,\d{{2,3}})? ,\d{{3}}       # 1,250 or 1,00,000
+        | \d{{1,2}} \.\d{{3}} (?=\.\d\d)         # the comma read as a point
+        | \d{{1,7}}
+    )
+    (?:
+        (?: \.(?P<fraction>\d{{1,4}}) | [,=-](?P<paise>\d\d|0) )
+        (?: sr | zr | [sztk*\#] )?               # a tax code
+    )?
+    [.,|\]]?
+    (?P<suffix> /[-=]? | /[a-z]{{1,3}} | rs?\.? | ₹ )?
+    -?
     """,
     re.IGNORECASE | re.VERBOSE,
 )

@@ -64,6 +64,9 @@ def choose_prices(lines: list[DraftLine], entries: list[Entry]) -> list[int | No
         return list(prices.values())
 
     candidates = [each for each in candidates if each.label != Label.UNKNOWN or each.index == 0]
+    if len(lines) == 1:
+        # Nothing independent would confirm a correction to both the only price and the total.
+        candidates = [each for each in candidates if each.is_as_printed]
     targets = {each.paise for each in candidates}
     targets |= {each.paise - sum(list_adjustments(entries[: each.index])) for each in candidates}
     readings = search_readings(lines)

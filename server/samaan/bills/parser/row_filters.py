@@ -2,12 +2,15 @@
 
 import re
 from dataclasses import replace
+from itertools import groupby
 
+from samaan.bills.parser.figures import MAX_TILL_FIGURE_COUNT
 from samaan.bills.parser.labels import Label
-from samaan.bills.parser.table_rows import TableRow, is_name_word
+from samaan.bills.parser.table_rows import TableRow
+from samaan.bills.parser.table_words import is_name_word
 
 PRICED_LABELS = {None, Label.FEE, Label.DISCOUNT}
-ANNOTATION_LABELS = {Label.NOTE, Label.TAX, Label.DISCOUNT}
+ANNOTATION_LABELS = {Label.NOTE, Label.TAX, Label.DISCOUNT, Label.SUBTOTAL}
 SECTION_TITLE_PATTERN = re.compile(
     r"[=*<-]{2}.*|\W*((non.?)?foods?( items)?|beverages?|liquor|dine.?in|take.?away)\W*"
     r"|(bill|order|payment|price) (details|summary)",
@@ -17,13 +20,19 @@ SECTION_TITLE_PATTERN = re.compile(
 MAX_COMPONENT_INDENT = 3
 
 
+def is_annotation(row: TableRow) -> bool:
+    is_tax_rate = "%" in row.name and not row.has_name
+    is_empty = not row.name_words and not row.figures
+    is_title = bool(SECTION_TITLE_PATTERN.fullmatch(row.row.text))
+    return row.label in ANNOTATION_LABELS or is_tax_rate or is_empty or is_title
+
+
 def remove_annotations(rows: list[TableRow]) -> list[TableRow]:
     """Drop tax rows, codes and the like. An item's figures may share a row with its HSN code."""
     kept_rows = []
     for row in rows:
         if row.amount is None:
-            is_annotation = row.label in ANNOTATION_LABELS or not (row.name_words or row.figures)
-            if not is_annotation and not SECTION_TITLE_PATTERN.fullmatch(row.row.text):
+            if not is_annotation(row):
                 kept_rows.append(row)
         elif row.label in PRICED_LABELS or not row.has_name:
             kept_rows.append(row)
@@ -87,10 +96,35 @@ def remove_combo_components(rows: list[TableRow]) -> list[TableRow]:
             components |= pending if parent else set()
             pending = set()
         elif parent and starts_with_count(row):
-            if abs(row.row.left - parent.row.left) < MAX_COMPONENT_INDENT * row.row.height:
+            indent = abs(row.row.left - parent.row.left)
+            if indent < MAX_COMPONENT_INDENT * row.row.height:
                 pending.add(row)
     return [row for row in rows if row not in components and row not in pending]
 
 
+def is_indented_under(row: TableRow, parent: TableRow) -> bool:
+    """Whether `row` is indented although it would have fitted after the name of `parent`."""
+    if not row.has_name or not parent.has_name:
+        return False
+    first_word, height = row.name_words[0], row.row.height
+    free_width = parent.figures[0].left - parent.name_words[-1].right
+    would_fit = free_width > first_word.right - first_word.left + MAX_COMPONENT_INDENT * height
+    return would_fit and first_word.left > parent.name_words[0].left + height
+
+
+def remove_indented_lists(rows: list[TableRow]) -> list[TableRow]:
+    """Drop two or more indented rows under an item: they list a combo's components."""
+    kept_rows: list[TableRow] = []
+    for is_priced, group in groupby(rows, key=lambda row: row.amount is not None):
+        run = list(group)
+        is_list = not is_priced and len(run) > 1 and bool(kept_rows)
+        if not (is_list and all(is_indented_under(row, kept_rows[-1]) for row in run)):
+            kept_rows += run
+    return kept_rows
+
+
 def select_item_rows(rows: list[TableRow]) -> list[TableRow]:
-    return remove_combo_components(remove_category_titles(remove_unlabelled_subtotal(rows)))
+    rows = remove_combo_components(remove_category_titles(remove_unlabelled_subtotal(rows)))
+    # A wide invoice may centre its names, which would look like indentation.
+    is_till = all(len(row.figures) <= MAX_TILL_FIGURE_COUNT for row in rows)
+    return remove_indented_lists(rows) if is_till else rows

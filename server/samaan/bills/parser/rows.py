@@ -8,10 +8,12 @@ from samaan.bills.parser.numbers import Number, parse_number
 from samaan.bills.parser.tokens import clean_words
 from samaan.bills.parser.words import Page, Word, join_text
 
-# Both distances are in text heights.
+# These three are in text heights.
+MIN_STACKED_OFFSET = 0.6
 MAX_CENTER_OFFSET = 0.55
 MIN_CELL_GAP = 1.0
 MIN_CELL_GAP_IN_CHARACTERS = 1.9
+MAX_STACKING_CHECK_COUNT = 12
 
 
 @dataclass(frozen=True, eq=False)
@@ -58,10 +60,19 @@ class Row:
         return [Row(group) for group in groups]
 
 
+def is_under(word: Word, upper: Word) -> bool:
+    overlap = min(word.right, upper.right) - max(word.left, upper.left)
+    is_lower = word.center_y - upper.center_y > MIN_STACKED_OFFSET * word.height
+    return is_lower and overlap > word.height / 2
+
+
 def is_same_row(group: list[Word], word: Word) -> bool:
-    middle_word = group[len(group) // 2]
+    """`group` is ordered from top to bottom, and `word` is no higher than its last word."""
+    middle_word = group[(len(group) - 1) // 2]
     mean_height = (word.height + middle_word.height) / 2
-    return word.center_y - middle_word.center_y < MAX_CENTER_OFFSET * mean_height
+    if word.center_y - middle_word.center_y >= MAX_CENTER_OFFSET * mean_height:
+        return False
+    return not any(is_under(word, upper) for upper in group[:MAX_STACKING_CHECK_COUNT])
 
 
 def group_rows(page: Page) -> list[Row]:

@@ -21,7 +21,7 @@ def correct_spelling(token: str, vocabulary: Collection[str]) -> str:
     if token in vocabulary or len(token) < MIN_LENGTH_FOR_ONE_EDIT - 1:
         return token
     for word, distance, _ in process.extract(
-        token, list(vocabulary), scorer=Levenshtein.distance, score_cutoff=2
+        token, sorted(vocabulary), scorer=Levenshtein.distance, score_cutoff=2
     ):
         min_length = MIN_LENGTH_FOR_ONE_EDIT if distance == 1 else MIN_LENGTH_FOR_TWO_EDITS
         if len(word) >= min_length:

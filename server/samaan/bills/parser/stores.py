@@ -34,7 +34,7 @@ LEGAL_SUFFIX_PATTERN = re.compile(r"[ ,]+(?:pvt|private|ltd|limited|llp)\b.*", r
 NOT_A_NAME_PATTERN = compile_phrases(
     r"""invoice, receipt, bill, memo, estimate, copy, original, duplicate, order, welcome, thanks?,
     refund, gstin, road, street, floor, date, delivered, items?, address, hi, hello, namaste, sir,
-    madam, ji, arrived, \d{4,}"""
+    madam, ji, arrived, state, www, com, \d{4,}"""
 )
 TRADE_PATTERN = compile_phrases(
     """stores?, mart, super ?market, bazaa?r, kirana, traders, provisions?, hotel, restaurant,
@@ -50,7 +50,7 @@ def read_name(row: Row) -> str | None:
     name = LEGAL_SUFFIX_PATTERN.sub("", INTRODUCTION_PATTERN.sub("", row.text)).strip(" .,:-|!")
     letter_count = sum(len(token) for token in split_letters(name) if len(token) > 2)
     is_legible = max(word.confidence for word in row.words) >= MIN_CONFIDENCE
-    if not is_legible or letter_count <= len(name) / 2 or len(name) > MAX_STORE_LENGTH:
+    if not is_legible or letter_count <= max(4, len(name) / 2) or len(name) > MAX_STORE_LENGTH:
         return None
     if NOT_A_NAME_PATTERN.search(name) or classify_label(name):
         return None

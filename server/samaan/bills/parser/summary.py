@@ -41,7 +41,7 @@ def classify_words(words: list[Word]) -> Label | None:
     if not cells:
         return None
     row_label, cell_label = classify_label(join_text(words)), classify_label(cells[-1].text)
-    if len(cells) > 1 and cells[-1].left - cells[-2].right > MIN_UNRELATED_GAP * cells[-1].height:
+    if len(cells) > 2 and cells[-1].left - cells[-2].right > MIN_UNRELATED_GAP * cells[-1].height:
         return cell_label or row_label
     is_total_after_text = len(words) > 3 and words[-1].text.lower() == "total"
     return row_label or cell_label or (Label.TOTAL if is_total_after_text else None)
@@ -85,8 +85,8 @@ def find_amount_below(label_cell: Row, rows_below: list[Row]) -> Number | None:
         for cell in row.cells:
             is_under_label = cell.left < label_cell.right and cell.right > label_cell.left
             is_alone = offset == 0 and len(row.words) == 1
-            is_amount = len(cell.words) == 1 and cell.numbers and cell.numbers[0].is_money
-            if is_amount and (is_under_label or is_alone):
+            is_number = len(cell.words) == len(cell.numbers) == 1
+            if is_number and (is_alone or (is_under_label and cell.numbers[0].is_money)):
                 return cell.numbers[0]
     return None
 

@@ -31,11 +31,13 @@ BOUNDARY_PATTERN = re.compile(
 CURRENCY_PREFIX_PATTERN = re.compile(rf"[-+:]?{CURRENCY}", re.IGNORECASE)
 CURRENCY_SUFFIX_PATTERN = re.compile(r"/[-=]?|rs\.?|inr|rupees?|rupaye|₹|रु\S*", re.IGNORECASE)
 SPLIT_DECIMAL_PATTERN = re.compile(r"(₹?[\d,]+)(?:\. (\d\d)| \.(\d\d)| ([0o]{2}))", re.IGNORECASE)
+MAX_WORD_LENGTH = 120
 PLAIN_SIGNS = str.maketrans("×−–—’", "x---'")
 
 
 def split_word(word: Word) -> Iterator[Word]:
-    text = unicodedata.normalize("NFKC", word.text).replace("⁄", "/").translate(PLAIN_SIGNS)
+    text = unicodedata.normalize("NFKC", word.text)[:MAX_WORD_LENGTH]
+    text = text.replace("⁄", "/").translate(PLAIN_SIGNS)
     text = NOISE_PATTERN.sub(" ", MISREAD_RUPEE_SIGN_PATTERN.sub("₹", text))
     text = BOUNDARY_PATTERN.sub(" ", text)
     for match in re.finditer(r"\S+", text):

@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from itertools import combinations
 
-from samaan.bills.parser.arithmetic import is_derived_from, list_adjustments
+from samaan.bills.parser.arithmetic import TOLERANCE_PAISE, is_derived_from, list_adjustments
 from samaan.bills.parser.labels import Label
 from samaan.bills.parser.numbers import list_alternative_paise
 from samaan.bills.parser.summary import Entry
@@ -22,7 +22,8 @@ MAX_REPETITION_COUNT = 2
 ARITHMETIC_SCORE = 3
 MISREADING_PENALTY = 2
 INTERMEDIATE_PENALTY = 6
-IMPLAUSIBLE_PENALTY = 4
+# Doubled when a printed amount confirms the sum of the lines.
+IMPLAUSIBLE_PENALTY = 1.8
 # Taxes, fees and discounts rarely change an amount by more than this.
 PLAUSIBLE_RATIO_RANGE = (0.55, 1.45)
 MAX_ENTRY_COUNT = 30
@@ -84,6 +85,8 @@ def is_step(earlier: Candidate, later: Candidate, entries: list[Entry]) -> bool:
         later.paise, earlier.paise
     ):
         return False
+    if abs(later.paise - earlier.paise) <= TOLERANCE_PAISE and later.paise % TOLERANCE_PAISE:
+        return False
     is_more_final = SCORE_BY_LABEL[later.label] >= max(SCORE_BY_LABEL[earlier.label], 1)
     if not is_more_final and not list_adjustments(between):
         return False
@@ -141,8 +144,8 @@ def score_amounts(entries: list[Entry], line_sum_paise: int) -> dict[int, float]
             score += ARITHMETIC_SCORE
         elif score <= 0:
             continue
-        elif line_sum_paise in derived and not is_plausible(paise, line_sum_paise):
-            score -= IMPLAUSIBLE_PENALTY
+        elif line_sum_paise and not is_plausible(paise, line_sum_paise):
+            score -= IMPLAUSIBLE_PENALTY * (2 if line_sum_paise in derived else 1)
         score += REPETITION_SCORE * min(len(mentions) - 1, MAX_REPETITION_COUNT)
         scores[paise] = score - INTERMEDIATE_PENALTY * (paise in intermediate)
     return scores
@@ -167,6 +170,11 @@ def choose_total(entries: list[Entry], line_sum_paise: int, words_paise: int | N
         return None
     total_paise = max(scores, key=lambda paise: scores[paise])
     mentions = [entry for entry in entries if entry.number.paise == total_paise]
-    if [entry.label for entry in mentions] == [Label.SUBTOTAL] and total_paise != words_paise:
-        return add_adjustments(total_paise, entries[entries.index(mentions[0]) :])
-    return total_paise
+    if len(mentions) != 1 or total_paise == words_paise:
+        return total_paise
+    later_entries = entries[entries.index(mentions[0]) + 1 :]
+    if mentions[0].label in {Label.SUBTOTAL, Label.UNKNOWN}:
+        return add_adjustments(total_paise, later_entries)
+    roundings = list_adjustments([each for each in later_entries if each.label == Label.ROUNDING])
+    rounded_paise = total_paise + sum(roundings)
+    return total_paise if rounded_paise % 100 else rounded_paise

@@ -18,6 +18,7 @@ DETAIL_LINE_PATTERN = re.compile(
     r"\n{1,2}(?=(?:-?(?:₹|rs\.?) ?[\d,.]+|qty\W*\d+|[\d.]+ ?[a-z]{1,5}(?: x \d+)?) ?$)", re.I | re.M
 )
 COLUMN_GAP_PATTERN = re.compile(r"\S(?: {3}|\t)")
+LEADING_PRICE_PATTERN = re.compile(r"^((?:₹|rs\.?) ?[\d,.]+) [-–: ]*([^\W\d][^₹]{1,40})$", re.I)
 PRICE_PATTERN = re.compile(
     r"""
     (?: [ ][-–=:][ ] | [ =] | (?<=[^\d\s])[-–:] )
@@ -30,6 +31,7 @@ PRICE_PATTERN = re.compile(
 
 def align_price(line: str) -> str:
     """Move the amount that ends a typed line into a right-aligned column."""
+    line = LEADING_PRICE_PATTERN.sub(r"\2 \1", line)
     match = PRICE_PATTERN.search(line.rstrip())
     if match is None:
         return line

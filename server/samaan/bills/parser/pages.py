@@ -1,0 +1,97 @@
+"""Groups pages into invoices: one may span pages, and one order may have several."""
+
+import re
+from dataclasses import replace
+from itertools import takewhile
+
+from samaan.bills.limits import MAX_LINE_COUNT
+from samaan.bills.parser.header import find_header
+from samaan.bills.parser.labels import TOTAL_LABELS
+from samaan.bills.parser.reconciliation import choose_prices
+from samaan.bills.parser.rows import Row
+from samaan.bills.parser.screenshots import split_merged_prices
+from samaan.bills.parser.summary import read_entries
+from samaan.bills.parser.table import Table, read_table
+
+INVOICE_TITLE_PATTERN = re.compile(r"invoice|bill of supply|bill ?(no|number)\b", re.IGNORECASE)
+INVOICE_NUMBER_PATTERN = re.compile(
+    r"(?:invoice|bill|supply) ?(?:no|number|id)\b[ .:#]*([a-z/-]{0,12}\d[\w/-]*)", re.IGNORECASE
+)
+# A longer cell is a sentence, such as a note that an invoice will follow.
+MAX_TITLE_WORD_COUNT = 9
+# An annexure itemises charges that the invoice already includes.
+ANNEXURE_PATTERN = re.compile(r"annexure\b|nature of (charge|tax)", re.IGNORECASE)
+
+
+def search_letterhead(pattern: re.Pattern[str], table: Table) -> re.Match[str] | None:
+    rows = table.rows_before if table.lines else table.rows_after
+    titles = (
+        row for row in rows if all(len(cell.words) <= MAX_TITLE_WORD_COUNT for cell in row.cells)
+    )
+    return next((match for row in titles if (match := pattern.search(row.text))), None)
+
+
+def find_invoice_number(table: Table) -> str | None:
+    match = search_letterhead(INVOICE_NUMBER_PATTERN, table)
+    return match[1] if match else None
+
+
+def has_total(table: Table) -> bool:
+    return any(entry.label in TOTAL_LABELS for entry in read_entries(table.rows_after))
+
+
+def has_goods(table: Table) -> bool:
+    return any(line.is_goods for line in table.lines)
+
+
+def is_new_invoice(page: Table, previous: Table) -> bool:
+    number = find_invoice_number(page)
+    is_other_number = number is None or number != find_invoice_number(previous)
+    have_titles = all(search_letterhead(INVOICE_TITLE_PATTERN, each) for each in (page, previous))
+    return is_other_number and have_titles and has_total(previous) and bool(page.lines)
+
+
+def append_page(previous: Table, page: Table, page_rows: list[Row]) -> Table:
+    if has_goods(page) and not previous.lines:
+        return replace(page, rows_before=previous.rows_after + page.rows_before)
+    number = find_invoice_number(page)
+    is_same_invoice = number is not None and number == find_invoice_number(previous)
+    is_copy = [line.name for line in page.lines] == [line.name for line in previous.lines]
+    if page.lines and (not has_total(previous) or (is_same_invoice and not is_copy)):
+        return Table(previous.rows_before, previous.lines + page.lines, page.rows_after)
+    if page.lines and search_letterhead(INVOICE_TITLE_PATTERN, page):
+        # The invoices that follow an order's summary repeat it.
+        return previous
+    return replace(previous, rows_after=previous.rows_after + page_rows)
+
+
+def is_reconciled(table: Table) -> bool:
+    lines = table.lines[:MAX_LINE_COUNT]
+    return bool(lines and choose_prices(lines, read_entries(table.rows_after)))
+
+
+def read_page(rows: list[Row]) -> Table:
+    """Read the page by its header, unless only a reading without that header adds up."""
+    header = find_header(rows)
+    table = read_table(rows, header)
+    if header is None or is_reconciled(table):
+        return table
+    headerless_table = read_table(rows, None)
+    is_better = 2 * len(headerless_table.lines) > len(table.lines) and is_reconciled(
+        headerless_table
+    )
+    return headerless_table if is_better else table
+
+
+def read_tables(pages: list[list[Row]]) -> list[Table]:
+    """Return one table for each invoice."""
+    tables: list[Table] = []
+    for page_rows in pages:
+        rows = list(takewhile(lambda row: not ANNEXURE_PATTERN.match(row.text), page_rows))
+        rows = split_merged_prices(rows)
+        page = read_page(rows)
+        if not tables or is_new_invoice(page, tables[-1]):
+            tables.append(page)
+        else:
+            tables[-1] = append_page(tables[-1], page, rows)
+    return tables
