@@ -1,30 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy';
 
-import {
-  type ExpensePage,
-  type ExpenseRow,
-  getExpense,
-  listDeletedExpenses,
-  listExpenses,
-  type ListExpensesData,
-} from './generated';
+import { getExpense, listDeletedExpenses, listExpenses, type ListExpensesData } from './generated';
+import { PAGINATION_OPTIONS } from './pagination';
 import { LEDGER_QUERY_KEY } from './queryKeys';
 import { PERSISTED_QUERY_OPTIONS } from './queryPersister';
 
 export type ExpenseFilter = Omit<NonNullable<ListExpensesData['query']>, 'page'>;
-
-const PAGINATION_OPTIONS = {
-  initialPageParam: 1,
-  getNextPageParam: (lastPage: ExpensePage, pages: ExpensePage[]) =>
-    lastPage.next === null ? null : pages.length + 1,
-};
-
-/** An expense added between two requests shifts the pages, which repeats a row. */
-export function flattenPages(pages: ExpensePage[] = []): ExpenseRow[] {
-  const rows = pages.flatMap((page) => page.results);
-  return uniqBy(rows, 'id');
-}
 
 export function useExpensesQuery(filter: ExpenseFilter) {
   return useInfiniteQuery({

@@ -13,6 +13,7 @@ import { ExpenseDetailScreen } from '@/screens/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '@/screens/ExpenseFormScreen';
 import { ExpenseSearchScreen } from '@/screens/ExpenseSearchScreen';
 import { HouseholdScreen } from '@/screens/HouseholdScreen';
+import { InsightsScreen } from '@/screens/InsightsScreen';
 import { ItemDetailScreen } from '@/screens/ItemDetailScreen';
 import { ItemHistoryScreen } from '@/screens/ItemHistoryScreen';
 import { NutritionGoalScreen } from '@/screens/NutritionGoalScreen';
@@ -26,7 +27,11 @@ import { ReviewBillScreen } from '@/screens/ReviewBillScreen';
 import { ScanBarcodeScreen } from '@/screens/ScanBarcodeScreen';
 import { ScanBillScreen } from '@/screens/ScanBillScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { SettleUpScreen } from '@/screens/SettleUpScreen';
+import { SplitwiseImportScreen } from '@/screens/SplitwiseImportScreen';
 import { StockCheckScreen } from '@/screens/StockCheckScreen';
+import { TripDetailScreen } from '@/screens/TripDetailScreen';
+import { TripFormScreen } from '@/screens/TripFormScreen';
 
 import { navigationRef } from './navigationRef';
 import { TabNavigator } from './TabNavigator';
@@ -73,6 +78,11 @@ export function HouseholdNavigator() {
         <Stack.Screen name="RecurringExpenses" component={RecurringExpensesScreen} />
 
         {/* Balances and trips */}
+        <Stack.Screen name="Insights" component={InsightsScreen} />
+        <Stack.Screen name="SettleUp" component={SettleUpScreen} />
+        <Stack.Screen name="SplitwiseImport" component={SplitwiseImportScreen} />
+        <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+        <Stack.Screen name="TripForm" component={TripFormScreen} />
 
         {/* Nutrition */}
         <Stack.Screen

@@ -4,6 +4,7 @@ import { BillsScreen } from '@/screens/BillsScreen';
 import { CartScreen } from '@/screens/CartScreen';
 import { MoreScreen } from '@/screens/MoreScreen';
 import { PantryScreen } from '@/screens/PantryScreen';
+import { TripsScreen } from '@/screens/TripsScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -19,6 +20,7 @@ export function TabNavigator() {
       <Tab.Screen name="Pantry" component={PantryScreen} />
       <Tab.Screen name="Cart" component={CartScreen} />
       <Tab.Screen name="Bills" component={BillsScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

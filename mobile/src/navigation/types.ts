@@ -52,6 +52,8 @@ export type StackParamList = {
   Insights: { month: string };
   SettleUp: { tripId?: string } | undefined;
   SplitwiseImport: { tripId?: string } | undefined;
+  TripDetail: { tripId: string };
+  TripForm: { tripId?: string } | undefined;
 
   // Nutrition
   Nutrition: undefined;

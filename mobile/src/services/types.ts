@@ -90,6 +90,8 @@ export interface Services {
   images: ImageService;
   incomingShares: IncomingShareService;
   isScreenReaderEnabled: () => Promise<boolean>;
+  /** Rejects when no installed app handles `url`. */
+  openPaymentApp: (url: string) => Promise<unknown>;
   reminders: ReminderService;
   /** Resolves to null when the user cancels. */
   requestGoogleIdToken: () => Promise<string | null>;

@@ -24,6 +24,7 @@ export function createMockServices(): Services {
     },
     incomingShares: { takeFiles: jest.fn(async () => []), subscribe: jest.fn(() => jest.fn()) },
     isScreenReaderEnabled: async () => false,
+    openPaymentApp: jest.fn(async () => undefined),
     reminders: {
       requestPermission: jest.fn(async () => true),
       scheduleWeeklyReminder: jest.fn(async () => undefined),

@@ -8,6 +8,12 @@ import { files } from './files';
 import { images } from './images';
 import { createIncomingShares } from './incomingShares';
 
+async function openPaymentApp(url: string): Promise<void> {
+  if (!window.confirm(`A phone would open ${url}\n\nCancel acts like a phone with no UPI app.`)) {
+    throw new Error(`No app handles ${url}`);
+  }
+}
+
 /** Stand-ins for the browser preview. */
 export function createBrowserServices(apiUrl: string): Services {
   return {
@@ -18,6 +24,7 @@ export function createBrowserServices(apiUrl: string): Services {
     images,
     incomingShares: createIncomingShares(),
     isScreenReaderEnabled: async () => false,
+    openPaymentApp,
     reminders: {
       requestPermission: async () => true,
       scheduleWeeklyReminder: async () => undefined,

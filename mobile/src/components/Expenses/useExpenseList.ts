@@ -2,7 +2,8 @@ import differenceBy from 'lodash/differenceBy';
 import sumBy from 'lodash/sumBy';
 import { useMemo } from 'react';
 
-import { type ExpenseFilter, flattenPages, useExpensesQuery } from '@/api/expenses';
+import { type ExpenseFilter, useExpensesQuery } from '@/api/expenses';
+import { flattenPages } from '@/api/pagination';
 import { buildPendingRow, type ListedExpense, matchesFilter } from '@/lib/domain/pendingExpenses';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSyncState } from '@/sync/hooks';

@@ -4,6 +4,8 @@ import {
   CreateExpenseRequestSchema,
   CreateHouseholdRequestSchema,
   CreateItemRequestSchema,
+  CreateSettlementRequestSchema,
+  CreateTripRequestSchema,
   ExtractBillRequestSchema,
   LogMealRequestSchema,
   NutritionGoalRequestSchema,
@@ -25,4 +27,6 @@ export const MAX_QUANTITY = CreateItemRequestSchema.properties.quantity.maximum;
 export const MAX_STORE_LENGTH = CreateExpenseRequestSchema.properties.store.maxLength;
 export const MAX_RECIPE_SERVINGS = RecipeDetailSchema.properties.servings.maximum;
 export const MIN_AMOUNT_PAISE = CreateExpenseRequestSchema.properties.amountPaise.minimum;
+export const MIN_SETTLEMENT_PAISE = CreateSettlementRequestSchema.properties.amountPaise.minimum;
 export const NUTRITION_TARGET_LIMITS = NutritionGoalRequestSchema.properties;
+export const TRIP_LIMITS = CreateTripRequestSchema.properties;

@@ -37,6 +37,25 @@ export function formatWeekdayDate(date: ConfigType): string {
   return dayjs().isSame(date, 'year') ? dayjs(date).format('dddd, D MMM') : formatDate(date);
 }
 
+/** Formats as "23–26 Jan 2027", naming a month or a year twice only when it changes. */
+export function formatDateRange(startDate: string, endDate: string): string {
+  const start = dayjs(startDate);
+  const endText = formatDate(endDate);
+  if (startDate === endDate) {
+    return endText;
+  }
+  if (start.isSame(endDate, 'month')) {
+    return `${start.date()}–${endText}`;
+  }
+  const startText = start.isSame(endDate, 'year') ? formatShortDate(start) : formatDate(start);
+  return `${startText} – ${endText}`;
+}
+
+/** Formats as "Jan". */
+export function formatShortMonthName(date: ConfigType): string {
+  return dayjs(date).format('MMM');
+}
+
 /** Formats as "January 2027". */
 export function formatMonth(date: ConfigType): string {
   return dayjs(date).format('MMMM YYYY');

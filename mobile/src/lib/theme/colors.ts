@@ -114,6 +114,9 @@ export const NUTRIENT_COLORS = {
 
 export const DIET_COLORS = { vegetarian: '#22c55e', egg: '#eab308', non_vegetarian: '#ef4444' };
 
+/** Scanners need dark modules on a light ground, in both themes. */
+export const QR_CODE_COLORS = { background: '#ffffff', module: DARK_COLORS.background };
+
 export const AVATAR_COLORS = ['#c4b5fd', '#8fdcf0', '#ffc2a1', '#a7e8bd', '#f9b4d6', '#f5dd8c'];
 export const AVATAR_TEXT_COLOR = DARK_COLORS.background;
 

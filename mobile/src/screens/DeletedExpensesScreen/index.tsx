@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { flattenPages, useDeletedExpensesQuery } from '@/api/expenses';
+import { useDeletedExpensesQuery } from '@/api/expenses';
 import type { ExpenseRow } from '@/api/generated';
+import { flattenPages } from '@/api/pagination';
 import { ExpenseTypeTile } from '@/components/Expenses/expenseTypes';
 import { useCanDelete } from '@/components/Expenses/ledgerHooks';
 import { useRestoreExpense } from '@/components/Expenses/useRestoreExpense';

@@ -1,3 +1,4 @@
+import { openURL } from 'expo-linking';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { AccessibilityInfo, Share } from 'react-native';
 
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     images,
     incomingShares,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    openPaymentApp: openURL,
     reminders,
     requestGoogleIdToken,
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BalanceHero } from '@/components/Balances/BalanceHero';
+import { AppText } from '@/components/Shared/AppText';
+import { Banner } from '@/components/Shared/Banner';
+import { EmptyState } from '@/components/Shared/EmptyState';
+import { Stack } from '@/components/Shared/Stack';
+import type { Person } from '@/lib/domain/people';
+import { useIsOnline } from '@/lib/hooks/useDeviceState';
+import { SPACING } from '@/lib/theme';
+
+import { CompactPaymentCard, PaymentCard } from './PaymentCard';
+import type { SettleUpController } from './useSettleUpController';
+
+/** Warns that the plan on screen comes from the cache. */
+function StalePlanBanner({ query }: { query: SettleUpController['balancesQuery'] }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-offline-outline"
+        title={t('common.offline')}
+        message={t('settle.offline')}
+      />
+    );
+  }
+  return query.isError ? (
+    <Banner
+      tone="warning"
+      title={t('settle.refreshFailed')}
+      message={t('expenses.tapToRetry')}
+      onPress={query.refetch}
+    />
+  ) : null;
+}
+
+function GuestNote({ guests }: { guests: Person[] }) {
+  const { t } = useTranslation();
+  const names = guests.map((guest) => guest.shortName);
+
+  return (
+    <AppText variant="detail" color="secondary" align="center" style={styles.guestNote}>
+      {t('settle.guestNote', {
+        count: names.length,
+        otherNames: names.slice(0, -1).join(', '),
+        name: names.at(-1),
+      })}
+    </AppText>
+  );
+}
+
+interface PlanSectionProps {
+  controller: SettleUpController;
+  isTrip: boolean;
+}
+
+export function PlanSection({ controller, isTrip }: PlanSectionProps) {
+  const { t } = useTranslation();
+  const { plan, guests, ledgerName } = controller;
+  const location = isTrip ? t('settle.onTrip') : t('settle.inHousehold', { name: ledgerName });
+
+  return (
+    <>
+      <StalePlanBanner query={controller.balancesQuery} />
+      {plan.length === 0 ? (
+        <EmptyState
+          illustration="allSettled"
+          title={t('expenses.balances.allSettled')}
+          hint={t('settle.nobodyOwes', { location })}
+        />
+      ) : (
+        <BalanceHero
+          amountPaise={controller.ownBalancePaise}
+          caption={t('settle.paymentCount', { count: plan.length, location })}
+        />
+      )}
+      <Stack role="list">
+        {plan.map((payment) => {
+          const CardComponent =
+            isTrip && payment.role === 'observer' ? CompactPaymentCard : PaymentCard;
+          return (
+            <CardComponent
+              key={`${payment.payer.id}/${payment.payee.id}`}
+              payment={payment}
+              controller={controller}
+            />
+          );
+        })}
+      </Stack>
+      {guests.length > 0 && <GuestNote guests={guests} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  guestNote: { paddingTop: SPACING.xl, paddingHorizontal: SPACING.xxxl },
+});

@@ -1,0 +1,126 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { FormAmountInput } from '@/components/Expenses/AmountInput';
+import { AppText } from '@/components/Shared/AppText';
+import { Banner } from '@/components/Shared/Banner';
+import { Button } from '@/components/Shared/Button';
+import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
+import { DiscardSheet } from '@/components/Shared/DiscardGuard';
+import { FormErrorBanner } from '@/components/Shared/Field';
+import { Sheet } from '@/components/Shared/Sheet';
+import type { ResolvedPayment } from '@/lib/domain/payments';
+import { formatMoney } from '@/lib/format/money';
+import { describePayment } from '@/lib/format/payments';
+import { useIsOnline } from '@/lib/hooks/useDeviceState';
+import { useSheet } from '@/lib/hooks/useSheet';
+
+import { type SettlementDraft, useSettlementForm } from './useSettlementForm';
+
+function describeRemainder(remainingPaise: number, t: TFunction): string {
+  if (remainingPaise === 0) {
+    return t('settle.record.partialHint');
+  }
+  const amount = formatMoney(Math.abs(remainingPaise));
+  return t(remainingPaise > 0 ? 'settle.record.remaining' : 'settle.record.excess', { amount });
+}
+
+interface RecordPaymentSheetProps {
+  draft: SettlementDraft;
+  isOpen: boolean;
+  onClose: () => void;
+  onNotPaid: (payment: ResolvedPayment) => void;
+  onRecorded: (settlementId: string) => void;
+}
+
+export function RecordPaymentSheet({
+  draft,
+  isOpen,
+  onClose,
+  onNotPaid,
+  onRecorded,
+}: RecordPaymentSheetProps) {
+  const { t } = useTranslation();
+  const { payment, isAfterUpi } = draft;
+  const isOnline = useIsOnline();
+  const discardSheet = useSheet();
+  const form = useSettlementForm(draft, () => {
+    onClose();
+    onRecorded(draft.id);
+  });
+
+  function requestClose(): void {
+    // The sheet stays open while saving, since a failure is shown in it.
+    if (form.isSaving) {
+      return;
+    }
+    if (form.isEdited) {
+      discardSheet.open();
+    } else {
+      onClose();
+    }
+  }
+
+  function discardChanges(): void {
+    discardSheet.close();
+    onClose();
+  }
+
+  const title = isAfterUpi
+    ? t('settle.record.question', { name: payment.payee.shortName })
+    : describePayment(payment, 'paid');
+  const footer = (
+    <>
+      {isOnline ? (
+        <FormErrorBanner control={form.control} />
+      ) : (
+        <Banner tone="warning" icon="cloud-offline-outline" title={t('settle.record.offline')} />
+      )}
+      <Button
+        icon="checkmark"
+        label={t(isAfterUpi ? 'settle.record.yes' : 'settle.record.confirm')}
+        isDisabled={!isOnline}
+        isBusy={form.isSaving}
+        onPress={form.recordPayment}
+      />
+      {isAfterUpi && (
+        <Button
+          variant="neutral"
+          label={t('settle.record.notYet')}
+          isDisabled={form.isSaving}
+          onPress={() => onNotPaid(payment)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title={title} isOpen={isOpen} onClose={requestClose} footer={footer}>
+      <FormAmountInput
+        control={form.control}
+        name="amountPaise"
+        label={t('settle.record.amount')}
+      />
+      <AppText
+        aria-live="polite"
+        color={form.remainingPaise < 0 ? 'warning' : 'secondary'}
+        align="center"
+      >
+        {describeRemainder(form.remainingPaise, t)}
+      </AppText>
+      <ConfirmSheet
+        tone="warning"
+        icon="copy-outline"
+        title={t('settle.duplicate.title')}
+        message={t('settle.duplicate.message')}
+        confirmLabel={t('settle.duplicate.confirm')}
+        isOpen={form.duplicateSheet.isOpen}
+        onConfirm={form.recordDuplicate}
+        onClose={form.duplicateSheet.close}
+      />
+      <DiscardSheet
+        guard={{ isOpen: discardSheet.isOpen, keepEditing: discardSheet.close, discardChanges }}
+      />
+    </Sheet>
+  );
+}
