@@ -32,7 +32,7 @@ function StalePlanBanner({ query }: { query: SettleUpController['balancesQuery']
     <Banner
       tone="warning"
       title={t('settle.refreshFailed')}
-      message={t('expenses.tapToRetry')}
+      message={t('common.tapToRetry')}
       onPress={query.refetch}
     />
   ) : null;

@@ -21,7 +21,7 @@ export function TripsHero({ query }: { query: TripsController['summariesQuery'] 
         <Banner
           tone="danger"
           title={t('expenses.balances.loadFailed')}
-          message={t('expenses.tapToRetry')}
+          message={t('common.tapToRetry')}
           onPress={query.refetch}
         />
       </View>
