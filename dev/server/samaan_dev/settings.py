@@ -18,7 +18,7 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOW_ALL_ORIGINS = True
 
 if env.str("DEV_RECIPE_SEARCH", default="") == "fixture":
-    MIDDLEWARE.append("samaan_dev.recipe_search.create_fixture_middleware")
+    MIDDLEWARE.append("samaan_dev.recipe_search.RecipeFixtureMiddleware")
 
 if env.str("DEV_CATALOG", default="") == "fixture":
     MIDDLEWARE.append("samaan_dev.catalog.CatalogFixtureMiddleware")

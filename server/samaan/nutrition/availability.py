@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 from uuid import UUID
 
 from samaan.catalog.choices import Unit
@@ -50,6 +51,7 @@ class Coverage:
         return self.in_stock_count / self.total_count
 
 
+@lru_cache(maxsize=8192)
 def convert_line(line: RecipeLine, unit: str, pack_size: PackSize | None = None) -> Decimal | None:
     """Return the line's amount in `unit`, or None if no weight, volume or count converts to it."""
     for base_unit in BASE_UNITS:

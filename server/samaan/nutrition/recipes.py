@@ -9,8 +9,10 @@ from samaan.nutrition.choices import Course, Diet
 from samaan.nutrition.nutrients import Nutrients, round_nutrients, scale_nutrients, sum_nutrients
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False)
 class Ingredient:
+    """There is one instance per slug, compared and hashed by identity."""
+
     slug: str
     name: str
     # The catalog product to buy, followed by the products that can replace it.
