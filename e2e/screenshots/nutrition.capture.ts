@@ -70,7 +70,7 @@ test('Cook from my pantry and Recipe Detail', async ({ page }) => {
 test('I cooked this', async ({ page, context }) => {
   const [user] = await createMembers('Meera Iyer');
   await stockPantry(user, [
-    ['India Gate Basmati Rice', 5, 'kg'],
+    ['India Gate Classic Premium Basmati Rice', 5, 'kg'],
     ['Rajma', 150, 'g'],
     ['Onion', 6, 'pc'],
     ['Fortune Sunflower Oil', 1, 'pc'],

@@ -53,7 +53,7 @@ export const PALAK_PANEER: RecipeDetail = {
     buildIngredient('Cumin', { status: 'untracked', isSeasoning: true }),
   ],
   deductions: [
-    { itemId: 'paneer', name: 'Amul Paneer', unit: 'g', quantity: 200, availableQuantity: 400 },
+    { itemId: 'paneer', name: 'Amul Paneer', unit: 'kg', quantity: 0.2, availableQuantity: 1 },
     { itemId: 'cream', name: 'Amul Cream', unit: 'pc', quantity: null, availableQuantity: 1 },
   ],
   steps: ['Blanch the spinach.', 'Add the paneer.'],

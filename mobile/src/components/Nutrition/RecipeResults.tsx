@@ -73,7 +73,7 @@ export function RecipeResults({
               </Skeleton>
             }
           >
-            {() => emptyState}
+            {() => <View>{emptyState}</View>}
           </QueryBoundary>
         </View>
       }

@@ -10,6 +10,10 @@ const BASE_UNITS: Record<Unit, { baseUnit: Unit; factor: number }> = {
   l: { baseUnit: 'ml', factor: 1000 },
 };
 
+export function getBaseUnit(unit: Unit): Unit {
+  return BASE_UNITS[unit].baseUnit;
+}
+
 /** Rounds to the server's three decimal places, which removes floating-point error. */
 export function roundQuantity(quantity: number): number {
   return Math.round(quantity * 1000) / 1000;

@@ -10,7 +10,7 @@ import { CloseButton, Header } from '@/components/Shared/Header';
 import { Screen, ScrollBody } from '@/components/Shared/Screen';
 import { Stack } from '@/components/Shared/Stack';
 import { TextLink } from '@/components/Shared/TextLink';
-import { MACROS } from '@/lib/domain/nutrition';
+import { hasConsistentMacros, MACROS } from '@/lib/domain/nutrition';
 import type { StackScreenProps } from '@/navigation/types';
 
 import { AimCards } from './AimCards';
@@ -33,8 +33,12 @@ export function NutritionGoalScreen({ route }: StackScreenProps<'NutritionGoal'>
     submitForm,
   } = useNutritionGoalController(route.params.goal);
 
+  const isConsistent = hasConsistentMacros(targets);
+
   const footer = (
     <>
+      {/* A warning is pinned, because a short phone shows Save before the end of the form. */}
+      {!isConsistent && <MacroCheck targets={targets} />}
       <FormErrorBanner control={control} />
       <Button label={t('nutrition.goal.save')} isBusy={isSaving} onPress={submitForm} />
     </>
@@ -69,7 +73,7 @@ export function NutritionGoalScreen({ route }: StackScreenProps<'NutritionGoal'>
                 />
               ))}
             </RowCard>
-            <MacroCheck targets={targets} />
+            {isConsistent && <MacroCheck targets={targets} />}
             {!hasSuggestedTargets && (
               <TextLink label={t('nutrition.goal.useSuggested')} onPress={applySuggestedTargets} />
             )}

@@ -21,6 +21,7 @@ beforeEach(() => {
 async function renderNutrientSearch() {
   await renderScreen('Nutrition');
   await userEvent.press(await screen.findByRole('radio', { name: 'By nutrient' }));
+  await waitFor(() => expect(getLastSearchUrl()).toContain('nutrient'));
 }
 
 function incrementMinimum() {

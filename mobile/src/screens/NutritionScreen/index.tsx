@@ -6,6 +6,7 @@ import { Header } from '@/components/Shared/Header';
 import { QueryBoundary } from '@/components/Shared/QueryBoundary';
 import { Screen, ScrollBody } from '@/components/Shared/Screen';
 import { TextLink } from '@/components/Shared/TextLink';
+import { SyncBanner } from '@/components/Sync/SyncBanner';
 
 import { DailyTargets } from './DailyTargets';
 import { FilterSection } from './FilterSection';
@@ -40,6 +41,7 @@ export function NutritionScreen() {
           emptyState={<NoRecipesState onWidenSearch={widenSearch} />}
           header={
             <>
+              <SyncBanner />
               {day.goal ? (
                 <DailyTargets goal={day.goal} consumed={day.consumed} />
               ) : (

@@ -8,24 +8,20 @@ import { ServingStepper } from '@/components/Nutrition/Stepper';
 import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
 import { DiscardSheet } from '@/components/Shared/DiscardGuard';
-import { FormErrorBanner, FormTextField } from '@/components/Shared/Field';
+import { FormErrorBanner } from '@/components/Shared/Field';
 import { ProductImage } from '@/components/Shared/ProductImage';
 import { Row } from '@/components/Shared/Row';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { Sheet } from '@/components/Shared/Sheet';
-import { Inline } from '@/components/Shared/Stack';
-import { Checkbox } from '@/components/Shared/Toggle';
 import { MAX_MEAL_SERVINGS } from '@/lib/constants/limits';
-import { formatQuantity } from '@/lib/format/quantity';
 import { useSheet } from '@/lib/hooks/useSheet';
 
-import { useStyles } from './styles';
+import { DeductionRow } from './DeductionRow';
 import { useCookForm } from './useCookForm';
 
 /** Confirms what cooking took from the pantry. It opens when it is mounted. */
 export function CookSheet({ recipe, onClosed }: { recipe: RecipeDetail; onClosed: () => void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(true);
   const discardSheet = useSheet();
   const closeSheet = () => setIsOpen(false);
@@ -78,37 +74,6 @@ export function CookSheet({ recipe, onClosed }: { recipe: RecipeDetail; onClosed
           hint={t('nutrition.servingCount', { count: recipe.servings })}
         />
       )}
-      {convertible.map(({ itemId, name, unit, availableQuantity }, index) => (
-        <Inline key={itemId} align="flex-start" gap="xs">
-          <View style={styles.deductionCheckbox}>
-            <Controller
-              control={control}
-              name={`uses.${index}.isIncluded`}
-              rules={{ deps: `uses.${index}.quantity` }}
-              render={({ field }) => (
-                <Checkbox
-                  label={t('nutrition.cook.include', { name })}
-                  isChecked={field.value}
-                  onChange={field.onChange}
-                />
-              )}
-            />
-          </View>
-          <View style={styles.flexible}>
-            <FormTextField
-              control={control}
-              name={`uses.${index}.quantity`}
-              label={name}
-              inputMode="decimal"
-              selectTextOnFocus
-              suffix={t('nutrition.cook.available', {
-                unit: t(`common.units.${unit}`),
-                quantity: formatQuantity(availableQuantity, unit),
-              })}
-            />
-          </View>
-        </Inline>
-      ))}
       {unconvertible.length > 0 && (
         <Banner
           tone="warning"
@@ -118,6 +83,16 @@ export function CookSheet({ recipe, onClosed }: { recipe: RecipeDetail; onClosed
           message={t('nutrition.cook.leftOutHint')}
         />
       )}
+      <View>
+        {convertible.map((deduction, index) => (
+          <DeductionRow
+            key={deduction.itemId}
+            control={control}
+            deduction={deduction}
+            index={index}
+          />
+        ))}
+      </View>
       {recipe.deductions.length === 0 && (
         <Banner
           tone="neutral"

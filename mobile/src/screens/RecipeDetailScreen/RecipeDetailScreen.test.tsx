@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies, mockReplica } from '@/testing/apiMock';
-import { buildCartLine } from '@/testing/fixtures';
+import { buildCartLine, buildItem } from '@/testing/fixtures';
 import { MEAL, mockNutritionDay, PALAK_PANEER } from '@/testing/nutrition';
 import { getQueuedOperations, renderScreen } from '@/testing/renderApp';
 
@@ -130,13 +130,20 @@ test('a retry after a lost response repeats the same request', async () => {
 });
 
 test('Undo after cooking voids the use events', async () => {
+  mockReplica({ pantryItems: [buildItem({ id: 'paneer', quantity: 1, unit: 'kg' })] });
   apiMock.onDelete(/^\/nutrition\/meals\//).reply(204);
   await openCookSheet();
   await confirmCooking();
 
   await pressButton('Undo');
 
-  const expected = [{ type: 'void_stock_event', payload: { id: getLoggedMeals()[0].uses[0].id } }];
+  const expected = [
+    {
+      type: 'void_stock_event',
+      payload: { id: getLoggedMeals()[0].uses[0].id },
+      reversal: { delta: 0.2 },
+    },
+  ];
   await waitFor(async () => expect(await getQueuedOperations()).toMatchObject(expected));
 });
 

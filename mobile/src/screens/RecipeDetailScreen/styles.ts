@@ -1,7 +1,7 @@
 import { createStyles, RADIUS, SPACING } from '@/lib/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  illustration: { width: 212, height: 212, alignSelf: 'center' },
+  illustration: { width: 212, height: 212, alignSelf: 'center', marginBottom: -SPACING.lg },
   photo: { width: '100%', height: 212, borderRadius: RADIUS.card },
   badges: { flexWrap: 'wrap', marginBottom: SPACING.lg },
   nutrientCard: { gap: SPACING.md },
@@ -26,5 +26,13 @@ export const useStyles = createStyles(({ colors }) => ({
   flexible: { flex: 1 },
   actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  deductionCheckbox: { marginLeft: -10, marginTop: SPACING.lg },
+  amountField: {
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+  },
+  invalidField: { borderColor: colors.danger },
+  amountInput: { width: 60, textAlign: 'right' },
+  amountUnit: { minWidth: 20 },
 }));

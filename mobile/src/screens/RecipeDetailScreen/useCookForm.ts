@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { type RecipeDetail, Unit } from '@/api/generated';
+import { type RecipeDeduction, type RecipeDetail, Unit } from '@/api/generated';
+import { convertQuantity, getBaseUnit } from '@/lib/domain/quantity';
 import { createQuantitySchema } from '@/lib/forms/schemas';
 import { showServerError } from '@/lib/forms/serverErrors';
 
@@ -27,18 +28,28 @@ const cookSchema = z.object({
   uses: z.array(z.discriminatedUnion('isIncluded', [includedUseSchema, excludedUseSchema])),
 });
 
+export type CookControl = ReturnType<typeof useCookForm>['form']['control'];
+
+/** Amounts are confirmed in g and ml, since a dish takes a small part of a kilogram or a litre. */
+function buildUseFields({
+  itemId,
+  unit,
+  quantity,
+}: RecipeDeduction): z.input<typeof includedUseSchema> {
+  const baseUnit = getBaseUnit(unit);
+  return {
+    isIncluded: true,
+    id: randomUUID(),
+    itemId,
+    unit: baseUnit,
+    quantity: String(convertQuantity(quantity ?? 0, unit, baseUnit)),
+  };
+}
+
 export function useCookForm({ id: recipeId, deductions }: RecipeDetail, onSaved: () => void) {
   const { logMeal } = useMealLogging(recipeId);
   const [convertible, unconvertible] = partition(deductions, ({ quantity }) => quantity !== null);
-  const [initialUses] = useState(() =>
-    convertible.map(({ itemId, unit, quantity }) => ({
-      isIncluded: true as const,
-      id: randomUUID(),
-      itemId,
-      unit,
-      quantity: String(quantity),
-    })),
-  );
+  const [initialUses] = useState(() => convertible.map(buildUseFields));
   const form = useForm({
     resolver: zodResolver(cookSchema),
     defaultValues: { servings: 1, uses: initialUses },

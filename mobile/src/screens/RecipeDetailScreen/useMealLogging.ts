@@ -2,15 +2,21 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StockUseRequest } from '@/api/generated';
+import type { StockUseRequest, Unit } from '@/api/generated';
 import { useDeleteMeal, useLogMeal } from '@/api/nutrition';
 import { useShowError, useShowSnackbar } from '@/context/SnackbarContext';
+import { convertQuantity } from '@/lib/domain/quantity';
 import { playHaptic } from '@/lib/haptics';
-import { useEnqueueOperations } from '@/sync/hooks';
+import { useEnqueueOperations, useReplica } from '@/sync/hooks';
 import type { OperationDraft } from '@/sync/outbox';
 
-function buildVoidOperation({ id, itemId, quantity }: StockUseRequest): OperationDraft {
-  return { type: 'void_stock_event', payload: { id }, reversal: { itemId, delta: quantity } };
+function buildVoidOperation(use: StockUseRequest, itemUnit: Unit | undefined): OperationDraft {
+  const delta = itemUnit && convertQuantity(use.quantity, use.unit ?? itemUnit, itemUnit);
+  return {
+    type: 'void_stock_event',
+    payload: { id: use.id },
+    reversal: { itemId: use.itemId, delta: delta ?? 0 },
+  };
 }
 
 /** Logs servings of a recipe, with the stock that they used, and offers Undo. */
@@ -19,6 +25,7 @@ export function useMealLogging(recipeId: string) {
   const showSnackbar = useShowSnackbar();
   const showError = useShowError();
   const enqueueOperations = useEnqueueOperations();
+  const pantryItems = useReplica((replica) => replica.pantryItems);
   const { mutateAsync: sendMeal, isPending } = useLogMeal();
   const { mutateAsync: deleteMeal } = useDeleteMeal();
   // Kept until a save succeeds, so that a retry after a lost response has one effect.
@@ -26,7 +33,9 @@ export function useMealLogging(recipeId: string) {
 
   async function undoMeal(uses: StockUseRequest[]): Promise<void> {
     await deleteMeal(mealId);
-    await enqueueOperations(...uses.map(buildVoidOperation));
+    await enqueueOperations(
+      ...uses.map((use) => buildVoidOperation(use, pantryItems[use.itemId]?.unit)),
+    );
   }
 
   async function logMeal(servings: number, uses: StockUseRequest[]): Promise<void> {
