@@ -82,6 +82,9 @@ export function mockNutritionDay(fields: Partial<NutritionDay> = {}) {
 
 export const RECIPE_SEARCH_URL = /^\/recipes(\?|$)/;
 
-export function getLastSearchUrl() {
-  return apiMock.history.get.findLast(({ url = '' }) => RECIPE_SEARCH_URL.test(url))?.url;
+/** Answers a search whose URL contains `queryText` with one recipe, and any other with none. */
+export function mockRecipeSearch(queryText: string) {
+  apiMock
+    .onGet(RECIPE_SEARCH_URL)
+    .reply(({ url }) => [200, url?.includes(queryText) ? [PALAK_PANEER] : []]);
 }

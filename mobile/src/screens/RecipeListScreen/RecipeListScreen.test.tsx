@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { apiMock } from '@/testing/apiMock';
-import { getLastSearchUrl, PALAK_PANEER, RECIPE_SEARCH_URL } from '@/testing/nutrition';
+import { mockRecipeSearch, PALAK_PANEER, RECIPE_SEARCH_URL } from '@/testing/nutrition';
 import { renderScreen } from '@/testing/renderApp';
 
 test('a pantry recipe shows how many ingredients are at home', async () => {
@@ -13,15 +13,13 @@ test('a pantry recipe shows how many ingredients are at home', async () => {
 });
 
 test('the name and the diet narrow the search together', async () => {
-  apiMock.onGet(RECIPE_SEARCH_URL).reply(200, [PALAK_PANEER]);
+  mockRecipeSearch('fromPantry=false&diet=egg&q=a%26b');
   await renderScreen('RecipeList', { fromPantry: false });
 
   await userEvent.press(screen.getByRole('radio', { name: 'Egg' }));
   await userEvent.paste(screen.getByLabelText('Search by name'), ' a&b ');
 
-  await waitFor(() =>
-    expect(getLastSearchUrl()).toBe('/recipes?fromPantry=false&diet=egg&q=a%26b'),
-  );
+  expect(await screen.findByText('1 recipe')).toBeOnTheScreen();
 });
 
 test('widening a search without results clears the name', async () => {
