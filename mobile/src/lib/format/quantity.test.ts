@@ -3,7 +3,7 @@ import { formatQuantity, parseQuantity } from './quantity';
 test.each([
   [0.8, 'kg', '800 g'],
   [1500, 'g', '1.5 kg'],
-  [0, 'l', '0 l'],
+  [0, 'l', '0 L'],
   [6, 'pc', '6 pc'],
 ] as const)('formatQuantity formats %d %s as %s', (quantity, unit, expected) => {
   expect(formatQuantity(quantity, unit)).toBe(expected);

@@ -50,7 +50,7 @@ test('a unit of another dimension is refused with the reason', async () => {
 
   await pressButton('Save');
 
-  expect(screen.getByText("Rice is kept in kg, which can't be converted to l")).toBeOnTheScreen();
+  expect(screen.getByText("Rice is kept in kg, which can't be converted to L")).toBeOnTheScreen();
   expect(await getQueuedOperations()).toEqual([]);
 });
 
