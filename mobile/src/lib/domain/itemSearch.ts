@@ -1,14 +1,16 @@
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 
 import type { PantryItem } from '@/api/generated';
 
-/** Returns the items whose name, brand or aliases contain every word of `text`. */
+/** Returns the items whose name, brand or aliases contain every word of `text`, names first. */
 export function searchItems<Item extends PantryItem>(items: Item[], text: string): Item[] {
   const words = text.trim().toLowerCase().split(/\s+/).map(removePluralSuffix);
-  return items.filter((item) => {
+  const matches = items.filter((item) => {
     const itemText = [item.name, item.brand, ...item.aliases].join(' ').toLowerCase();
     return words.every((word) => itemText.includes(word));
   });
+  return sortBy(matches, (item) => !words.every((word) => item.name.toLowerCase().includes(word)));
 }
 
 /** Reduces eggs, tomatoes and chillies to their singulars. Words under four letters are kept. */

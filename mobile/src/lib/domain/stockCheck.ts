@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import type { PantryItem } from '@/api/generated';
+import { MAX_QUANTITY } from '@/lib/constants/limits';
 
 import { MS_PER_DAY } from './forecast';
 import { roundQuantity } from './quantity';
@@ -33,7 +34,7 @@ export function listStalestItems(items: PantryItem[], nowMs: number): PantryItem
 /** Returns the quantity that each answer records. */
 export function getLevelQuantities(item: PantryItem): Record<StockLevel, number> {
   // Without logged use, `quantity` is the sum of many purchases, and half of it would be too much.
-  const half = Math.min(item.quantity, item.usualPurchaseQuantity ?? Infinity) / 2;
+  const half = Math.min(item.quantity, item.usualPurchaseQuantity ?? MAX_QUANTITY) / 2;
   const some = item.unit === 'pc' && half >= 1 ? Math.floor(half) : roundQuantity(half);
-  return { finished: 0, some, plenty: item.quantity };
+  return { finished: 0, some, plenty: Math.min(item.quantity, MAX_QUANTITY) };
 }

@@ -102,7 +102,7 @@ export function OrderSheet({ lines, isOpen, onClose }: OrderSheetProps) {
             {t(nextLine ? 'cart.order.hint' : 'cart.order.completeHint')}
           </AppText>
         </Inline>
-        <ProgressBar fraction={nextLine ? openedCount / lines.length : 1} />
+        <ProgressBar fraction={nextLine ? (openedCount + 1) / lines.length : 1} />
       </Stack>
       <RowCard dividerInset={76}>
         {selectVisibleLines(lines, nextLine).map((line) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAddToCart } from '@/components/Cart/useAddToCart';
-import { NotedText } from '@/components/Pantry/NotedText';
+import { AppText } from '@/components/Shared/AppText';
 import { CardSegment } from '@/components/Shared/Card';
 import { Icon } from '@/components/Shared/Icon';
 import { ProductImage } from '@/components/Shared/ProductImage';
@@ -44,12 +44,19 @@ export const SuggestionRow = memo(function SuggestionRow({
     <CardSegment tone="accent" dividerInset={DIVIDER_INSET} {...position}>
       <Row
         title={name}
-        subtitle={<NotedText text={amount} note={reason} />}
+        subtitle={
+          <AppText variant="detail" color={reason.color}>
+            {reason.text}
+          </AppText>
+        }
         accessibilityLabel={`${t('cart.addNamed', { name })}, ${amount}. ${reason.text}`}
         leading={<ProductImage imageUrl={item.imageUrl} category={item.category} />}
         trailing={
-          <View style={styles.addIcon}>
-            <Icon name="add" size={22} color="accentText" />
+          <View style={styles.addPill}>
+            <Icon name="add" color="accentText" />
+            <AppText variant="badge" color="accentText">
+              {amount}
+            </AppText>
           </View>
         }
         trailingControl={

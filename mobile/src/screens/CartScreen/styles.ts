@@ -5,7 +5,14 @@ export const useStyles = createStyles(({ colors }) => ({
   emptySummary: { paddingVertical: SPACING.md },
   emptyState: { paddingTop: '10%' },
   matchingItems: { marginTop: SPACING.sm },
-  addIcon: { padding: 7, borderRadius: RADIUS.pill, backgroundColor: colors.accentTint },
+  addPill: {
+    alignItems: 'center',
+    minWidth: 52,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 5,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.accentTint,
+  },
   dismissButton: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -28,7 +28,11 @@ export function DetailsSection({ item, today, onEdit }: DetailsSectionProps) {
         <MenuRow
           icon="trending-down-outline"
           title={t('items.fields.lowThreshold')}
-          subtitle={formatQuantity(item.lowThreshold, item.unit)}
+          subtitle={
+            item.lowThreshold > 0
+              ? formatQuantity(item.lowThreshold, item.unit)
+              : t('itemDetail.details.noThreshold')
+          }
           onPress={onEdit}
         />
         <MenuRow

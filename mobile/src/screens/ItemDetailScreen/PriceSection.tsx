@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import dayjs from 'dayjs';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,7 @@ import type { ItemPrice } from '@/api/generated';
 import { AppText } from '@/components/Shared/AppText';
 import { Card } from '@/components/Shared/Card';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
-import { formatCompactDate } from '@/lib/format/date';
+import { formatDate, formatShortDate } from '@/lib/format/date';
 import { formatMoney } from '@/lib/format/money';
 import { useTheme } from '@/lib/theme';
 
@@ -16,6 +17,7 @@ import { SectionStatus } from './SectionStatus';
 import { useCardContentWidth, useStyles } from './styles';
 
 const VISIBLE_COLUMN_COUNT = 4;
+const RECENT_MONTH_COUNT = 11;
 const PRICE_CHARACTER_WIDTH = 9;
 const CHART_HEIGHT = 72;
 const PLOT_TOP = 8;
@@ -30,7 +32,7 @@ function PriceLabel({
   isLowest: boolean;
   width: number;
 }) {
-  const { t } = useTranslation();
+  const isRecent = dayjs().diff(price.date, 'month') < RECENT_MONTH_COUNT;
 
   return (
     <View accessible style={{ width }}>
@@ -41,13 +43,8 @@ function PriceLabel({
         {price.store || '–'}
       </AppText>
       <AppText variant="caption" color="secondary" align="center">
-        {formatCompactDate(price.date)}
+        {isRecent ? formatShortDate(price.date) : formatDate(price.date)}
       </AppText>
-      {isLowest && (
-        <AppText variant="caption" color="success" align="center">
-          {t('itemDetail.prices.lowest')}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -124,11 +121,17 @@ export function PriceSection({ query }: { query: UseQueryResult<ItemPrice[]> }) 
   const { t } = useTranslation();
   const prices = [...(query.data ?? [])].reverse();
   const unit = prices[0]?.unit;
+  const amounts = new Set(prices.map((price) => price.unitPricePaise));
+  const hint =
+    amounts.size > 1
+      ? t('itemDetail.prices.lowest', { price: formatMoney(Math.min(...amounts)) })
+      : undefined;
 
   return (
     <>
       <SectionHeader
         title={t('itemDetail.prices.title')}
+        hint={hint}
         detail={unit && t('itemDetail.prices.perUnit', { unit: t(`common.units.${unit}`) })}
       />
       {prices.length === 0 ? (

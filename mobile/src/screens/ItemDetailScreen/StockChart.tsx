@@ -18,7 +18,8 @@ export const STOCK_CHART_HEIGHT = 162;
 const PLOT_TOP = 12;
 const PLOT_BOTTOM = 134;
 const PLOT_LEFT = 6;
-const AXIS_LABEL_WIDTH = 52;
+const AXIS_CHARACTER_WIDTH = 7;
+const AXIS_GAP = 10;
 const DATE_LABEL_WIDTH = 46;
 const DATE_LABEL_Y = 156;
 const GRID_FRACTIONS = [1, 0.5];
@@ -37,7 +38,12 @@ export function StockChart({ item, events }: { item: PantryItem; events: StockEv
   const startMs = history[0]?.timeMs ?? current.timeMs;
   const durationMs = Math.max(1, (projection ?? current).timeMs - startMs);
   const maxQuantity = Math.max(...history.map((point) => point.quantity)) || 1;
-  const plotRight = width - AXIS_LABEL_WIDTH;
+  const gridLines = GRID_FRACTIONS.map((fraction) => {
+    const quantity = fraction * maxQuantity;
+    return { quantity, label: formatQuantity(quantity, item.unit) };
+  });
+  const maxLabelLength = Math.max(...gridLines.map(({ label }) => label.length));
+  const plotRight = width - maxLabelLength * AXIS_CHARACTER_WIDTH - AXIS_GAP;
   const getX = (timeMs: number) =>
     PLOT_LEFT + ((timeMs - startMs) / durationMs) * (plotRight - PLOT_LEFT);
   const getY = (quantity: number) =>
@@ -74,10 +80,10 @@ export function StockChart({ item, events }: { item: PantryItem; events: StockEv
           </LinearGradient>
         </Defs>
         <G fontFamily={fontFamily} fontSize={fontSize} fill={colors.secondary}>
-          {GRID_FRACTIONS.map((fraction) => {
-            const y = getY(fraction * maxQuantity);
+          {gridLines.map(({ quantity, label }) => {
+            const y = getY(quantity);
             return (
-              <G key={fraction}>
+              <G key={quantity}>
                 <Line
                   x1={0}
                   x2={plotRight}
@@ -87,7 +93,7 @@ export function StockChart({ item, events }: { item: PantryItem; events: StockEv
                   strokeDasharray="3 4"
                 />
                 <Text x={width} y={y + 4} textAnchor="end">
-                  {formatQuantity(fraction * maxQuantity, item.unit)}
+                  {label}
                 </Text>
               </G>
             );

@@ -46,7 +46,7 @@ function CheckResult({ controller }: SectionProps) {
 
   return (
     <EmptyState
-      illustration="allSettled"
+      illustration="household"
       title={t('stockCheck.result.title', {
         countedCount: controller.countedItemIds.length,
         itemCount: controller.items.length,
