@@ -36,7 +36,7 @@ def is_flat(boxes: Boxes) -> bool:
     """Whether the long boxes are level, as on a screenshot or a rendered page."""
     widths, heights = measure_boxes(boxes)
     slopes = (get_width_vectors(boxes)[:, 1] / widths)[widths > LONG_BOX_ASPECT_RATIO * heights]
-    return len(slopes) > 0 and bool(np.percentile(abs(slopes), 75) < MAX_FLAT_SLOPE)
+    return len(slopes) > 0 and bool(np.percentile(abs(slopes), 85) < MAX_FLAT_SLOPE)
 
 
 def estimate_slopes(boxes: Boxes, points: Values) -> Values:

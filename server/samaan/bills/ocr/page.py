@@ -1,6 +1,8 @@
 import numpy as np
 from PIL import Image
 
+from samaan.bills.errors import UnreadableBillError
+from samaan.bills.limits import MAX_TEXT_BOX_COUNT
 from samaan.bills.ocr.boxes import Boxes, measure_boxes
 from samaan.bills.ocr.detection import detect_text_boxes
 from samaan.bills.ocr.dewarping import flatten_boxes
@@ -38,5 +40,7 @@ def read_page_image(page_image: Image.Image) -> Page:
     boxes = detect_text_boxes(image)
     if len(boxes) == 0:
         return []
+    if len(boxes) > MAX_TEXT_BOX_COUNT:
+        raise UnreadableBillError("This picture has too much text to be a bill.")
     boxes, width_factor = calibrate_page(image, boxes)
     return position_words(boxes, recognize_boxes(image, boxes, width_factor))

@@ -22,6 +22,9 @@ COLUMNS_PER_CHARACTER = 1.9
 WIDTH_FACTOR_RANGE = (0.6, 1.15)
 # A number with a character below this confidence is read again from a wider crop.
 RETRY_CONFIDENCE = 0.9
+# So is a short text with a mean confidence below this.
+RETRY_LABEL_CONFIDENCE = 0.94
+MAX_LABEL_WORD_COUNT = 4
 RETRY_WIDENING = 1.4
 # In a denser crop the model skips characters without losing confidence.
 MIN_COLUMNS_PER_CHARACTER = 1.45
@@ -71,7 +74,12 @@ def recognize_with_retry(image: Pixels, box: Values, width_factor: float) -> Rec
     numbers = [word for word in text.words if NUMBER_PATTERN.fullmatch(word.text)]
     if numbers and text.columns_per_character < MIN_COLUMNS_PER_CHARACTER:
         return recognize_box(image, box, width_factor * RETRY_WIDENING)
-    if all(number.confidence >= RETRY_CONFIDENCE for number in numbers):
+    has_doubtful_number = any(number.confidence < RETRY_CONFIDENCE for number in numbers)
+    # The page's width factor may be too small for a label in narrower type.
+    is_doubtful_label = (
+        text.confidence < RETRY_LABEL_CONFIDENCE and 0 < len(text.words) <= MAX_LABEL_WORD_COUNT
+    )
+    if not has_doubtful_number and not (is_doubtful_label and width_factor < 0.9):
         return text
     second_text = recognize_box(image, box, width_factor * RETRY_WIDENING)
     return max(text, second_text, key=lambda each: each.confidence)

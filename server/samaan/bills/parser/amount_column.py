@@ -13,6 +13,8 @@ from samaan.bills.parser.words import Word, join_text
 TRAILING_TEXT_PATTERN = re.compile(r".{0,3}|[\d.]+ ?%|free", re.IGNORECASE)
 # "2PL", or "IPL" when OCR reads 1 as a letter.
 QUANTITY_START_PATTERN = re.compile(r"[\d.]|[lI][A-Zk]")
+# "l", "1l", "2l" and "5l".
+MISREAD_LITRES = {"1", "11", "21", "51"}
 
 
 def is_count_in_name(words: list[Word], index: int) -> bool:
@@ -20,8 +22,9 @@ def is_count_in_name(words: list[Word], index: int) -> bool:
     marker = words[index - 1].text.lower() if index else ""
     if marker.startswith("qty"):
         return True
-    is_after_name = index > 1 and not parse_number(words[index - 2])
-    return marker == "x" and is_after_name and len(words[index].text) == 1
+    if marker != "x" or index < 2 or len(words[index].text) > 1:
+        return False
+    return words[index - 2].text in MISREAD_LITRES or not parse_number(words[index - 2])
 
 
 def is_amount(number: Number, row: Row) -> bool:

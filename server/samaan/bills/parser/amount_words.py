@@ -12,7 +12,13 @@ VALUE_BY_WORD = {word: value for value, word in enumerate(UNITS.split())} | {
 SCALE_BY_WORD = {"thousand": 1000, "lakh": 100_000, "lakhs": 100_000}
 RUPEE_WORDS = {"rupee", "rupees"}
 PAISE_WORDS = {"paisa", "paise"}
-VOCABULARY = {*VALUE_BY_WORD, *SCALE_BY_WORD, *RUPEE_WORDS, *PAISE_WORDS, "hundred", "point"}
+VOCABULARY = [
+    *VALUE_BY_WORD,
+    *SCALE_BY_WORD,
+    *sorted(RUPEE_WORDS | PAISE_WORDS),
+    "hundred",
+    "point",
+]
 MAX_WORD_COUNT = 30
 
 

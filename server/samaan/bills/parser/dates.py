@@ -25,10 +25,13 @@ DATE_PATTERNS = [
         rf"(?<!\d)(?P<year>20\d\d)[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?){END}",
         rf"(?<!\d)(?<!\d[-/.]){DAY} ?[-/] ?(?P<month>\d\d?) ?[-/] ?{YEAR}(?![-/]\d+[-/])",
         rf"(?<![\d.]){DAY}[.,](?P<month>\d\d?)[./]{YEAR}",
+        # With a full year, a separator may be doubled, lost or read as a digit.
+        rf"(?<![\d.]){DAY}[-/.,][-. ]{{0,2}}(?P<month>\d\d)[-/.,17 ]{{0,2}}(?P<year>20\d\d){END}",
         rf"(?<!\d){DAY}[-/., ]{{0,3}}{MONTH}[-/.,' ]{{0,3}}{YEAR}(?!\.\d)",
         rf"(?<![a-z]){MONTH}[-/. ]{{0,2}}{DAY}(?:[-/,' ]{{1,3}}|(?=20\d\d)){YEAR}",
     )
 ]
+MISREAD_ZERO_PATTERN = re.compile(r"(?<![A-Za-z])[OD](?=\d)|(?<=\d)[OD](?![A-Za-z])")
 YEARLESS_PATTERNS = [
     re.compile(pattern, re.IGNORECASE | re.ASCII)
     for pattern in (rf"\b{DAY} {MONTH}", rf"\b{MONTH} {DAY}\b")
@@ -86,13 +89,13 @@ def list_scored_dates(
 ) -> Iterator[tuple[date, int]]:
     for row in rows:
         for pattern in patterns:
-            for match in pattern.finditer(row.text):
+            for match in pattern.finditer(MISREAD_ZERO_PATTERN.sub("0", row.text)):
                 if parsed_date := parse_date(match, today):
                     yield parsed_date, score_context(match)
 
 
 def has_date(row: Row) -> bool:
-    return any(pattern.search(row.text) for pattern in DATE_PATTERNS)
+    return any(pattern.search(MISREAD_ZERO_PATTERN.sub("0", row.text)) for pattern in DATE_PATTERNS)
 
 
 def find_date(rows: list[Row], today: date) -> date | None:

@@ -14,11 +14,11 @@ from samaan.bills.parser.numbers import (
     list_alternative_paise,
     parse_number,
 )
+from samaan.bills.parser.table_rows import MAX_TILL_FIGURE_COUNT
 from samaan.bills.parser.words import Word
 
 QUANTITY_PATTERN = re.compile(r"[\[|]?(\d{1,4}(?:\.\d{1,3})?|\.\d{1,3}|[lI])\.?([a-zA-Z]{0,5})")
 MAX_FIGURE_COUNT = 20
-MAX_TILL_FIGURE_COUNT = 4
 # A larger count is accepted only when arithmetic confirms it.
 MAX_COUNT = 50
 

@@ -27,10 +27,12 @@ COLUMN_BY_TOKEN = {
     for column, tokens in load_data("columns").items()
     for token in tokens.split()
 }
+TITLE_TOKENS = list(COLUMN_BY_TOKEN)
 MAIN_COLUMNS = {Column.NAME, Column.QUANTITY, Column.RATE, Column.AMOUNT}
 MAX_HEADER_ROW_COUNT = 7
-# Both distances are in text heights.
+# These three are in text heights.
 MAX_HEADER_ROW_PITCH = 2
+MAX_AMOUNT_INDENT = 5
 MIN_NAME_COLUMN_GAP = 2
 
 
@@ -57,8 +59,8 @@ class Header:
         """An amount ends to the right of this, and the previous column's figures to the left."""
         title = self.amount_title
         rights = (word.right for column, word in self.titles if column != Column.AMOUNT)
-        previous_right = max((right for right in rights if right < title.left), default=-math.inf)
-        return min(title.center_x, max(title.left - title.height, previous_right + title.height))
+        previous_right = max((right for right in rights if right < title.left), default=title.left)
+        return max((previous_right + title.left) / 2, title.left - MAX_AMOUNT_INDENT * title.height)
 
     @cached_property
     def has_columns_after_amount(self) -> bool:
@@ -66,13 +68,13 @@ class Header:
         return any(word.left > title.right + title.height for _, word in self.titles)
 
     @cached_property
-    def name_left(self) -> float:
-        """With a "Product" column of categories before "Title", names start at the second."""
-        titles = [word for word in self.get_titles(Column.NAME) if word.text.lower() == "title"]
-        first_right = min((word.right for word in self.get_titles(Column.NAME)), default=0)
-        if titles and titles[0].left - first_right > MIN_NAME_COLUMN_GAP * titles[0].height:
-            return titles[0].left - titles[0].height
-        return -math.inf
+    def category_right(self) -> float:
+        """The right edge of a "Product" title that heads categories, with names under "Title"."""
+        titles = sorted(self.get_titles(Column.NAME), key=lambda word: word.left)
+        if len(titles) < 2 or titles[1].text.lower() != "title":
+            return -math.inf
+        is_separate = titles[1].left - titles[0].right > MIN_NAME_COLUMN_GAP * titles[0].height
+        return titles[0].right if is_separate else -math.inf
 
     @cached_property
     def figures_left(self) -> float:
@@ -96,8 +98,10 @@ def read_titles(row: Row) -> list[tuple[Column, Word]]:
     titles = [
         (column, word)
         for token, word in tokens
-        if (column := COLUMN_BY_TOKEN.get(correct_spelling(token, COLUMN_BY_TOKEN)))
+        if (column := COLUMN_BY_TOKEN.get(correct_spelling(token, TITLE_TOKENS)))
     ]
+    if row.numbers and len(titles) < 3:
+        return []
     return titles if 2 * len(titles) >= sum(len(token) > 1 for token, _ in tokens) else []
 
 
@@ -128,10 +132,8 @@ def find_header(rows: list[Row]) -> Header | None:
         header = read_header(rows, index)
         columns = {column for column, _ in header.titles}
         # "Item Total" and "Total Qty" consist of title words too.
-        is_label = len(columns) == 2 and (
-            bool(row.numbers)
-            or (len(row.cells) == 1 and classify_label(row.text) in {Label.SUBTOTAL, Label.COUNT})
-        )
+        is_phrase = len(columns) == 2 and len(row.cells) == 1
+        is_label = is_phrase and classify_label(row.text) in {Label.SUBTOTAL, Label.COUNT}
         has_price = bool(columns & {Column.AMOUNT, Column.RATE})
         if has_price and len(columns & MAIN_COLUMNS) >= 2 and not is_label:
             return header

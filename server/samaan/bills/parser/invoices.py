@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 
 from samaan.bills.contracts import ExtractedLine
-from samaan.bills.limits import MAX_LINE_COUNT
 from samaan.bills.parser.amount_words import find_amount_in_words
 from samaan.bills.parser.labels import TOTAL_LABELS
 from samaan.bills.parser.reconciliation import reconcile_lines
@@ -25,7 +24,7 @@ def read_invoice(table: Table) -> Invoice:
     entries = read_entries(table.rows_after)
     if not any(entry.label in TOTAL_LABELS for entry in entries):
         entries += [each for each in read_entries(table.rows_before) if each.label in TOTAL_LABELS]
-    result = reconcile_lines(table.lines[:MAX_LINE_COUNT], entries)
+    result = reconcile_lines(table.lines, entries)
     total_paise = choose_total(entries, result.sum_paise, find_amount_in_words(table.rows_after))
     if total_paise is not None:
         return Invoice(result.lines, max(total_paise, 0), result.is_reconciled)

@@ -1,6 +1,8 @@
 """Attaches the rows of wrapped names to the priced row that they belong to."""
 
+import math
 from dataclasses import dataclass, field
+from enum import Enum, auto
 from itertools import pairwise
 
 from samaan.bills.parser.numbers import Number
@@ -11,9 +13,26 @@ ALIGNMENT_WEIGHT = 0.45
 PREFIX_WEIGHT = 1.5
 FEE_PENALTY = 1
 NAMELESS_PENALTY = 3
+# Evidence for a whole table's alignment, in the same unit.
+TOP_ALIGNMENT_PRIOR = 0.55
+MISALIGNMENT_PENALTY = 1
 # Text farther than this many text heights from an item's nearest row is not part of it.
 MAX_ROW_PITCH = 3.2
 MAX_WRAPPED_ROW_COUNT = 12
+
+
+class Alignment(Enum):
+    """Where an item's figures stand beside its name."""
+
+    TOP = auto()
+    MIDDLE = auto()
+    BOTTOM = auto()
+
+    def is_met(self, count_above: int, count_below: int) -> bool:
+        if self is Alignment.MIDDLE:
+            # Figures midway between two rows are grouped with either.
+            return abs(count_above - count_below) <= min(count_above, count_below, 1)
+        return (count_above if self is Alignment.TOP else count_below) == 0
 
 
 @dataclass
@@ -41,29 +60,25 @@ def take_adjacent_rows(priced_row: TableRow, rows: list[TableRow]) -> list[Table
     return rows
 
 
-def choose_boundary(upper: Item, rows: list[TableRow], lower: Item, expected_index: int) -> int:
-    """Return how many of the unpriced `rows` between two items belong to the upper one."""
-    sequence = [upper.priced_row, *rows, lower.priced_row]
-    named_indexes = [index for index, row in enumerate(rows) if row.has_name]
-
-    def score_boundary(index: int) -> float:
-        gap = sequence[index + 1].center_y - sequence[index].center_y
-        score = min(gap / upper.priced_row.row.height, MAX_ROW_PITCH + 1)
-        score += ALIGNMENT_WEIGHT * (index == expected_index)
-        if index < len(rows) and rows[index].has_name and not lower.priced_row.prefix:
-            score += PREFIX_WEIGHT * bool(rows[index].prefix)
-        if upper.priced_row.label:
-            # The name of a fee does not continue with that of a product.
-            score -= FEE_PENALTY * sum(row.has_name and not row.label for row in rows[:index])
-        if named_indexes:
-            score -= NAMELESS_PENALTY * (not upper.has_name and index <= named_indexes[0])
-            score -= NAMELESS_PENALTY * (not lower.has_name and index > named_indexes[-1])
-        return score
-
-    return max(range(len(rows) + 1), key=score_boundary)
+def score_boundary(upper: Item, rows: list[TableRow], lower: Item, index: int) -> float:
+    """Score giving rows[:index] to the upper item and the rest to the lower one."""
+    upper_rows, lower_rows = rows[:index], rows[index:]
+    last_row, first_row = [upper.priced_row, *upper_rows][-1], [*lower_rows, lower.priced_row][0]
+    gap = (first_row.center_y - last_row.center_y) / upper.priced_row.row.height
+    score = min(gap, MAX_ROW_PITCH + 1)
+    if first_row.prefix and first_row.has_name and not lower.priced_row.prefix:
+        score += PREFIX_WEIGHT
+    if upper.priced_row.label:
+        # The name of a fee does not continue with that of a product.
+        score -= FEE_PENALTY * sum(row.has_name and not row.label for row in upper_rows)
+    for item, added_rows in ((upper, upper_rows), (lower, lower_rows)):
+        if not item.has_name and not any(row.has_name for row in added_rows):
+            score -= NAMELESS_PENALTY
+    return score
 
 
-def group_items(rows: list[TableRow]) -> list[Item]:
+def assign_rows(rows: list[TableRow], alignment: Alignment) -> tuple[float, list[Item]]:
+    """Return how well the table fits `alignment`, and its items under that assumption."""
     items: list[Item] = []
     # gaps[index] holds the unpriced rows before items[index]; the last, those after all items.
     gaps: list[list[TableRow]] = [[]]
@@ -73,20 +88,32 @@ def group_items(rows: list[TableRow]) -> list[Item]:
             gaps.append([])
         else:
             gaps[-1].append(row)
-    if not items:
-        return []
-
     first, last = items[0], items[-1]
     first.rows_above = take_adjacent_rows(first.priced_row, gaps[0][::-1])[::-1]
     last.rows_below = take_adjacent_rows(last.priced_row, gaps[-1])
+
+    fit = TOP_ALIGNMENT_PRIOR if alignment is Alignment.TOP else 0
     for (upper, lower), gap in zip(pairwise(items), gaps[1:], strict=False):
-        # The table's ends show whether figures align with a name's top, middle or bottom.
-        if not first.rows_above and (last.rows_below or lower.priced_row.has_name):
-            expected_index = len(gap)
-        else:
-            expected_index = min(len(upper.rows_above), len(gap)) if last.rows_below else 0
-        is_too_long = len(gap) > 2 * MAX_WRAPPED_ROW_COUNT
-        index = len(gap) // 2 if is_too_long else choose_boundary(upper, gap, lower, expected_index)
+        del gap[MAX_WRAPPED_ROW_COUNT:-MAX_WRAPPED_ROW_COUNT]
+        index_by_alignment = {Alignment.TOP: len(gap), Alignment.MIDDLE: len(upper.rows_above)}
+        expected_index = min(index_by_alignment.get(alignment, 0), len(gap))
+        scores = [
+            score_boundary(upper, gap, lower, index)
+            - ALIGNMENT_WEIGHT * math.sqrt(abs(index - expected_index))
+            for index in range(len(gap) + 1)
+        ]
+        index = scores.index(max(scores))
+        fit += scores[index]
         upper.rows_below = take_adjacent_rows(upper.priced_row, gap[:index])
         lower.rows_above = take_adjacent_rows(lower.priced_row, gap[index:][::-1])[::-1]
-    return items
+    aligned_count = sum(
+        alignment.is_met(len(item.rows_above), len(item.rows_below)) for item in items
+    )
+    return fit - MISALIGNMENT_PENALTY * (len(items) - aligned_count), items
+
+
+def group_items(rows: list[TableRow]) -> list[Item]:
+    if not any(row.amount for row in rows):
+        return []
+    assignments = (assign_rows(rows, alignment) for alignment in Alignment)
+    return max(assignments, key=lambda assignment: assignment[0])[1]

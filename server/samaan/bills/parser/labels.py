@@ -33,6 +33,7 @@ PHRASE_BY_SPELLING: dict[str, str] = {
     phrase.replace(" ", ""): phrase
     for phrase in [*LABEL_DATA["vocabulary"].split(), *LABEL_DATA["compounds"]]
 }
+KNOWN_SPELLINGS = [*PHRASE_BY_SPELLING, *LABEL_DATA["product_words"].split()]
 UNAMBIGUOUS_PATTERN = compile_phrases(LABEL_DATA["unambiguous"])
 RULES = [(Label(rule["label"]), compile_phrases(rule["phrases"])) for rule in LABEL_DATA["rules"]]
 
@@ -42,10 +43,11 @@ def classify_label(text: str) -> Label | None:
     tokens = split_letters(text)
     if len(tokens) > MAX_LABEL_WORD_COUNT:
         return None
-    tokens = [correct_spelling(token, PHRASE_BY_SPELLING) for token in tokens]
+    is_unambiguous = UNAMBIGUOUS_PATTERN.search(" ".join(tokens))
+    tokens = [correct_spelling(token, KNOWN_SPELLINGS) for token in tokens]
     phrase = " ".join(PHRASE_BY_SPELLING.get(token, token) for token in tokens)
     known_count = sum(token in PHRASE_BY_SPELLING for token in tokens)
     unknown_count = sum(token not in PHRASE_BY_SPELLING and len(token) > 2 for token in tokens)
-    if known_count <= unknown_count and not UNAMBIGUOUS_PATTERN.search(phrase):
+    if known_count <= unknown_count and not is_unambiguous:
         return None
     return next((label for label, pattern in RULES if pattern.search(phrase)), None)

@@ -8,7 +8,7 @@ from samaan.catalog.pack_size import UNIT
 CODE_PATTERN = re.compile(
     r"""
     \(? \b(?:HSN|SAC|FSN|EAN|SKU) (?:/SAC)? (?:\ code)? [\s:.-]* (?:\d+\b|$|(?=\W)) \ ?\)?
-    | \|?\ ? \bB[0O][A-Z0-9]{8}\b .*      # Amazon's product id, then the seller's
+    | \|?\ ? \b(?=[A-Z]*\d)B[0O][A-Z0-9]{8}\b (?=\ ?\(|$) .*  # Amazon's product id, then the seller's
     | \b\d{7,}\b \)?
     """,
     re.IGNORECASE | re.VERBOSE,

@@ -10,7 +10,7 @@ CURRENCY = r"(?:[₹$€£¥{?]|r[s5][.,:]?|inr|rm|रु\.?)"
 MISREAD_CURRENCY = r"[fzr] | (?:r[a-z]?|s)[.,](?=\d+[.,]\d)"
 NUMBER_PATTERN = re.compile(
     rf"""
-    [:=@|\[+*]?                                  # a separator or table border
+    (?: :- | [:=@|\[+*] )?                                # a separator or table border
     (?P<minus> - | \(-\) )?
     (?P<currency> {CURRENCY} | {MISREAD_CURRENCY} )?
     (?P<inner_minus> - )?

@@ -4,7 +4,6 @@ import re
 from dataclasses import replace
 from itertools import takewhile
 
-from samaan.bills.limits import MAX_LINE_COUNT
 from samaan.bills.parser.header import find_header
 from samaan.bills.parser.labels import TOTAL_LABELS
 from samaan.bills.parser.reconciliation import choose_prices
@@ -66,8 +65,7 @@ def append_page(previous: Table, page: Table, page_rows: list[Row]) -> Table:
 
 
 def is_reconciled(table: Table) -> bool:
-    lines = table.lines[:MAX_LINE_COUNT]
-    return bool(lines and choose_prices(lines, read_entries(table.rows_after)))
+    return bool(table.lines and choose_prices(table.lines, read_entries(table.rows_after)))
 
 
 def read_page(rows: list[Row]) -> Table:
@@ -80,7 +78,7 @@ def read_page(rows: list[Row]) -> Table:
     is_better = 2 * len(headerless_table.lines) > len(table.lines) and is_reconciled(
         headerless_table
     )
-    return headerless_table if is_better else table
+    return headerless_table if is_better and has_total(headerless_table) else table
 
 
 def read_tables(pages: list[list[Row]]) -> list[Table]:

@@ -2,7 +2,10 @@
 
 from dataclasses import dataclass
 
+from rapidfuzz.distance import Levenshtein
+
 from samaan.bills.contracts import ExtractedLine
+from samaan.bills.limits import MAX_LINE_COUNT
 from samaan.bills.parser.arithmetic import is_derived_from, list_adjustments
 from samaan.bills.parser.labels import Label
 from samaan.bills.parser.lines import DraftLine
@@ -13,10 +16,12 @@ from samaan.catalog.choices import Unit
 ALTERNATIVE_COST = 1
 VERIFIED_ALTERNATIVE_COST = 4
 OMISSION_COST = 2
+CORRECTION_COST = 4.5
 MAX_OMISSION_COUNT = 2
 BEAM_WIDTH = 200
-# Below these OCR confidences a price needs checking, unless arithmetic confirms it.
+# Below this OCR confidence a price needs checking, unless arithmetic confirms it.
 MIN_CONFIDENCE = 0.97
+MAX_CORRECTED_CONFIDENCE = 0.85
 
 
 @dataclass(frozen=True)
@@ -55,6 +60,24 @@ def search_readings(lines: list[DraftLine]) -> dict[int, Reading]:
     return readings
 
 
+def differs_by_one_digit(first_paise: int, second_paise: int) -> bool:
+    return Levenshtein.distance(str(first_paise), str(second_paise)) == 1
+
+
+def correct_least_certain_line(lines: list[DraftLine], difference_paise: int) -> Reading | None:
+    """Give the difference to the price that OCR doubted most, if one misread digit explains it."""
+    doubtful = [
+        (line.confidence, index) for index, line in enumerate(lines) if not line.is_verified
+    ]
+    confidence, index = min(doubtful, default=(MIN_CONFIDENCE, 0))
+    if confidence >= MAX_CORRECTED_CONFIDENCE:
+        return None
+    read_paise = lines[index].price_options[0]
+    paise = read_paise + difference_paise
+    is_explained = confidence == 0 or differs_by_one_digit(read_paise, paise)
+    return Reading(CORRECTION_COST, ((index, paise),)) if paise > 0 and is_explained else None
+
+
 def choose_prices(lines: list[DraftLine], entries: list[Entry]) -> list[int | None] | None:
     """Return a price for each line such that they add up, or None when no reading does."""
     prices: dict[int, int | None] = dict(enumerate(line.price_options[0] for line in lines))
@@ -69,8 +92,12 @@ def choose_prices(lines: list[DraftLine], entries: list[Entry]) -> list[int | No
         candidates = [each for each in candidates if each.is_as_printed]
     targets = {each.paise for each in candidates}
     targets |= {each.paise - sum(list_adjustments(entries[: each.index])) for each in candidates}
-    readings = search_readings(lines)
+    readings = search_readings(lines) if len(lines) <= MAX_LINE_COUNT else {}
     matches = [readings[paise] for paise in sorted(targets) if paise > 0 and paise in readings]
+    if candidates and (
+        reading := correct_least_certain_line(lines, candidates[0].paise - sum_paise)
+    ):
+        matches.append(reading)
     if not matches:
         return None
     prices.update(min(matches, key=lambda reading: reading.cost).changes)

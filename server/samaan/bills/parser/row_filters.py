@@ -1,16 +1,18 @@
 """Removes the rows of an item table that belong to no item."""
 
+import math
 import re
 from dataclasses import replace
 from itertools import groupby
 
-from samaan.bills.parser.figures import MAX_TILL_FIGURE_COUNT
 from samaan.bills.parser.labels import Label
-from samaan.bills.parser.table_rows import TableRow
+from samaan.bills.parser.table_rows import MAX_TILL_FIGURE_COUNT, TableRow
 from samaan.bills.parser.table_words import is_name_word
 
 PRICED_LABELS = {None, Label.FEE, Label.DISCOUNT}
 ANNOTATION_LABELS = {Label.NOTE, Label.TAX, Label.DISCOUNT, Label.SUBTOTAL}
+# An item's figures may share a row with its HSN code or tax rate.
+MIN_ITEM_FIGURE_COUNT_BY_LABEL: dict[Label | None, int] = {Label.NOTE: 3, Label.TAX: 5}
 SECTION_TITLE_PATTERN = re.compile(
     r"[=*<-]{2}.*|\W*((non.?)?foods?( items)?|beverages?|liquor|dine.?in|take.?away)\W*"
     r"|(bill|order|payment|price) (details|summary)",
@@ -28,7 +30,7 @@ def is_annotation(row: TableRow) -> bool:
 
 
 def remove_annotations(rows: list[TableRow]) -> list[TableRow]:
-    """Drop tax rows, codes and the like. An item's figures may share a row with its HSN code."""
+    """Drop tax rows, codes and the like."""
     kept_rows = []
     for row in rows:
         if row.amount is None:
@@ -36,7 +38,7 @@ def remove_annotations(rows: list[TableRow]) -> list[TableRow]:
                 kept_rows.append(row)
         elif row.label in PRICED_LABELS or not row.has_name:
             kept_rows.append(row)
-        elif row.label == Label.NOTE and len(row.figures) > 2:
+        elif len(row.figures) >= MIN_ITEM_FIGURE_COUNT_BY_LABEL.get(row.label, math.inf):
             kept_rows.append(replace(row, name_words=[]))
     return kept_rows
 

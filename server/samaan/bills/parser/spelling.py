@@ -1,7 +1,7 @@
 """Corrects misread words against a small vocabulary."""
 
 import re
-from collections.abc import Collection
+from collections.abc import Sequence
 
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
@@ -16,12 +16,12 @@ def split_letters(text: str) -> list[str]:
     return LETTERS_PATTERN.findall(text.lower())
 
 
-def correct_spelling(token: str, vocabulary: Collection[str]) -> str:
+def correct_spelling(token: str, vocabulary: Sequence[str]) -> str:
     """Return the nearest word of `vocabulary`, or `token` when none is near enough."""
     if token in vocabulary or len(token) < MIN_LENGTH_FOR_ONE_EDIT - 1:
         return token
     for word, distance, _ in process.extract(
-        token, sorted(vocabulary), scorer=Levenshtein.distance, score_cutoff=2
+        token, vocabulary, scorer=Levenshtein.distance, score_cutoff=2
     ):
         min_length = MIN_LENGTH_FOR_ONE_EDIT if distance == 1 else MIN_LENGTH_FOR_TWO_EDITS
         if len(word) >= min_length:

@@ -27,6 +27,8 @@ def is_verified_item(row: TableRow, header: Header | None) -> bool:
 
 
 def is_closing_row(row: TableRow) -> bool:
+    if row.is_numbered_item:
+        return False
     if row.label in {Label.SUBTOTAL, Label.GRAND_TOTAL}:
         # "MRP 30.00" outside the amount column describes the item above it.
         return row.amount is not None or "mrp" not in row.name.lower()
@@ -35,7 +37,12 @@ def is_closing_row(row: TableRow) -> bool:
     entry = read_entry(row.row)
     if entry and entry.label in TOTAL_LABELS:
         return row.amount is not None or entry.number.is_money
-    return row.label == Label.COUNT and row.has_name and bool(row.row.numbers)
+    return (
+        row.label == Label.COUNT
+        and row.name[0].isalpha()
+        and bool(row.row.numbers)
+        and row.has_name
+    )
 
 
 def is_misread_subtotal(row: TableRow, item_rows: list[TableRow], sum_paise: int) -> bool:

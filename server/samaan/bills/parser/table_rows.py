@@ -15,6 +15,8 @@ from samaan.bills.parser.rows import Row
 from samaan.bills.parser.table_words import has_product_text, is_code, is_name_word, is_unit
 from samaan.bills.parser.words import Word, join_text
 
+# A row with more figures belongs to a wide invoice.
+MAX_TILL_FIGURE_COUNT = 4
 CODE_CELL_PATTERN = re.compile(r"(hsn|sac|fsn|[ics]gst)\S*: ", re.IGNORECASE)
 SERIAL_PATTERN = re.compile(r"\(?\d{1,3}[.)]|[-#>*]")
 # "0.850 kg @ 60.00/kg", beside the row that has the name and amount.
@@ -43,8 +45,15 @@ class TableRow:
         return any(is_name_word(word) for word in self.name_words)
 
     @cached_property
+    def is_numbered_item(self) -> bool:
+        has_serial = bool(self.prefix) and self.prefix[0].text.rstrip(".)").isdigit()
+        return has_serial and len(self.figures) > MAX_TILL_FIGURE_COUNT
+
+    @cached_property
     def label(self) -> Label | None:
-        return classify_label(self.name)
+        """One row of a numbered item's wrapped name may be a label's word, such as "Total"."""
+        label = classify_label(self.name)
+        return None if self.is_numbered_item and label != Label.FEE else label
 
     @cached_property
     def center_y(self) -> float:
@@ -74,9 +83,10 @@ def count_prefix_words(words: list[Word], header: Header | None, text_left: floa
     return count + 1 if has_unit else count
 
 
-def select_name_cells(words: list[Word], header: Header | None) -> list[Word]:
+def select_name_cells(words: list[Word], header: Header | None, text_left: float) -> list[Word]:
     """Drop the wrapped cells of other columns."""
-    words = [word for word in words if not header or word.left >= header.name_left]
+    if header and header.category_right > -math.inf:
+        words = [word for word in words if word.right > text_left]
     cells = Row(words).cells if words else []
     if header and header.figures_left > -math.inf:
         cells = [
@@ -93,13 +103,15 @@ def split_row(row: Row, header: Header | None, text_left: float) -> TableRow:
         return TableRow(row, [], [], row.words, None)
     amount = find_amount(row, header)
     end = find_figures_start(row.words, amount, header) if amount else len(row.words)
-    words = select_name_cells(row.words[:end], header)
+    words = select_name_cells(row.words[:end], header, text_left)
     start = count_prefix_words(words, header, text_left)
     return TableRow(row, words[:start], words[start:], row.words[end:], amount)
 
 
 def split_rows(rows: list[Row], header: Header | None) -> list[TableRow]:
-    text_cells = (cell for row in rows for cell in row.cells if has_product_text(cell))
+    min_left = header.category_right if header else -math.inf
+    cells = (cell for row in rows for cell in row.cells)
+    text_cells = (cell for cell in cells if cell.left > min_left and has_product_text(cell))
     lefts = (word.left for cell in text_cells for word in cell.words if is_name_word(word))
     text_left = min(lefts, default=-math.inf)
     return [split_row(row, header, text_left) for row in rows]

@@ -14,7 +14,7 @@ UNIT_DATA = load_data("units")
 FIGURE_TOKENS = {*UNIT_SIZE_BY_SPELLING, *UNIT_DATA["among_figures"].split()}.difference(
     UNIT_DATA["also_nouns"].split()
 )
-CODE_PATTERN = re.compile(r"[\W\d]*\d{4}[\W\d]*|[A-Z]{0,3}\d{6,}\w?")
+CODE_PATTERN = re.compile(r"[\W\d]*\d{4}[\W\d]*|[A-Z]{0,3}\d{6,}\w?|(?=.*\d{3})[\dOBSD]{6,}")
 
 
 def is_name_word(word: Word) -> bool:

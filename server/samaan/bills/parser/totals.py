@@ -55,7 +55,8 @@ def find_change_paise(entries_after_payment: list[Entry]) -> int:
 def list_candidates(entries: list[Entry]) -> list[Candidate]:
     candidates = []
     for index, entry in enumerate(entries[:MAX_ENTRY_COUNT]):
-        if entry.label not in SCORE_BY_LABEL:
+        is_refund = entry.number.is_negative and entry.label in {Label.TOTAL, Label.UNKNOWN}
+        if entry.label not in SCORE_BY_LABEL or is_refund:
             continue
         paise = entry.number.paise
         if entry.label == Label.PAYMENT:

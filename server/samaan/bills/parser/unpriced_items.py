@@ -4,8 +4,12 @@ from dataclasses import replace
 
 from samaan.bills.parser.amount_column import find_figures_start
 from samaan.bills.parser.header import Column, Header
-from samaan.bills.parser.table_rows import TableRow
+from samaan.bills.parser.table_rows import MAX_TILL_FIGURE_COUNT, TableRow
 from samaan.bills.parser.table_words import is_unit
+
+
+def is_wide(row: TableRow) -> bool:
+    return len(row.row.numbers) > MAX_TILL_FIGURE_COUNT
 
 
 def resolve_row(row: TableRow, header: Header) -> TableRow | None:
@@ -21,7 +25,11 @@ def resolve_row(row: TableRow, header: Header) -> TableRow | None:
     column = header.find_column(number.word)
     if column == Column.QUANTITY and index == len(words) - 1 and row.has_name:
         return None
-    if column != Column.RATE or not number.has_decimals or number.word.is_exact:
+    if (
+        not (column == Column.RATE or is_wide(row))
+        or not number.has_decimals
+        or number.word.is_exact
+    ):
         return row
     figures = words[find_figures_start(words, number, header) : index + 1]
     name_words = [word for word in row.name_words if word.left < figures[0].left]
@@ -33,14 +41,18 @@ def resolve_row(row: TableRow, header: Header) -> TableRow | None:
 def is_priced_by(row: TableRow, neighbour: TableRow) -> bool:
     """Whether `neighbour` holds the amount that `row` lacks."""
     is_level = abs(row.row.center_y - neighbour.row.center_y) < 0.8 * row.row.height
-    return neighbour.amount is not None and (is_level or row.has_name != neighbour.has_name)
+    is_other_half = row.has_name != neighbour.has_name and not is_wide(neighbour)
+    return neighbour.amount is not None and (is_level or is_other_half)
 
 
 def resolve_unpriced_items(rows: list[TableRow], header: Header) -> list[TableRow]:
+    # A wide invoice has no combos, and centres its quantity beside any row of a wrapped name.
+    is_invoice = any(is_wide(row) for row in rows)
     resolved_rows = []
     for index, row in enumerate(rows):
         neighbours = rows[max(0, index - 1) : index + 2]
-        if row.amount or not row.row.numbers or any(is_priced_by(row, each) for each in neighbours):
+        has_figures = is_wide(row) if is_invoice else bool(row.row.numbers)
+        if row.amount or not has_figures or any(is_priced_by(row, each) for each in neighbours):
             resolved_rows.append(row)
         elif resolved_row := resolve_row(row, header):
             resolved_rows.append(resolved_row)

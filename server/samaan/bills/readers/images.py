@@ -10,6 +10,8 @@ from samaan.bills.limits import MAX_TOTAL_PIXELS
 from samaan.core.errors import PayloadTooLargeError
 
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
+# In gray levels, of 256.
+MIN_CONTRAST = 12
 TOO_MANY_PIXELS_MESSAGE = (
     f"These pictures are too large. The limit is {MAX_TOTAL_PIXELS // 10**6} megapixels in all."
 )
@@ -48,9 +50,18 @@ def join_strips(strips: Sequence[Image.Image]) -> Image.Image:
     return joined_image
 
 
-def decode_pages(page_images: Sequence[bytes], *, is_continuous: bool) -> list[Image.Image]:
-    images = [open_image(content) for content in page_images]
+def open_images(contents: Sequence[bytes]) -> list[Image.Image]:
+    images = [open_image(content) for content in contents]
     if sum(image.width * image.height for image in images) > MAX_TOTAL_PIXELS:
         raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE)
+    return images
+
+
+def decode_pages(images: Sequence[Image.Image], *, is_continuous: bool) -> list[Image.Image]:
     pages = [decode_to_grayscale(image) for image in images]
     return [join_strips(pages)] if is_continuous else pages
+
+
+def is_blank(page: Image.Image) -> bool:
+    levels = [level for level, pixel_count in enumerate(page.histogram()) if pixel_count]
+    return levels[-1] - levels[0] < MIN_CONTRAST

@@ -1,5 +1,6 @@
 """Reads a PDF's text layer, or renders its pages when it has none."""
 
+import sys
 import threading
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
@@ -36,10 +37,16 @@ def open_pdf(content: bytes) -> Iterator[pypdfium2.PdfDocument]:
 
 
 def read_characters(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
+    quarter_turn_count = text_page.page.get_rotation() // 90
     for index in range(text_page.count_chars()):
         code = pypdfium2.raw.FPDFText_GetUnicode(text_page, index)
-        character = "-" if code == LINE_END_HYPHEN else chr(min(code, 0x10FFFF))
+        character = "-" if code == LINE_END_HYPHEN else chr(min(code, sys.maxunicode))
+        # PDFium may guess a line break inside a word. The boxes show the real ones.
+        if character in "\r\n":
+            continue
         left, bottom, right, top = text_page.get_charbox(index, loose=True)
+        for _ in range(quarter_turn_count):
+            left, bottom, right, top = bottom, -right, top, -left
         yield Word(character if character.isprintable() else " ", left, -top, right, -bottom)
 
 
