@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { createExpense, type CreateExpenseRequest, type Expense, getChanges } from '../../mobile/src/api/generated';
+import {
+  createExpense,
+  type CreateExpenseRequest,
+  type Expense,
+  getChanges,
+} from '../../mobile/src/api/generated';
 import { getDateInTimeZone } from '../../mobile/src/lib/format/date';
 import { openApp, type TestUser } from './users';
 
@@ -34,7 +39,10 @@ export async function buildExpenseRequest(user: TestUser): Promise<CreateExpense
   };
 }
 
-export async function addExpense(user: TestUser, fields: Partial<CreateExpenseRequest> = {}): Promise<Expense> {
+export async function addExpense(
+  user: TestUser,
+  fields: Partial<CreateExpenseRequest> = {},
+): Promise<Expense> {
   const body = { ...(await buildExpenseRequest(user)), ...fields };
   return (await createExpense({ client: user.client, body })).data;
 }
@@ -51,4 +59,10 @@ export async function fillNewExpense(page: Page, title: string, amountText: stri
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.getByLabel('Amount', { exact: true }).fill(amountText);
   await page.getByLabel('Title').fill(title);
+}
+
+export async function openRecurringBills(page: Page, user: TestUser): Promise<void> {
+  await openApp(page, user);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Recurring bills' }).click();
 }

@@ -1,6 +1,14 @@
 import sumBy from 'lodash/sumBy';
 
-import type { Expense, ExpensePage, ExpenseRow, Share } from '@/api/generated';
+import type {
+  Expense,
+  ExpenseField,
+  ExpenseHistoryEntry,
+  ExpensePage,
+  ExpenseRow,
+  RecurringExpense,
+  Share,
+} from '@/api/generated';
 
 /** Returns shares in the order of the keys of `amountByParticipantId`. */
 export function buildShares(amountByParticipantId: Record<string, number>): Share[] {
@@ -53,6 +61,40 @@ export function buildExpensePage(
     next: null,
     count: results.length,
     totalPaise: sumBy(results, 'amountPaise'),
+    ...fields,
+  };
+}
+
+/** Returns the history entry of Rohan applying `changes` to the default expense. */
+export function buildEditEntry(
+  changedField: ExpenseField,
+  changes: Partial<Expense>,
+): ExpenseHistoryEntry {
+  return {
+    action: 'edited',
+    actorId: 'rohan',
+    at: '2027-01-15T06:00:00Z',
+    changedFields: [changedField],
+    before: buildExpense(),
+    after: buildExpense(changes),
+  };
+}
+
+export function buildRecurringExpense(fields: Partial<RecurringExpense> = {}): RecurringExpense {
+  return {
+    id: 'rent',
+    type: 'rent',
+    title: 'Rent',
+    amountPaise: 3_000_000,
+    payerId: 'rohan',
+    splitMode: 'equal',
+    shares: buildShares({ ananya: 1_000_000, rohan: 1_000_000, meera: 1_000_000 }),
+    frequency: 'monthly',
+    startDate: '2027-01-31',
+    nextDate: '2027-02-28',
+    isPaused: false,
+    formerParticipantIds: [],
+    createdById: 'rohan',
     ...fields,
   };
 }

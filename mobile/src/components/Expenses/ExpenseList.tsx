@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList, type PagedListProps } from '@/components/Shared/PagedList';
 import type { ListedExpense } from '@/lib/domain/pendingExpenses';
+import { formatShortDate } from '@/lib/format/date';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
@@ -14,10 +15,11 @@ interface ExpenseListProps extends Pick<
   'header' | 'emptyState' | 'footer'
 > {
   list: ExpenseListState;
+  formatRowDate?: (date: string) => string;
 }
 
 /** The body of a Screen that lists expenses. A row opens Expense Detail. */
-export function ExpenseList({ list, ...props }: ExpenseListProps) {
+export function ExpenseList({ list, formatRowDate = formatShortDate, ...props }: ExpenseListProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { getPerson } = usePeople();
@@ -32,7 +34,12 @@ export function ExpenseList({ list, ...props }: ExpenseListProps) {
       query={list.query}
       rows={list.rows}
       renderRow={(expense) => (
-        <ExpenseListRow expense={expense} payer={getPerson(expense.payerId)} onOpen={openExpense} />
+        <ExpenseListRow
+          expense={expense}
+          payer={getPerson(expense.payerId)}
+          formatRowDate={formatRowDate}
+          onOpen={openExpense}
+        />
       )}
       {...props}
     />

@@ -1,18 +1,19 @@
 import type { TFunction } from 'i18next';
+import truncate from 'lodash/truncate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/Shared/AppText';
 import { Icon } from '@/components/Shared/Icon';
 import { Row } from '@/components/Shared/Row';
 import type { ListedExpense } from '@/lib/domain/pendingExpenses';
 import type { Person } from '@/lib/domain/people';
-import { formatCompactDate } from '@/lib/format/date';
 import { formatMoney } from '@/lib/format/money';
 
 import { type AmountCaption, CaptionedAmount } from './CaptionedAmount';
 import { ExpenseTypeTile } from './expenseTypes';
 import { getPersonOptions } from './personOptions';
+
+const MAX_PAYER_NAME_LENGTH = 14;
 
 function describeOwnShare(
   expense: ListedExpense,
@@ -36,34 +37,27 @@ function describeOwnShare(
 interface ExpenseListRowProps {
   expense: ListedExpense;
   payer: Person;
+  formatRowDate: (date: string) => string;
   onOpen: (expenseId: string) => void;
 }
 
 export const ExpenseListRow = memo(function ExpenseListRow({
   expense,
   payer,
+  formatRowDate,
   onOpen,
 }: ExpenseListRowProps) {
   const { t } = useTranslation();
-  const date = formatCompactDate(expense.date);
-  const pendingSubtitle = (
-    <>
-      {`${date} · `}
-      <Icon name="time-outline" size={13} color="warning" />{' '}
-      <AppText variant="detail" color="warning">
-        {t('expenses.row.pending')}
-      </AppText>
-    </>
-  );
+  const payerName = truncate(payer.shortName, { length: MAX_PAYER_NAME_LENGTH, omission: '…' });
+  const status = expense.isPending
+    ? t('expenses.row.pending')
+    : t('expenses.row.paid', { ...getPersonOptions(payer), name: payerName });
 
   return (
     <Row
       title={expense.title}
-      subtitle={
-        expense.isPending
-          ? pendingSubtitle
-          : `${date} · ${t('expenses.row.paid', getPersonOptions(payer))}`
-      }
+      subtitle={`${formatRowDate(expense.date)} · ${status}`}
+      subtitleIcon={expense.isPending && <Icon name="time-outline" size={14} color="warning" />}
       leading={<ExpenseTypeTile type={expense.type} />}
       trailing={
         <CaptionedAmount

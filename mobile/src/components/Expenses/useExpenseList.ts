@@ -4,7 +4,11 @@ import { useMemo } from 'react';
 
 import { type ExpenseFilter, useExpensesQuery } from '@/api/expenses';
 import { flattenPages } from '@/api/pagination';
-import { buildPendingRow, type ListedExpense, matchesFilter } from '@/lib/domain/pendingExpenses';
+import {
+  buildPendingRow,
+  type ListedExpense,
+  selectQueuedExpenses,
+} from '@/lib/domain/pendingExpenses';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSyncState } from '@/sync/hooks';
 
@@ -27,10 +31,9 @@ export function useExpenseList({ month, tripId, q }: ExpenseFilter): ExpenseList
 
   const summary = useMemo(() => {
     const savedRows = flattenPages(pages);
-    const queuedRows = outbox
-      .flatMap((entry) => (entry.type === 'create_expense' ? [entry.payload] : []))
-      .filter((expense) => matchesFilter(expense, { month, tripId, q }))
-      .map((expense) => buildPendingRow(expense, currentPerson.id, isMoneyShared));
+    const queuedRows = selectQueuedExpenses(outbox, { month, tripId, q }).map((expense) =>
+      buildPendingRow(expense, currentPerson.id, isMoneyShared),
+    );
     // After a lost response, an expense is both on the server and in the outbox.
     const pendingRows = differenceBy(queuedRows, savedRows, 'id').reverse();
     return {

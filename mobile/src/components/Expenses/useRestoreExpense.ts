@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode, UserFacingError } from '@/api/errors';
 import { getExpenseQueryKey } from '@/api/expenses';
 import { restoreExpense as requestRestore } from '@/api/generated';
 import { useShowError, useShowSnackbar } from '@/context/SnackbarContext';
@@ -24,7 +25,8 @@ export function useRestoreExpense() {
       playHaptic('success');
       showSnackbar({ message: t('expenses.outcomes.restored') });
     } catch (error) {
-      showError(error);
+      const hasLeftTrip = hasErrorCode(error, 'participant_left_trip');
+      showError(hasLeftTrip ? new UserFacingError(t('expenses.deleted.personLeftTrip')) : error);
     }
   }
 

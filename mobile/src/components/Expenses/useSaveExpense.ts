@@ -1,13 +1,16 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, isNetworkError } from '@/api/errors';
+import { getErrorStatus, hasErrorCode, isNetworkError } from '@/api/errors';
 import { createExpense, type CreateExpenseRequest } from '@/api/generated';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { playHaptic } from '@/lib/haptics';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { useSyncEngine } from '@/sync/hooks';
 import type { SyncEngine } from '@/sync/SyncEngine';
+
+/** A proxy answers with these when the server is unreachable or its response was lost. */
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /** Resolves to false when the server cannot be reached. */
 async function postExpense(
@@ -26,7 +29,7 @@ async function postExpense(
     await createExpense({ body });
     return true;
   } catch (error) {
-    if (isNetworkError(error)) {
+    if (isNetworkError(error) || GATEWAY_STATUSES.includes(getErrorStatus(error) ?? 0)) {
       return false;
     }
     throw error;

@@ -1,5 +1,6 @@
 import type { ExpenseFilter } from '@/api/expenses';
 import type { CreateExpenseRequest, ExpenseRow } from '@/api/generated';
+import type { OperationDraft } from '@/sync/outbox';
 
 import { createSplitDraft, previewSplit } from './splitDraft';
 
@@ -19,6 +20,15 @@ export function matchesFilter(
     expense.date.startsWith(month) &&
     searchWords.every((word) => searchText.includes(word))
   );
+}
+
+export function selectQueuedExpenses(
+  outbox: OperationDraft[],
+  filter: ExpenseFilter,
+): CreateExpenseRequest[] {
+  return outbox
+    .flatMap((entry) => (entry.type === 'create_expense' ? [entry.payload] : []))
+    .filter((expense) => matchesFilter(expense, filter));
 }
 
 /** Returns the row of an expense that the participant `creatorId` has queued. */

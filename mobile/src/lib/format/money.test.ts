@@ -1,4 +1,4 @@
-import { formatMoney, parseMoney } from './money';
+import { formatMoney, parseMoney, removeStaleGrouping } from './money';
 
 test.each([
   [0, '₹0.00'],
@@ -23,3 +23,16 @@ test.each([
 test.each(['', '.', 'abc', '-5', '1.234', '1,5', '1e3'])('parseMoney refuses "%s"', (text) => {
   expect(parseMoney(text)).toBeNull();
 });
+
+test.each([
+  ['2,340', '2,34', '234'],
+  ['2,340', '2,3400', '23400'],
+  ['2,340', '2,340.5', '2,340.5'],
+  ['1', '1,5', '1,5'],
+  ['1,', '1,5', '1,5'],
+])(
+  'removeStaleGrouping turns the edit of %s to %s into %s',
+  (previousText, editedText, expected) => {
+    expect(removeStaleGrouping(previousText, editedText)).toBe(expected);
+  },
+);

@@ -24,11 +24,10 @@ export function normalizeMoneyInput(text: string): string {
 
 /**
  * Removes the group separators of `previousText` once an edit has misplaced them, so that deleting
- * the last digit of 2,340 gives 234. A comma that the edit added is kept.
+ * the last digit of 2,340 gives 234. A comma that the user is typing is kept.
  */
 export function removeStaleGrouping(previousText: string, editedText: string): string {
   const hasNewComma = editedText.split(',').length > previousText.split(',').length;
-  return hasNewComma || parseMoney(editedText) !== null
-    ? editedText
-    : editedText.replaceAll(',', '');
+  const isInvalidated = parseMoney(previousText) !== null && parseMoney(editedText) === null;
+  return isInvalidated && !hasNewComma ? editedText.replaceAll(',', '') : editedText;
 }

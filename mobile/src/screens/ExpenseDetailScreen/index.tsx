@@ -29,7 +29,7 @@ export function ExpenseDetailScreen({ route }: StackScreenProps<'ExpenseDetail'>
       <Screen header={<Header title={title} />}>
         <ScrollBody>
           <EmptyState
-            illustration="emptyBills"
+            illustration="noResults"
             title={t('expenses.detail.deleted')}
             hint={t('expenses.deleted.permission')}
           >

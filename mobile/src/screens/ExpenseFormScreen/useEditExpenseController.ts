@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/errors';
+import { hasErrorCode, UserFacingError } from '@/api/errors';
 import { getExpenseQueryKey } from '@/api/expenses';
 import {
   type Expense,
@@ -29,12 +29,14 @@ async function sendEdit(expenseId: string, body: UpdateExpenseRequest) {
     if (hasErrorCode(error, 'edit_conflict')) {
       return { hasConflict: true, expense: (await getExpense({ path })).data };
     }
+    if (hasErrorCode(error, 'not_found')) {
+      throw new UserFacingError(t('expenses.detail.deleted'));
+    }
     throw error;
   }
 }
 
 export function useEditExpenseController(loadedExpense: Expense) {
-  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const showSnackbar = useShowSnackbar();
   // A refetch must not advance the version that is sent, or a newer edit would be overwritten.

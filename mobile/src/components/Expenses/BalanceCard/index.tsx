@@ -7,12 +7,15 @@ import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
 import { Card, Divider } from '@/components/Shared/Card';
+import { Footnote } from '@/components/Shared/Footnote';
 import { Pulse, SkeletonBlock } from '@/components/Shared/Skeleton';
 import { Inline } from '@/components/Shared/Stack';
+import { selectQueuedExpenses } from '@/lib/domain/pendingExpenses';
 import { formatMoney } from '@/lib/format/money';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { RADIUS, SPACING } from '@/lib/theme';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { useSyncState } from '@/sync/hooks';
 
 import { OtherBalances } from './OtherBalances';
 
@@ -58,6 +61,9 @@ export function BalanceCard({ tripId, isHiddenWhenSettled = false }: BalanceCard
   const navigation = useStackNavigation();
   const { currentPerson } = usePeople();
   const { data, isLoading, isError, refetch } = useBalancesQuery(tripId);
+  const hasPendingExpenses = useSyncState(
+    ({ outbox }) => selectQueuedExpenses(outbox, { tripId }).length > 0,
+  );
   const openBalances = data?.balances.filter((balance) => balance.amountPaise !== 0) ?? [];
   const isLedgerSettled = openBalances.length === 0;
   const [[ownBalance], otherBalances] = partition(openBalances, {
@@ -100,6 +106,9 @@ export function BalanceCard({ tripId, isHiddenWhenSettled = false }: BalanceCard
           <Divider />
           <OtherBalances balances={otherBalances} />
         </>
+      )}
+      {hasPendingExpenses && (
+        <Footnote icon="time-outline" text={t('expenses.balances.excludesPending')} />
       )}
     </Card>
   );

@@ -12,7 +12,7 @@ export const useStyles = createStyles(({ colors }) => ({
   },
   focused: { paddingBottom: 0, borderBottomWidth: 2, borderColor: colors.accent },
   invalid: { paddingBottom: 0, borderBottomWidth: 2, borderColor: colors.danger },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
   currencySign: { marginRight: -6 },
   note: { marginTop: 6 },
   errorText: { flexShrink: 1 },
