@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +40,8 @@ export function Header({
 }: HeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The sides have equal widths to centre the title, until a long title would cover the actions.
+  const [actionsWidth, setActionsWidth] = useState(0);
 
   return (
     <View style={[styles.header, !isTransparent && styles.outline, { paddingTop: insets.top }]}>
@@ -56,7 +58,14 @@ export function Header({
         >
           {title}
         </AppText>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
+        <View style={[styles.side, styles.trailingSide, { minWidth: actionsWidth }]}>
+          <View
+            onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+            style={styles.actions}
+          >
+            {actions}
+          </View>
+        </View>
       </View>
     </View>
   );

@@ -22,7 +22,8 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
   },
   side: { flexDirection: 'row', flexGrow: 1, flexBasis: 0, minWidth: MIN_TARGET_SIZE },
-  actions: { justifyContent: 'flex-end' },
+  trailingSide: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row' },
   profileButton: { padding: SPACING.xs },
   title: { flexShrink: 1, paddingHorizontal: SPACING.sm },
 }));
