@@ -23,12 +23,12 @@ test('Settle Up in the demo household', async ({ page, context }) => {
   await expect(page.getByText('Undo').first()).toBeVisible();
   await captureScreen(page, 'settlements/plan');
 
-  await page.getByText('Undo').first().click();
-  await captureScreen(page, 'settlements/undo');
-  await page.getByRole('button', { name: 'Cancel' }).click();
-
   await context.setOffline(true);
   await captureScreen(page, 'settlements/offline');
+  await context.setOffline(false);
+
+  await page.getByText('Undo').first().click();
+  await captureScreen(page, 'settlements/undo');
 });
 
 test('Paying by UPI', async ({ page }) => {
@@ -88,6 +88,10 @@ test('Insights', async ({ page, context }) => {
   await page.getByRole('radio', { name: /₹/ }).nth(4).click();
   await page.getByRole('radio', { name: 'My share' }).click();
   await captureScreen(page, 'insights/my-share');
+
+  await page.getByRole('button', { name: 'Export as CSV' }).click();
+  await captureScreen(page, 'insights/export');
+  await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Next month' }).click({ clickCount: 2 });
   await expect(page.getByText(/^No spending in/)).toBeVisible();

@@ -41,7 +41,10 @@ test('A first trip', async ({ page }) => {
 
   await page.getByRole('button', { name: 'New trip' }).click();
   await page.getByRole('checkbox', { name: 'Rohan' }).click();
-  await page.getByRole('textbox', { name: 'Add a guest' }).pressSequentially('Kabir\nZoya\nkabir');
+  for (const guestName of ['Kabir', 'Zoya', 'kabir']) {
+    await page.getByRole('textbox', { name: 'Add a guest' }).fill(guestName);
+    await page.getByRole('button', { name: 'Add', exact: true }).click();
+  }
   await page.getByRole('button', { name: 'Create trip' }).click();
   await captureScreen(page, 'trips/form-invalid');
 

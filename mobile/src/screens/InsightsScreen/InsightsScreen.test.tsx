@@ -69,7 +69,7 @@ test('"My share" shows the figures of that scope', async () => {
 test("offline, a month that is not cached does not show another month's figures", async () => {
   await renderInsights();
   await screen.findByText('By category');
-  act(() => onlineManager.setOnline(false));
+  await act(async () => onlineManager.setOnline(false));
 
   await pressButton('Previous month');
 

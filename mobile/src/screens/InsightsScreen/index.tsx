@@ -95,7 +95,7 @@ export function InsightsScreen({ route }: StackScreenProps<'Insights'>) {
       }
     >
       <ScrollBody onRefresh={controller.refreshHousehold}>
-        <SyncBanner />
+        {controller.query.data && <SyncBanner />}
         {controller.canSelectScope && (
           <Segmented
             label={t('insights.scopeLabel')}

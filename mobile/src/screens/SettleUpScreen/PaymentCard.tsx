@@ -22,7 +22,7 @@ export interface PaymentProps {
 
 function PaymentSummary({ payment }: { payment: ResolvedPayment }) {
   return (
-    <View accessible style={styles.summary}>
+    <View accessible style={styles.flexible}>
       <AppText color="secondary">{describePayment(payment, 'planned')}</AppText>
       <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(payment.amountPaise)}
@@ -108,9 +108,11 @@ export function PaymentCard({ payment, controller }: PaymentProps) {
 export function CompactPaymentCard({ payment, controller }: PaymentProps) {
   return (
     <Card>
-      <Inline role="listitem" gap="md" justify="flex-end" style={styles.wrapping}>
-        <PersonAvatar person={payment.payer} size={40} />
-        <PaymentSummary payment={payment} />
+      <Inline role="listitem" justify="flex-end" style={styles.wrapping}>
+        <Inline gap="md" style={styles.flexible}>
+          <PersonAvatar person={payment.payer} size={40} />
+          <PaymentSummary payment={payment} />
+        </Inline>
         <MarkPaidButton payment={payment} controller={controller} />
       </Inline>
     </Card>
@@ -118,7 +120,7 @@ export function CompactPaymentCard({ payment, controller }: PaymentProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   wrapping: { flexWrap: 'wrap' },
   action: { flexGrow: 1, minWidth: '35%' },
 });

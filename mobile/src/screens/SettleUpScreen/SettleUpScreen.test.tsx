@@ -157,7 +157,7 @@ test('a payment cannot be recorded offline', async () => {
   await renderSettleUp();
   await pressButton('Mark paid: You pay Rohan');
 
-  act(() => onlineManager.setOnline(false));
+  await act(async () => onlineManager.setOnline(false));
 
   expect(await screen.findByRole('button', { name: 'Record payment' })).toBeDisabled();
 });

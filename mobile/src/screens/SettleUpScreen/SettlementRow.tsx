@@ -21,13 +21,14 @@ export function SettlementRow({ settlement, onUndo }: SettlementRowProps) {
   const payment = resolvePayment(settlement, getPerson);
   const recorder = getPerson(settlement.recordedById);
   const canUndo = isOwner || recorder.isCurrentUser || payment.role !== 'observer';
+  const isRecordedByParty = [settlement.fromId, settlement.toId].includes(recorder.id);
   const date = formatCompactDate(settlement.at);
   const recordedBy = t('settle.history.recordedBy', getPersonOptions(recorder));
 
   return (
     <Row
       title={describePayment(payment, 'paid')}
-      subtitle={recorder.id === payment.payer.id ? date : `${date} · ${recordedBy}`}
+      subtitle={isRecordedByParty ? date : `${date} · ${recordedBy}`}
       leading={<IconTile icon="checkmark" tone="success" />}
       trailing={
         <CaptionedAmount

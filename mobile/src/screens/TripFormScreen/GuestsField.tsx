@@ -39,7 +39,10 @@ export function GuestsField() {
   const styles = useStyles();
   const { control, getValues, setError, clearErrors } = useFormContext<TripFormValues>();
   const { field: guestsField } = useController({ control, name: 'guests' });
-  const { field: nameField, fieldState } = useController({ control, name: 'newGuestName' });
+  const {
+    field: { ref, ...nameField },
+    fieldState,
+  } = useController({ control, name: 'newGuestName' });
   const guests = guestsField.value;
   const hasTypedName = nameField.value.trim() !== '';
 
@@ -82,6 +85,7 @@ export function GuestsField() {
         </Inline>
       )}
       <SearchField
+        ref={ref}
         icon="person-add-outline"
         label={t('trips.form.guestName')}
         placeholder={t('trips.form.guestName')}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
+import difference from 'lodash/difference';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,10 +56,21 @@ export function useTripFormController(editedTripId: string | undefined) {
     }
   }
 
+  function handleSaveError(error: unknown, { participantIds }: UpdateTripRequest): void {
+    if (!hasErrorCode(error, 'participant_has_expenses')) {
+      showServerError(form, error);
+      return;
+    }
+    const removedPeople = difference(trip?.participantIds, participantIds).map(getPerson);
+    const names = removedPeople.map((person) => person.shortName).join(', ');
+    const message = t('trips.errors.mustStay', { names, count: removedPeople.length });
+    showServerError(form, new UserFacingError(message));
+  }
+
   const saveTrip = form.handleSubmit((values) =>
     saveMutation.mutate(buildTripRequest(values, defaultValues.guests), {
       onSuccess: handleSaved,
-      onError: (error) => showServerError(form, error),
+      onError: handleSaveError,
     }),
   );
 

@@ -19,6 +19,8 @@ import { usePeople } from '@/lib/hooks/usePeople';
 import { useStyles } from './styles';
 
 const MAX_AVATAR_COUNT = 5;
+/** A longer name would not fit beside the cover at the size of a heading. */
+const MAX_HEADING_LENGTH = 14;
 const MAX_COVER_SIZE = 140;
 const COVER_WIDTH_FRACTION = 0.35;
 
@@ -97,7 +99,10 @@ export function TripCard({ trip, today, isFirst, onOpen }: TripCardProps) {
         <Stack gap="sm" style={styles.details}>
           <View>
             <Inline style={styles.title}>
-              <AppText variant="heading" style={styles.name}>
+              <AppText
+                variant={trip.name.length > MAX_HEADING_LENGTH ? 'section' : 'heading'}
+                style={styles.name}
+              >
                 {trip.name}
               </AppText>
               <StatusBadge trip={trip} today={today} />

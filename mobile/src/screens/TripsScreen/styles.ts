@@ -13,7 +13,7 @@ export const useStyles = createStyles(({ colors }) => ({
   },
   details: { flex: 1 },
   title: { flexWrap: 'wrap', rowGap: 2, marginBottom: 2 },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   avatars: { flexDirection: 'row', alignItems: 'center', marginLeft: -2 },
   avatar: {
     marginRight: -7,

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
+import { FieldError } from '@/components/Shared/Field';
 import { Inline } from '@/components/Shared/Stack';
 import { useServices } from '@/context/ServicesContext';
 import { buildUpiUrl, IOS_PAYMENT_APPS, UPI_BASE_URL, type UpiRequest } from '@/lib/domain/upi';
@@ -34,9 +34,7 @@ export function PaymentAppButtons({ request, onPaymentAttempted }: PaymentAppBut
 
   return (
     <>
-      {isError && (
-        <Banner tone="warning" title={t('settle.upi.noApp')} message={t('settle.upi.noAppHint')} />
-      )}
+      {isError && <FieldError message={t('settle.upi.noApp')} />}
       {Platform.OS === 'ios' && (
         <Inline style={styles.apps}>
           {IOS_PAYMENT_APPS.map(({ name, baseUrl }) => (

@@ -15,7 +15,7 @@ import { playHaptic } from '@/lib/haptics';
 import { QR_CODE_COLORS, RADIUS, SPACING } from '@/lib/theme';
 
 /** The height of everything else in the sheet. The QR code shrinks so that all of it fits. */
-const RESERVED_HEIGHT = 480;
+const RESERVED_HEIGHT = 512;
 const MIN_QR_CODE_SIZE = 120;
 const MAX_QR_CODE_SIZE = 168;
 

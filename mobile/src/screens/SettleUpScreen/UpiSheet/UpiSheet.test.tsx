@@ -44,7 +44,7 @@ test('a phone without a payment app gets an explanation', async () => {
 
   await pressButton('Open UPI app');
 
-  expect(await screen.findByText("Couldn't open a UPI app")).toBeOnTheScreen();
+  expect(await screen.findByText(/^UPI app not found/)).toBeOnTheScreen();
 });
 
 test('the UPI ID can be copied', async () => {
