@@ -67,7 +67,7 @@ def align_columns(boxes: Boxes, center_ys: Values) -> Values:
         row_offsets = offsets[np.arange(len(boxes)), distances.argmin(axis=1)]
         has_row = is_left_in_row.any(axis=1)
         voters = is_same_column & (abs(offsets) < COLUMN_RADIUS) & has_row & has_row[:, None]
-        shifts = [median(row_offsets[mask].tolist() or [0]) for mask in voters]
+        shifts = [median(row_offsets[mask].tolist()) if mask.sum() > 1 else 0 for mask in voters]
         center_ys = center_ys - text_height * np.array(shifts)
     return center_ys
 

@@ -3,7 +3,7 @@
 import math
 from dataclasses import dataclass, field
 from enum import Enum, auto
-from itertools import pairwise
+from itertools import pairwise, starmap
 
 from samaan.bills.parser.numbers import Number
 from samaan.bills.parser.table_rows import TableRow
@@ -28,11 +28,11 @@ class Alignment(Enum):
     MIDDLE = auto()
     BOTTOM = auto()
 
-    def is_met(self, count_above: int, count_below: int) -> bool:
+    def measure_deviation(self, count_above: int, count_below: int) -> float:
+        """Return 0 for a name whose rows lie as expected around its figures, and at most 1."""
         if self is Alignment.MIDDLE:
-            # Figures midway between two rows are grouped with either.
-            return abs(count_above - count_below) <= min(count_above, count_below, 1)
-        return (count_above if self is Alignment.TOP else count_below) == 0
+            return abs(count_above - count_below) / max(count_above, count_below, 1)
+        return min(count_above if self is Alignment.TOP else count_below, 1)
 
 
 @dataclass
@@ -106,10 +106,8 @@ def assign_rows(rows: list[TableRow], alignment: Alignment) -> tuple[float, list
         fit += scores[index]
         upper.rows_below = take_adjacent_rows(upper.priced_row, gap[:index])
         lower.rows_above = take_adjacent_rows(lower.priced_row, gap[index:][::-1])[::-1]
-    aligned_count = sum(
-        alignment.is_met(len(item.rows_above), len(item.rows_below)) for item in items
-    )
-    return fit - MISALIGNMENT_PENALTY * (len(items) - aligned_count), items
+    counts = ((len(item.rows_above), len(item.rows_below)) for item in items)
+    return fit - MISALIGNMENT_PENALTY * sum(starmap(alignment.measure_deviation, counts)), items
 
 
 def group_items(rows: list[TableRow]) -> list[Item]:

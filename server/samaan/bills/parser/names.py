@@ -8,7 +8,7 @@ from samaan.catalog.pack_size import UNIT
 CODE_PATTERN = re.compile(
     r"""
     \(? \b(?:HSN|SAC|FSN|EAN|SKU) (?:/SAC)? (?:\ code)? [\s:.-]* (?:\d+\b|$|(?=\W)) \ ?\)?
-    | \|?\ ? \b(?=[A-Z]*\d)B[0O][A-Z0-9]{8}\b (?=\ ?\(|$) .*  # Amazon's product id, then the seller's
+    | \|?\ ? \b(?=[A-Z]*\d)B[0O][A-Z0-9]{8}\b (?=\ ?\(|$) .*  # Amazon's and the seller's ids
     | \b\d{7,}\b \)?
     """,
     re.IGNORECASE | re.VERBOSE,
@@ -26,11 +26,11 @@ COUNT_PATTERNS = [
 LEADING_COUNT_PATTERN = re.compile(
     rf"^(\d\d?) (?!(?:star|roses|mantra|minute|{UNIT})\b)(?=[^\W\d]{{3}})", re.IGNORECASE
 )
-# OCR reads the unit of "1 l" as "I" or "1", and that of "150G" as "6" or "9".
+# OCR reads the unit of "1 l" as "I" or "1", and that of "150G" as "6", "9" or nothing.
 SIZE_END = r"(?=\]?$| x \d| \d units?| Qty)"
 UNIT_BY_MISREADING = {
     re.compile(rf"(?<=\d) ?[I|]{SIZE_END}|(?<= [125]) ?1{SIZE_END}"): " l",
-    re.compile(rf"(?<=\d\d[05])[69]{SIZE_END}"): "g",
+    re.compile(rf"(?<=\d\d[05])[69]{SIZE_END}|(?<=[A-Z]-\d[05]0)$"): "g",
 }
 
 
@@ -42,7 +42,9 @@ def repair_unit(text: str) -> str:
 
 def clean_name(text: str) -> str:
     name = " ".join(CODE_PATTERN.sub(" ", text[: 2 * MAX_NAME_LENGTH]).split())
-    return name[:MAX_NAME_LENGTH].strip(" []|:;,.=@*#-").removesuffix(" x")
+    if name.startswith("[") or "[" not in name:
+        name = name.strip("[]")
+    return name[:MAX_NAME_LENGTH].strip(" |:;,.=@*#-").removesuffix(" x")
 
 
 def split_count(name: str, *, has_header: bool) -> tuple[str, int | None]:

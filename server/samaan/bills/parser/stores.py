@@ -1,8 +1,8 @@
 """Names the seller: a known store, or else the bill's letterhead."""
 
 import re
-import string
 from dataclasses import dataclass
+from itertools import takewhile
 
 from samaan.bills.limits import MAX_STORE_LENGTH
 from samaan.bills.parser.knowledge import compile_phrases, load_data
@@ -34,7 +34,7 @@ LEGAL_SUFFIX_PATTERN = re.compile(r"[ ,]+(?:pvt|private|ltd|limited|llp)\b.*", r
 NOT_A_NAME_PATTERN = compile_phrases(
     r"""invoice, receipt, bill, memo, estimate, copy, original, duplicate, order, welcome, thanks?,
     refund, gstin, road, street, floor, date, delivered, items?, address, hi, hello, namaste, sir,
-    madam, ji, arrived, state, www, com, \d{4,}"""
+    madam, ji, arrived, take.?away, dine.?in, state, www, com, \d{4,}"""
 )
 TRADE_PATTERN = compile_phrases(
     """stores?, mart, super ?market, bazaa?r, kirana, traders, provisions?, hotel, restaurant,
@@ -46,15 +46,23 @@ def score_letterhead_row(row: Row, index: int, max_height: float) -> float:
     return row.height / max_height + 0.25 * bool(TRADE_PATTERN.search(row.text)) - 0.12 * index
 
 
+def capitalize_name(name: str) -> str:
+    """A word without vowels, such as "HP", is an abbreviation."""
+    return re.sub(r"[A-Z']*[AEIOUY][A-Z']*", lambda match: match.group().capitalize(), name)
+
+
 def read_name(row: Row) -> str | None:
-    name = LEGAL_SUFFIX_PATTERN.sub("", INTRODUCTION_PATTERN.sub("", row.text)).strip(" .,:-|!")
+    # The invoice's number or date may share the row.
+    cells = takewhile(lambda cell: not re.search(r"\d", cell.text), row.cells[1:])
+    text = " ".join(cell.text for cell in (row.cells[0], *cells))
+    name = LEGAL_SUFFIX_PATTERN.sub("", INTRODUCTION_PATTERN.sub("", text)).strip(" .,:-|!")
     letter_count = sum(len(token) for token in split_letters(name) if len(token) > 2)
     is_legible = max(word.confidence for word in row.words) >= MIN_CONFIDENCE
     if not is_legible or letter_count <= max(4, len(name) / 2) or len(name) > MAX_STORE_LENGTH:
         return None
     if NOT_A_NAME_PATTERN.search(name) or classify_label(name):
         return None
-    return string.capwords(name) if name.isupper() else name
+    return capitalize_name(name) if name.isupper() else name
 
 
 def find_store(letterhead_rows: list[Row], other_rows: list[Row]) -> Store | None:
