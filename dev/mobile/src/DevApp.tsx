@@ -8,6 +8,7 @@ import type * as DeviceServices from '@/services/device';
 import type { Services } from '@/services/types';
 
 import { createBrowserServices } from './browser';
+import { preloadBundledImages } from './browser/bundledImages';
 import { TestLoginSheet } from './TestLoginSheet';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
@@ -15,6 +16,7 @@ const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
 /** The API runs on the computer that serves the bundle. */
 function createPlatformServices(): Services {
   if (Platform.OS === 'web') {
+    preloadBundledImages();
     return createBrowserServices(`http://${window.location.hostname}:${API_PORT}`);
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
