@@ -74,11 +74,9 @@ def read_page(rows: list[Row]) -> Table:
     table = read_table(rows, header)
     if header is None or is_reconciled(table):
         return table
-    headerless_table = read_table(rows, None)
-    is_better = 2 * len(headerless_table.lines) > len(table.lines) and is_reconciled(
-        headerless_table
-    )
-    return headerless_table if is_better and has_total(headerless_table) else table
+    alternative = read_table(rows, None)
+    is_complete = 2 * len(alternative.lines) > len(table.lines) and has_total(alternative)
+    return alternative if is_complete and is_reconciled(alternative) else table
 
 
 def read_tables(pages: list[list[Row]]) -> list[Table]:
