@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { API_PORT } from '../support/environment';
-import { addExpense, openBillsTab } from '../support/expenses';
+import { addExpense } from '../support/expenses';
 import { pressButton } from '../support/interactions';
 import { addCartLine, addItem } from '../support/pantry';
 import { createMembers, openApp } from '../support/users';
@@ -49,7 +49,7 @@ test('a cold start with the API unreachable shows the pantry, the cart and the b
   await addItem(user);
   await addCartLine(user, { name: 'Birthday candles' });
   await addExpense(user, { title: 'Electricity' });
-  await openBillsTab(page, user);
+  await openApp(page, user);
   // The query cache reaches storage after a delay.
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Electricity'));
   await blockApi(page);

@@ -8,12 +8,14 @@ import { TripsScreen } from '@/screens/TripsScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useOfflineBills } from './useOfflineBills';
 import { useWeeklyReminder } from './useWeeklyReminder';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   useWeeklyReminder();
+  useOfflineBills();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
