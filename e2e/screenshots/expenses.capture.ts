@@ -9,13 +9,15 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { addExpense, fillNewExpense, getParticipantIds, openBillsTab } from '../support/expenses';
+import { pressButton } from '../support/interactions';
 import { createMembers, signInDemoOwner } from '../support/users';
 
 const MEMBER_NAMES = ['Ananya Rao', 'Rohan Mehta', 'Meera Iyer'];
 const LEDGER_URLS = new RegExp(`^${API_URL}/(expenses|balances)`);
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
+/** Presses the first row or field whose name contains `text`. */
+async function pressFirstMatch(page: Page, text: string): Promise<void> {
+  await page.getByRole('button', { name: text }).first().click();
 }
 
 /** Scrolls to `text` once it is visible, then captures the screen. */
@@ -47,11 +49,11 @@ test('Bills', async ({ page }) => {
 test('Expense Detail and Edit', async ({ page }) => {
   await openBillsTab(page, await signInDemoOwner());
   await pressButton(page, 'Search bills');
-  await pressButton(page, 'DMart');
+  await pressFirstMatch(page, 'DMart');
   await captureAtText(page, 'added this bill', 'detail-lines');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Electricity');
+  await pressFirstMatch(page, 'Electricity');
   await captureAtText(page, 'Shares', 'detail');
   await pressButton(page, 'Delete expense');
   await captureAtText(page, 'Delete this expense?', 'detail-delete');
@@ -60,7 +62,7 @@ test('Expense Detail and Edit', async ({ page }) => {
   await pressButton(page, 'Edit expense');
   await page.getByLabel('Percent for Meera').fill('20');
   await captureAtText(page, 'Percents must total 100', 'form-percent');
-  await pressButton(page, 'Paid by');
+  await pressFirstMatch(page, 'Paid by');
   await captureScreen(page, 'expenses/form-payer');
 });
 
@@ -93,7 +95,7 @@ test('A new expense, queued offline and then rejected', async ({ page, context }
   await expect(page.getByRole('status')).toBeHidden();
   await removeMember({ client: ananya.client, path: { userId: rohan.userId } });
   await context.setOffline(false);
-  await pressButton(page, "1 change wasn't saved");
+  await pressFirstMatch(page, "1 change wasn't saved");
   await pressButton(page, 'Edit');
   await captureAtText(page, 'Rohan has left', 'form-rejected');
 });
@@ -103,7 +105,7 @@ test('An expense that someone else changes', async ({ page }) => {
   const expense = await addExpense(ananya);
   const path = { id: expense.id };
   await openBillsTab(page, ananya);
-  await pressButton(page, 'Electricity');
+  await pressFirstMatch(page, 'Electricity');
   await pressButton(page, 'Edit expense');
   await page.getByLabel('Title').fill('Power');
   await updateExpense({ client, path, body: { ...expense, amountPaise: 250_000 } });
@@ -142,7 +144,7 @@ test('Long names, the largest amount, twelve people and sixty lines', async ({ p
   await page.mouse.wheel(0, 1000);
   await captureScreen(page, 'expenses/extreme-bills-rows');
 
-  await pressButton(page, title);
+  await pressFirstMatch(page, title);
   await captureAtText(page, 'Shares', 'extreme-detail');
   await captureAtText(page, 'Fees and discounts', 'extreme-detail-lines');
   await pressButton(page, 'Edit expense');

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Shared/Card';
 import { IconButton } from '@/components/Shared/IconButton';
-import { IconTile } from '@/components/Shared/IconTile';
-import { Row } from '@/components/Shared/Row';
+import { MenuRow } from '@/components/Shared/MenuRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -29,18 +28,16 @@ export function AddExpenseButton({ tripId }: { tripId?: string }) {
       />
       <Sheet title={t('expenses.add.title')} isOpen={sheet.isOpen} onClose={sheet.close}>
         <RowCard>
-          <Row
-            hasChevron
+          <MenuRow
             title={t('expenses.add.scan')}
             subtitle={t('expenses.add.scanHint')}
-            leading={<IconTile icon="camera-outline" />}
+            icon="camera-outline"
             onPress={() => openScreen('ScanBill')}
           />
-          <Row
-            hasChevron
+          <MenuRow
             title={t('expenses.add.manual')}
             subtitle={t('expenses.add.manualHint')}
-            leading={<IconTile icon="create-outline" />}
+            icon="create-outline"
             onPress={() => openScreen('ExpenseForm')}
           />
         </RowCard>
