@@ -1,4 +1,3 @@
-import { AxiosError, isAxiosError } from 'axios';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -11,16 +10,13 @@ import {
 } from '@/api/errors';
 import { OfflineNotice, ScanNotice } from '@/components/Scanner/ScanNotice';
 import { Button } from '@/components/Shared/Button';
+import { useIsOnline } from '@/lib/hooks/useDeviceState';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 import { ManualEntryButton } from './ManualEntryButton';
 import type { BillSource } from './prepareUpload';
 import { ReadingView } from './ReadingView';
 import { useBillExtraction } from './useBillExtraction';
-
-function isTimeout(error: unknown): boolean {
-  return isAxiosError(error) && error.code === AxiosError.ECONNABORTED;
-}
 
 /** True when sending the same source again would fail in the same way. */
 function isSourceError(error: unknown): boolean {
@@ -29,8 +25,9 @@ function isSourceError(error: unknown): boolean {
 }
 
 function describeFailure(error: unknown, t: TFunction): string {
-  if (isTimeout(error)) {
-    return t('scan.errors.timeout');
+  // On Android, a timeout is indistinguishable from any other network error.
+  if (isNetworkError(error)) {
+    return t('scan.errors.noResponse');
   }
   if (hasErrorCode(error, 'extractor_busy')) {
     return t('scan.errors.busy');
@@ -49,6 +46,7 @@ interface BillExtractionProps {
 export function BillExtraction({ source, tripId, onFinish }: BillExtractionProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isOnline = useIsOnline();
   const { progress, error, retryExtraction } = useBillExtraction(source, (bill, pages) => {
     navigation.push('ReviewBill', { bill, pages, tripId });
     onFinish();
@@ -59,7 +57,7 @@ export function BillExtraction({ source, tripId, onFinish }: BillExtractionProps
   }
   const screenTitle = t('scan.bill.title');
   const manualEntryButton = <ManualEntryButton tripId={tripId} onPress={onFinish} />;
-  if (isNetworkError(error) && !isTimeout(error)) {
+  if (isNetworkError(error) && !isOnline) {
     return (
       <OfflineNotice
         screenTitle={screenTitle}

@@ -24,9 +24,10 @@ interface FactProps {
   label: string;
   value: string;
   hasChevron?: boolean;
+  maxLineCount?: number;
 }
 
-export function Fact({ label, value, hasChevron = false }: FactProps) {
+export function Fact({ label, value, hasChevron = false, maxLineCount = 2 }: FactProps) {
   const styles = useStyles();
 
   return (
@@ -35,7 +36,12 @@ export function Fact({ label, value, hasChevron = false }: FactProps) {
         {label}
       </AppText>
       <Inline gap="xs" style={styles.valueRow}>
-        <AppText variant="rowTitle" align="center" numberOfLines={2} style={styles.value}>
+        <AppText
+          variant="rowTitle"
+          align="center"
+          numberOfLines={maxLineCount}
+          style={styles.value}
+        >
           {value}
         </AppText>
         {hasChevron && <Icon name="chevron-down" size={14} color="secondary" />}
@@ -50,5 +56,5 @@ const useStyles = createStyles(({ colors }) => ({
   dividedColumn: { borderLeftWidth: 1, borderColor: colors.divider },
   fact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.sm },
   valueRow: { maxWidth: '100%' },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError, FormTextField, SelectField } from '@/components/Shared/Field';
-import { Columns } from '@/components/Shared/Stack';
+import { Columns, Inline } from '@/components/Shared/Stack';
 import { getPackUnit, type StockTarget } from '@/lib/domain/packSize';
 import { UNITS } from '@/lib/domain/quantity';
 import { describeUnitMismatch, type UnitValues } from '@/lib/forms/packSize';
@@ -27,23 +27,25 @@ export function AmountFields({ target, onQuantityFocus, children }: AmountFields
   return (
     <>
       <View>
-        <Columns gap="xl">
-          <FormTextField
-            control={control}
-            name="quantity"
-            label={t('items.fields.quantity')}
-            inputMode="decimal"
-            selectTextOnFocus
-            onFocus={onQuantityFocus}
-          />
-          <SelectField
-            label={t('items.fields.unit')}
-            options={UNITS.map((value) => ({ value, label: t(`common.units.${value}`) }))}
-            value={unit}
-            onChange={setUnit}
-          />
-          {children}
-        </Columns>
+        <Inline gap="xl" align="flex-start">
+          <Columns gap="xl" style={styles.amount}>
+            <FormTextField
+              control={control}
+              name="quantity"
+              label={t('items.fields.quantity')}
+              inputMode="decimal"
+              selectTextOnFocus
+              onFocus={onQuantityFocus}
+            />
+            <SelectField
+              label={t('items.fields.unit')}
+              options={UNITS.map((value) => ({ value, label: t(`common.units.${value}`) }))}
+              value={unit}
+              onChange={setUnit}
+            />
+          </Columns>
+          {children ? <View style={styles.extraColumn}>{children}</View> : null}
+        </Inline>
         <FieldError message={target && describeUnitMismatch(unit, target)} />
       </View>
       {packUnit && (
@@ -62,3 +64,5 @@ export function AmountFields({ target, onQuantityFocus, children }: AmountFields
     </>
   );
 }
+
+const styles = StyleSheet.create({ amount: { flex: 3 }, extraColumn: { flex: 2 } });

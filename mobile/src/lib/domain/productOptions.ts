@@ -50,7 +50,8 @@ export function getScannedOption(
 ): ProductOption | null {
   const item = itemId ? itemById[itemId] : undefined;
   const option = item ? buildItemOption(item) : product && buildCatalogOption(product);
-  return option && { ...option, packSize };
+  // A new product in a pack of unknown size is counted in packs.
+  return option && { ...option, packSize, unit: item || packSize ? option.unit : 'pc' };
 }
 
 /** Returns the amount to prefill for one pack of `option`. */

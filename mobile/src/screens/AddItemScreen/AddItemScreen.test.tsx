@@ -30,6 +30,14 @@ test('a scanned product is added with its name, category, pack and barcode', asy
   });
 });
 
+test('a scanned pack of unknown size is counted as one piece', async () => {
+  await renderScreen('AddItem', { lookup: buildLookup({ packSize: null }) });
+
+  const [operation] = await submitForm();
+
+  expect(operation.payload).toMatchObject({ quantity: 1, unit: 'pc' });
+});
+
 test('an unknown barcode is kept with the typed name', async () => {
   await renderScreen('AddItem', { lookup: buildLookup({ product: null, packSize: null }) });
   await fillField('Name', 'Pickle');

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,16 +17,13 @@ import { useSheet } from '@/lib/hooks/useSheet';
 
 import type { ReviewSectionProps } from './useReviewBillController';
 
-interface PressableFactProps {
-  label: string;
-  value: string;
-  onPress: () => void;
-}
-
-function PressableFact({ label, value, onPress }: PressableFactProps) {
+function PressableFact({
+  onPress,
+  ...props
+}: ComponentProps<typeof Fact> & { onPress: () => void }) {
   return (
-    <Touchable aria-label={`${label}: ${value}`} onPress={onPress}>
-      <Fact hasChevron label={label} value={value} />
+    <Touchable aria-label={`${props.label}: ${props.value}`} onPress={onPress}>
+      <Fact hasChevron {...props} />
     </Touchable>
   );
 }
@@ -48,6 +46,7 @@ export function BillFacts({ controller: { form, bill } }: ReviewSectionProps) {
         <PressableFact
           label={t('review.facts.store')}
           value={store || t('review.facts.addStore')}
+          maxLineCount={1}
           onPress={storeSheet.open}
         />
         <PressableFact

@@ -34,7 +34,9 @@ function SaveFooter({ controller }: ReviewSectionProps) {
       )}
       {!isSplitByItem && <SplitStatus amountPaise={totalPaise} draft={split} />}
       <Button
-        label={t('review.save', { amount: formatMoney(totalPaise) })}
+        label={
+          totalPaise > 0 ? t('review.save', { amount: formatMoney(totalPaise) }) : t('common.save')
+        }
         isDisabled={!controller.isSplitValid}
         isBusy={controller.isSaving}
         onPress={controller.submitBill}

@@ -149,6 +149,15 @@ test('Retry sends the same photo again after the 30 s timeout', async () => {
   expect(getUploadedParts()).toEqual(['pages=resized-photo-1', 'pages=resized-photo-1']);
 });
 
+test('a network error with a connection is a failure, not the offline notice', async () => {
+  apiMock.onPost('/bills/extract').networkError();
+  await renderScanBill();
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByText("Couldn't read this bill")).toBeOnTheScreen();
+});
+
 test('offline, Enter Manually opens a blank bill', async () => {
   await renderScanBill();
   act(() => onlineManager.setOnline(false));

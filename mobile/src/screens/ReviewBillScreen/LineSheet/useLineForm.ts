@@ -74,12 +74,12 @@ export function useLineForm(line: BillLine, controller: ReviewSectionProps['cont
   // The cart purchase belongs to the item that the server matched.
   const cartPurchase = product?.itemId === line.product?.itemId ? line.cartPurchase : null;
 
-  /** A null `option` keeps the line as an item of its own, under its printed name. */
+  /** A null `option` clears the name, which the server would otherwise match in the same way. */
   function selectProduct(option: ProductOption | null): void {
     const values = {
       ...form.getValues(),
       product: option,
-      name: option?.name ?? line.printed?.name ?? name,
+      name: option?.name ?? '',
       packQuantity: option?.itemId ? formatPackQuantity(option.packSize) : '',
       isAlreadyAdded: line.isAlreadyAdded && option?.itemId === line.product?.itemId,
       isOldStockFinished: false,
