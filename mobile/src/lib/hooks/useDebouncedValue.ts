@@ -6,9 +6,11 @@ export function useDebouncedValue<Value>(value: Value, delayMs = DEBOUNCE_DELAY_
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+    if (value !== debouncedValue) {
+      const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [value, debouncedValue, delayMs]);
 
   return debouncedValue;
 }
