@@ -89,6 +89,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ExtractedBill'
           description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillErrorBody'
+          description: ''
         '503':
           content:
             application/json:
@@ -1547,6 +1553,39 @@ components:
       - itemId
       - packSize
       - product
+    BillErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        reason:
+          allOf:
+          - $ref: '#/components/schemas/BillErrorBodyReasonEnum'
+          description: The cause, when `code` is `unreadable_bill`.
+      required:
+      - code
+      - message
+    BillErrorBodyReasonEnum:
+      enum:
+      - no_bill_found
+      - blank_page
+      - unsupported_image
+      - corrupt_image
+      - locked_pdf
+      - corrupt_pdf
+      - too_many_pages
+      - too_many_lines
+      - too_much_text
+      - timeout
+      type: string
     BillLineRequest:
       type: object
       properties:

@@ -5,7 +5,7 @@ from datetime import date
 
 from samaan.bills.capacity import ocr_queue
 from samaan.bills.contracts import BillSource, ExtractedBill
-from samaan.bills.errors import UnreadableBillError
+from samaan.bills.errors import UnreadableBillError, UnreadableReason
 from samaan.bills.limits import MAX_LINE_COUNT
 from samaan.bills.parser.bill import parse_bill
 from samaan.bills.parser.words import Page
@@ -26,7 +26,7 @@ def recognize_pages(source: BillSource) -> list[Page]:
             images = decode_pages(opened_images, is_continuous=source.is_continuous)
         images = [image for image in images if not is_blank(image)]
         if not images:
-            raise UnreadableBillError("This page is blank.")
+            raise UnreadableBillError("This page is blank.", UnreadableReason.BLANK_PAGE)
         # Imported here so that a process that reads no image never loads the OCR libraries.
         from samaan.bills.ocr.page import read_page_image
 
@@ -34,7 +34,9 @@ def recognize_pages(source: BillSource) -> list[Page]:
         pages = []
         for image in images:
             if time.monotonic() > deadline:
-                raise UnreadableBillError("Reading took too long. Try fewer pages.")
+                raise UnreadableBillError(
+                    "Reading took too long. Try fewer pages.", UnreadableReason.TIMEOUT
+                )
             pages.append(read_page_image(image))
         return pages
 
@@ -59,5 +61,7 @@ def extract_bill(source: BillSource, today: date) -> ExtractedBill:
     if bill is None:
         raise UnreadableBillError("We found no total or items. Check that this is the whole bill.")
     if len(bill.lines) > MAX_LINE_COUNT:
-        raise UnreadableBillError(f"This bill has more than {MAX_LINE_COUNT} items.")
+        raise UnreadableBillError(
+            f"This bill has more than {MAX_LINE_COUNT} items.", UnreadableReason.TOO_MANY_LINES
+        )
     return bill

@@ -2,10 +2,12 @@ from typing import Any
 
 from rest_framework import serializers
 
+from samaan.bills.errors import UnreadableReason
 from samaan.bills.limits import MAX_PAGE_COUNT, MAX_TEXT_LENGTH
 from samaan.catalog.choices import Unit
 from samaan.catalog.fields import QuantityField
 from samaan.core.choices import ExpenseType
+from samaan.core.serializers import ErrorBodySerializer
 from samaan.pantry.serializers.bills import BillLineMatchSerializer
 
 FILE_ERROR_MESSAGES: dict[str, Any] = {"empty": "This file is empty."}
@@ -63,3 +65,11 @@ class ExtractedBillSerializer(serializers.Serializer[Any]):
         help_text="The lines and the printed taxes, fees and discounts add up to a printed sum."
     )
     lines = ExtractedLineSerializer(many=True)
+
+
+class BillErrorBodySerializer(ErrorBodySerializer):
+    reason = serializers.ChoiceField(
+        [reason.value for reason in UnreadableReason],
+        required=False,
+        help_text="The cause, when `code` is `unreadable_bill`.",
+    )

@@ -11,7 +11,12 @@ from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
 from samaan.bills.contracts import BillExtractor, BillSource
-from samaan.bills.serializers import ExtractBillSerializer, ExtractedBillSerializer
+from samaan.bills.errors import UnreadableBillError
+from samaan.bills.serializers import (
+    BillErrorBodySerializer,
+    ExtractBillSerializer,
+    ExtractedBillSerializer,
+)
 from samaan.core.parsers import CamelCaseJSONParser
 from samaan.core.serializers import ErrorBodySerializer
 from samaan.core.validation import validate_body
@@ -43,7 +48,11 @@ class ExtractBillView(APIView):
     @extend_schema(
         operation_id="extractBill",
         request={"multipart/form-data": ExtractBillSerializer},
-        responses={200: ExtractedBillSerializer, 503: ErrorBodySerializer},
+        responses={
+            200: ExtractedBillSerializer,
+            422: BillErrorBodySerializer,
+            503: ErrorBodySerializer,
+        },
     )
     def post(self, request: Request) -> Response:
         household = get_membership(request).household
@@ -57,3 +66,9 @@ class ExtractBillView(APIView):
             asdict(match) | asdict(line) for match, line in zip(matches, bill.lines, strict=True)
         ]
         return Response(ExtractedBillSerializer(asdict(bill) | {"lines": lines}).data)
+
+    def handle_exception(self, exc: Exception) -> Response:
+        response = super().handle_exception(exc)
+        if isinstance(exc, UnreadableBillError):
+            response.data["reason"] = exc.reason
+        return response

@@ -1,7 +1,7 @@
 import numpy as np
 from PIL import Image
 
-from samaan.bills.errors import UnreadableBillError
+from samaan.bills.errors import UnreadableBillError, UnreadableReason
 from samaan.bills.limits import MAX_TEXT_BOX_COUNT
 from samaan.bills.ocr.boxes import Boxes, measure_boxes
 from samaan.bills.ocr.detection import detect_text_boxes
@@ -41,6 +41,8 @@ def read_page_image(page_image: Image.Image) -> Page:
     if len(boxes) == 0:
         return []
     if len(boxes) > MAX_TEXT_BOX_COUNT:
-        raise UnreadableBillError("This picture has too much text to be a bill.")
+        raise UnreadableBillError(
+            "This picture has too much text to be a bill.", UnreadableReason.TOO_MUCH_TEXT
+        )
     boxes, width_factor = calibrate_page(image, boxes)
     return position_words(boxes, recognize_boxes(image, boxes, width_factor))

@@ -5,7 +5,7 @@ from io import BytesIO
 
 from PIL import Image, ImageOps
 
-from samaan.bills.errors import UnreadableBillError
+from samaan.bills.errors import UnreadableBillError, UnreadableReason
 from samaan.bills.limits import MAX_TOTAL_PIXELS
 from samaan.core.errors import PayloadTooLargeError
 
@@ -24,14 +24,18 @@ def open_image(content: bytes) -> Image.Image:
     except Image.DecompressionBombError:
         raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE) from None
     except (OSError, ValueError):
-        raise UnreadableBillError("This file isn't a JPEG, PNG or WebP picture.") from None
+        raise UnreadableBillError(
+            "This file isn't a JPEG, PNG or WebP picture.", UnreadableReason.UNSUPPORTED_IMAGE
+        ) from None
 
 
 def decode_to_grayscale(image: Image.Image) -> Image.Image:
     try:
         upright_image = ImageOps.exif_transpose(image)
     except (OSError, SyntaxError, ValueError):
-        raise UnreadableBillError("This picture is damaged.") from None
+        raise UnreadableBillError(
+            "This picture is damaged.", UnreadableReason.CORRUPT_IMAGE
+        ) from None
     if upright_image.has_transparency_data:
         background = Image.new("RGBA", upright_image.size, "white")
         upright_image = Image.alpha_composite(background, upright_image.convert("RGBA"))

@@ -9,7 +9,7 @@ from dataclasses import replace
 import pypdfium2
 from PIL import Image
 
-from samaan.bills.errors import UnreadableBillError
+from samaan.bills.errors import UnreadableBillError, UnreadableReason
 from samaan.bills.limits import MAX_PAGE_COUNT, MAX_PDF_CHARACTER_COUNT
 from samaan.bills.parser.words import Page, Word
 
@@ -28,12 +28,19 @@ def open_pdf(content: bytes) -> Iterator[pypdfium2.PdfDocument]:
     try:
         with pdfium_lock, closing(pypdfium2.PdfDocument(content)) as document:
             if len(document) > MAX_PAGE_COUNT:
-                raise UnreadableBillError(f"This PDF has more than {MAX_PAGE_COUNT} pages.")
+                raise UnreadableBillError(
+                    f"This PDF has more than {MAX_PAGE_COUNT} pages.",
+                    UnreadableReason.TOO_MANY_PAGES,
+                )
             yield document
     except pypdfium2.PdfiumError as error:
         if error.err_code == pypdfium2.raw.FPDF_ERR_PASSWORD:
-            raise UnreadableBillError("This PDF is locked with a password.") from None
-        raise UnreadableBillError("This file is damaged or isn't a PDF.") from None
+            raise UnreadableBillError(
+                "This PDF is locked with a password.", UnreadableReason.LOCKED_PDF
+            ) from None
+        raise UnreadableBillError(
+            "This file is damaged or isn't a PDF.", UnreadableReason.CORRUPT_PDF
+        ) from None
 
 
 def read_characters(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
@@ -75,7 +82,9 @@ def read_text_layer(content: bytes) -> list[Page]:
     with open_pdf(content) as document:
         text_pages = [page.get_textpage() for page in document]
         if sum(text_page.count_chars() for text_page in text_pages) > MAX_PDF_CHARACTER_COUNT:
-            raise UnreadableBillError("This PDF has too much text to be a bill.")
+            raise UnreadableBillError(
+                "This PDF has too much text to be a bill.", UnreadableReason.TOO_MUCH_TEXT
+            )
         return [join_characters(read_characters(text_page)) for text_page in text_pages]
 
 
