@@ -11,9 +11,6 @@ import { readOutbox } from '@/sync/syncStorage';
 import { HOUSEHOLD, SESSION } from './fixtures';
 import { createMockServices } from './services';
 
-/** The tab navigator sets state from a timer once its transition has ended. */
-const TAB_TRANSITION_MS = 60;
-
 interface RenderOptions {
   session?: Session | null;
   services?: Partial<Services>;
@@ -39,7 +36,6 @@ export async function renderScreen<Name extends keyof StackParamList>(
   const services = await renderApp(options);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () => navigationRef.navigate(name, params));
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
   return services;
 }
 
