@@ -3,11 +3,11 @@ import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
 import { Icon } from '@/components/Shared/Icon';
+import { QrCode } from '@/components/Shared/QrCode';
 import { Row } from '@/components/Shared/Row';
 import type { Person } from '@/lib/domain/people';
 import { buildUpiUrl, type UpiRequest } from '@/lib/domain/upi';
@@ -36,12 +36,9 @@ export function UpiDetails({ request, payee }: { request: UpiRequest; payee: Per
   return (
     <>
       <View accessible role="img" aria-label={t('settle.upi.qrCode')} style={styles.qrCode}>
-        <QRCode
+        <QrCode
           value={buildUpiUrl(request)}
           size={clamp(availableHeight, MIN_QR_CODE_SIZE, MAX_QR_CODE_SIZE)}
-          ecl="L"
-          color={QR_CODE_COLORS.module}
-          backgroundColor={QR_CODE_COLORS.background}
         />
       </View>
       <RowCard style={styles.card}>
