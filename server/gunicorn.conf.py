@@ -15,3 +15,10 @@ keepalive = 75
 # A bill extraction can take 30 s.
 graceful_timeout = 35
 control_socket_disable = True
+
+
+def post_worker_init(worker: object) -> None:
+    # Imported here because it needs the application that the worker has just loaded.
+    from config.warmup import warm_up_process
+
+    warm_up_process()
