@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from functools import cached_property
+from typing import NamedTuple
 from uuid import UUID
 
 from django.utils import timezone
@@ -24,9 +25,18 @@ from samaan.pantry.models.items import MAX_NAME_LENGTH
 from samaan.pantry.selectors.items import get_active_items
 
 
+class IndexedItem(NamedTuple):
+    """The columns that matching reads. A whole PantryItem takes ten times as long to load."""
+
+    id: UUID
+    name: str
+    product_id: UUID | None
+    generic_product_id: UUID | None
+
+
 @dataclass(frozen=True)
 class ItemMatch:
-    item: PantryItem
+    item: IndexedItem
     score: float
 
 
@@ -56,7 +66,9 @@ def get_name_key(name: str) -> str:
     return (normalize_name(name) or name.casefold())[:MAX_NAME_LENGTH]
 
 
-def list_generic_product_ids(product: CatalogProduct | None, index: CatalogIndex) -> list[UUID]:
+def list_generic_product_ids(
+    product: CatalogProduct | IndexedItem | None, index: CatalogIndex
+) -> list[UUID]:
     """Return the ids of the products that `product` is a kind of, most specific first."""
     generic_ids = []
     while product is not None and product.generic_product_id is not None:
@@ -69,11 +81,12 @@ class ItemIndex:
     """A household's items by id, product and name, with its corrections of `printed_names`."""
 
     def __init__(self, household: Household, printed_names: Iterable[str]) -> None:
-        self.item_by_id: dict[UUID, PantryItem] = {}
-        self.item_by_product_id: dict[UUID, PantryItem] = {}
-        self.item_by_name_key: dict[str, PantryItem] = {}
-        for item in get_active_items(household).select_related("product").order_by("created_at"):
-            self.add_item(item)
+        self.item_by_id: dict[UUID, IndexedItem] = {}
+        self.item_by_product_id: dict[UUID, IndexedItem] = {}
+        self.item_by_name_key: dict[str, IndexedItem] = {}
+        items = get_active_items(household).order_by("created_at")
+        for row in items.values_list("id", "name", "product", "product__generic_product"):
+            self.add_item(IndexedItem(*row))
         corrections = BillNameCorrection.objects.filter(
             household=household, normalized_name__in=[get_name_key(name) for name in printed_names]
         )
@@ -89,19 +102,19 @@ class ItemIndex:
     def catalog_index(self) -> CatalogIndex:
         return get_catalog_index()
 
-    def add_item(self, item: PantryItem) -> None:
+    def add_item(self, item: IndexedItem) -> None:
         self.item_by_id[item.id] = item
         self.item_by_name_key.setdefault(get_name_key(item.name), item)
         if item.product_id is not None:
             self.item_by_product_id.setdefault(item.product_id, item)
 
-    def are_unrelated(self, first: CatalogProduct | None, second: CatalogProduct | None) -> bool:
+    def are_unrelated(self, product: CatalogProduct | None, item: IndexedItem) -> bool:
         """Return whether the catalog knows both products, and neither is a kind of the other."""
         return (
-            first is not None
-            and second is not None
-            and first.id not in list_generic_product_ids(second, self.catalog_index)
-            and second.id not in list_generic_product_ids(first, self.catalog_index)
+            product is not None
+            and item.product_id is not None
+            and product.id not in list_generic_product_ids(item, self.catalog_index)
+            and item.product_id not in list_generic_product_ids(product, self.catalog_index)
         )
 
     def match_item(self, name: str, product_match: ProductMatch) -> ItemMatch | None:
@@ -114,7 +127,7 @@ class ItemIndex:
         name_match = self.matcher.find_best_match(name)
         if name_match and name_match.score >= MATCH_THRESHOLD:
             item = self.item_by_id[name_match.key]
-            if not self.are_unrelated(product, item.product):
+            if not self.are_unrelated(product, item):
                 return ItemMatch(item, name_match.score)
         for generic_id in list_generic_product_ids(product, self.catalog_index):
             if item := self.item_by_product_id.get(generic_id):
@@ -143,9 +156,10 @@ def get_cart_purchase_by_item_id(
 def build_line_match(
     product_match: ProductMatch,
     item_match: ItemMatch | None,
+    item_by_id: dict[UUID, PantryItem],
     cart_purchase_by_item_id: dict[UUID, CartPurchase],
 ) -> BillLineMatch:
-    item = item_match.item if item_match else None
+    item = item_by_id[item_match.item.id] if item_match else None
     source = item or product_match
     return BillLineMatch(
         score=(item_match or product_match).score,
@@ -165,10 +179,10 @@ def match_bill_lines(household: Household, names: Sequence[str]) -> list[BillLin
     index = ItemIndex(household, names)
     product_matches = match_products(names)
     item_matches = list(map(index.match_item, names, product_matches))
-    cart_purchase_by_item_id = get_cart_purchase_by_item_id(
-        household, [match.item for match in item_matches if match]
-    )
+    item_ids = [match.item.id for match in item_matches if match]
+    item_by_id = PantryItem.objects.select_related("product").in_bulk(item_ids)
+    cart_purchase_by_item_id = get_cart_purchase_by_item_id(household, list(item_by_id.values()))
     return [
-        build_line_match(product_match, item_match, cart_purchase_by_item_id)
+        build_line_match(product_match, item_match, item_by_id, cart_purchase_by_item_id)
         for product_match, item_match in zip(product_matches, item_matches, strict=True)
     ]

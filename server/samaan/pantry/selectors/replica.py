@@ -8,7 +8,7 @@ from decimal import Decimal
 from functools import cache
 from typing import Any
 
-from django.db.models import F, QuerySet
+from django.db.models import F
 from django.utils import timezone
 
 from samaan.catalog.images import get_product_image_url
@@ -93,15 +93,12 @@ def list_changed_items(household: Household, since: int) -> tuple[list[Row], lis
     return item_rows, suggestion_rows
 
 
-def build_line_rows(lines: QuerySet[CartLine]) -> list[Row]:
-    return [
-        {**row, "image_url": get_product_image_url(row["image_key"])}
-        for row in lines.values(*LINE_COLUMNS)
-    ]
+def add_image_url(row: Row) -> Row:
+    return {**row, "image_url": get_product_image_url(row["image_key"])}
 
 
 def get_line_row(line: CartLine) -> Row:
-    return build_line_rows(CartLine.objects.filter(pk=line.pk))[0]
+    return add_image_url({column: line.serializable_value(column) for column in LINE_COLUMNS})
 
 
 def list_changed_lines(household: Household, since: int) -> list[Row]:
@@ -109,4 +106,4 @@ def list_changed_lines(household: Household, since: int) -> list[Row]:
     if since == 0:
         min_bought_at = timezone.now() - RECENT_PURCHASE_PERIOD
         lines = lines.filter(is_deleted=False).exclude(bought_at__lt=min_bought_at)
-    return build_line_rows(lines)
+    return [add_image_url(row) for row in lines.values(*LINE_COLUMNS)]

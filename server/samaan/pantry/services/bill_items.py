@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from typing import Any
+from uuid import UUID
 
 from samaan.catalog.classification import ProductMatch
 from samaan.catalog.models import CatalogProduct
@@ -10,15 +11,13 @@ from samaan.catalog.selectors import match_products
 from samaan.households.changes import HouseholdChange
 from samaan.pantry.models import BillNameCorrection, PantryItem
 from samaan.pantry.selectors.items import get_items_by_id, require_product
-from samaan.pantry.selectors.matching import ItemIndex, get_name_key
+from samaan.pantry.selectors.matching import IndexedItem, ItemIndex, get_name_key
 
 # The validated data of BillLineSerializer.
 BillLine = Mapping[str, Any]
 
 
-def find_line_item(index: ItemIndex, line: BillLine, match: ProductMatch) -> PantryItem | None:
-    if line.get("item_id") in index.item_by_id:
-        return index.item_by_id[line["item_id"]]
+def find_line_item(index: ItemIndex, line: BillLine, match: ProductMatch) -> IndexedItem | None:
     if line.get("product_id") is None:
         item_match = index.match_item(line["name"], match)
         return item_match.item if item_match else None
@@ -69,27 +68,47 @@ def save_corrections(change: HouseholdChange, item_by_name_key: dict[str, Pantry
     )
 
 
-def resolve_line_items(
+def match_or_create_items(
     change: HouseholdChange, line_by_index: Mapping[int, BillLine]
-) -> dict[int, PantryItem]:
-    """Return the stored item of each line, and remember it for the line's printed text."""
-    lines = line_by_index.values()
-    item_index = ItemIndex(change.household, [line["name"] for line in lines])
-    # Refuses another household's item. An item deleted since the review is created again.
-    chosen_item_ids = {line["item_id"] for line in lines if line.get("item_id")}
-    get_items_by_id(change.household, chosen_item_ids - item_index.item_by_id.keys())
-
-    item_by_index, item_by_name_key, new_items = {}, {}, []
+) -> dict[int, UUID]:
+    """Return the id of the item that each line matches, or of the item created for it."""
+    item_index = ItemIndex(change.household, [line["name"] for line in line_by_index.values()])
+    item_id_by_index, new_items = {}, []
     for index, match in match_line_products(line_by_index).items():
         line = line_by_index[index]
         item = find_line_item(item_index, line, match)
         if item is None:
-            item = build_line_item(change, line, match)
+            new_item = build_line_item(change, line, match)
+            new_items.append(new_item)
+            generic_product_id = match.product.generic_product_id if match.product else None
+            item = IndexedItem(new_item.id, new_item.name, new_item.product_id, generic_product_id)
             item_index.add_item(item)
-            new_items.append(item)
-        item_by_index[index] = item
-        if line.get("printed_text"):
-            item_by_name_key[get_name_key(line["printed_text"])] = item
+        item_id_by_index[index] = item.id
     PantryItem.objects.bulk_create(new_items)
+    return item_id_by_index
+
+
+def resolve_line_items(
+    change: HouseholdChange, line_by_index: Mapping[int, BillLine]
+) -> dict[int, PantryItem]:
+    """Return the stored item of each line, and remember it for the line's printed text."""
+    indexed_lines = line_by_index.items()
+    id_by_index = {index: line["item_id"] for index, line in indexed_lines if line.get("item_id")}
+    # Refuses another household's item. An item deleted since the review is created again.
+    item_by_id = get_items_by_id(change.household, id_by_index.values())
+    active_ids = {item.id for item in item_by_id.values() if not item.is_deleted}
+    unmatched_line_by_index = {
+        index: line for index, line in indexed_lines if line.get("item_id") not in active_ids
+    }
+    if unmatched_line_by_index:
+        id_by_index |= match_or_create_items(change, unmatched_line_by_index)
+        item_by_id |= get_items_by_id(change.household, set(id_by_index.values()) - active_ids)
+
+    item_by_index = {index: item_by_id[item_id] for index, item_id in id_by_index.items()}
+    item_by_name_key = {
+        get_name_key(line["printed_text"]): item_by_index[index]
+        for index, line in indexed_lines
+        if line.get("printed_text")
+    }
     save_corrections(change, item_by_name_key)
     return item_by_index
