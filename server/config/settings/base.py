@@ -45,6 +45,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # Seconds that a request waits for a connection before it gets a 503.
     "timeout": 10,
 }
+# JIT compilation costs our queries more than it saves, and the default page cost is a hard disk's.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c random_page_cost=1.1")
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -5,11 +5,10 @@ from decimal import Decimal
 from io import StringIO
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import QuerySet
+from django.db.models import Func, JSONField, OuterRef, QuerySet, Subquery
 
 from samaan.core.choices import ExpenseType
-from samaan.expenses.models import Expense
+from samaan.expenses.models import Expense, Share
 from samaan.expenses.money import convert_to_rupees
 from samaan.households.models import Participant
 
@@ -23,24 +22,28 @@ def escape_formula(cell: str | Decimal) -> str | Decimal:
 
 
 def build_table(household_id: UUID, expenses: QuerySet[Expense]) -> list[list[str | Decimal]]:
+    # With a join, PostgreSQL scans every household's shares. Text ids are quicker than UUIDs.
+    shares = Share.objects.filter(expense=OuterRef("id")).order_by()
+    share_object = Func(
+        "participant_id", "amount_paise", function="jsonb_object_agg", output_field=JSONField()
+    )
     rows = list(
         expenses.reverse()
-        .values("id", "date", "title", "store", "type", "trip__name", "amount_paise", "payer_id")
-        .annotate(
-            sharer_ids=ArrayAgg("shares__participant_id", order_by="shares__sort_index"),
-            share_amounts=ArrayAgg("shares__amount_paise", order_by="shares__sort_index"),
-        )
+        .values("date", "title", "store", "type", "trip__name", "amount_paise", "payer_id")
+        .annotate(share_by_id=Subquery(shares.values(share_object=share_object)))
     )
     participants = Participant.objects.filter(household_id=household_id).select_related("user")
-    name_by_id = {person.id: person.name for person in participants.order_by("created_at", "id")}
-    sharer_ids = {sharer_id for row in rows for sharer_id in row["sharer_ids"]}
+    name_by_id = {
+        str(person.id): person.name for person in participants.order_by("created_at", "id")
+    }
+    sharer_ids = {sharer_id for row in rows for sharer_id in row["share_by_id"]}
     column_ids = [participant_id for participant_id in name_by_id if participant_id in sharer_ids]
 
     table: list[list[str | Decimal]] = [
         [*EXPENSE_HEADERS, *(name_by_id[column_id] for column_id in column_ids)]
     ]
     for row in rows:
-        share_by_id = dict(zip(row["sharer_ids"], row["share_amounts"], strict=True))
+        share_by_id = row["share_by_id"]
         table.append(
             [
                 row["date"].isoformat(),
@@ -49,7 +52,7 @@ def build_table(household_id: UUID, expenses: QuerySet[Expense]) -> list[list[st
                 ExpenseType(row["type"]).label,
                 row["trip__name"] or "",
                 convert_to_rupees(row["amount_paise"]),
-                name_by_id[row["payer_id"]],
+                name_by_id[str(row["payer_id"])],
                 *(convert_to_rupees(share_by_id.get(column_id, 0)) for column_id in column_ids),
             ]
         )

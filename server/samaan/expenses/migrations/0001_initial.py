@@ -79,7 +79,9 @@ class Migration(migrations.Migration):
                 (
                     "household",
                     models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE, to="households.household"
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        to="households.household",
                     ),
                 ),
                 (

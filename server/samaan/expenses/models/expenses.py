@@ -1,3 +1,7 @@
+from collections.abc import Iterable
+from functools import cached_property
+from typing import NamedTuple
+
 from django.contrib.postgres.fields import ArrayField
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
@@ -6,11 +10,14 @@ from samaan.catalog.choices import Unit
 from samaan.expenses.choices import ExpenseAction, ExpenseField, ExpenseOrigin
 from samaan.expenses.limits import MAX_STORE_LENGTH
 from samaan.expenses.models.base import AbstractExpense, AbstractShare, LedgerRow
-from samaan.households.models import Participant
+from samaan.expenses.splits import ComputedShare
+from samaan.households.models import Household, Participant
 from samaan.pantry.models import PantryItem
 
 
 class Expense(LedgerRow, AbstractExpense):
+    # The planner would prefer an index of its own to expense_by_date, and read the whole history.
+    household = models.ForeignKey(Household, on_delete=models.CASCADE, db_index=False)
     store = models.CharField(max_length=MAX_STORE_LENGTH, blank=True)
     date = models.DateField()
     origin = models.CharField(max_length=16, choices=ExpenseOrigin)
@@ -36,6 +43,11 @@ class Expense(LedgerRow, AbstractExpense):
                 name="expense_deleted",
             ),
         ]
+
+    @cached_property
+    def details(self) -> "ExpenseDetails":
+        """The related rows of a response. `create_expense` sets them, to save three queries."""
+        return ExpenseDetails(self.shares.all(), self.lines.all(), self.history.all())
 
 
 class Share(AbstractShare):
@@ -79,3 +91,9 @@ class ExpenseHistoryEntry(models.Model):
 
     class Meta:
         ordering = ["-id"]
+
+
+class ExpenseDetails(NamedTuple):
+    shares: Iterable[Share | ComputedShare]
+    lines: Iterable[ExpenseLine]
+    history: Iterable[ExpenseHistoryEntry]

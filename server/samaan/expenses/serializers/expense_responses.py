@@ -60,10 +60,10 @@ class ExpenseSerializer(SavedExpenseSerializer):
     created_at = serializers.DateTimeField()
     origin = serializers.ChoiceField(ExpenseOrigin.choices)
     version = serializers.IntegerField()
-    shares = ShareSerializer(many=True)
-    lines = ExpenseLineSerializer(many=True)
+    shares = ShareSerializer(source="details.shares", many=True)
+    lines = ExpenseLineSerializer(source="details.lines", many=True)
     history = ExpenseHistoryEntrySerializer(
-        many=True, help_text="Changes after creation, newest first."
+        source="details.history", many=True, help_text="Changes after creation, newest first."
     )
 
 

@@ -12,6 +12,7 @@ from samaan.core.errors import ConflictError
 from samaan.expenses.choices import ExpenseOrigin
 from samaan.expenses.models import Expense, Share
 from samaan.expenses.models.base import Ledger
+from samaan.expenses.models.expenses import ExpenseDetails
 from samaan.expenses.selectors.ledgers import get_ledger
 from samaan.expenses.services.balances import apply_balance_deltas, get_expense_deltas
 from samaan.expenses.services.checks import find_created_row, validate_payer_and_sharers
@@ -122,6 +123,6 @@ def create_expense(
 
     line_names = [line["name"] for line in lines]
     insert_expenses(change, ledger, [NewExpense(expense, computed_shares, line_names)])
-    if lines:
-        stock_and_insert_lines(change, actor, expense, lines)
+    saved_lines = stock_and_insert_lines(change, actor, expense, lines) if lines else []
+    expense.details = ExpenseDetails(computed_shares, saved_lines, history=[])
     return expense

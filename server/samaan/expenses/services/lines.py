@@ -31,9 +31,9 @@ def validate_line_items(expense: Expense, lines: Sequence[LineInput]) -> None:
             )
 
 
-def insert_lines(expense: Expense, lines: Sequence[LineInput]) -> None:
+def insert_lines(expense: Expense, lines: Sequence[LineInput]) -> list[ExpenseLine]:
     validate_line_items(expense, lines)
-    ExpenseLine.objects.bulk_create(
+    return ExpenseLine.objects.bulk_create(
         ExpenseLine(expense=expense, sort_index=index, **get_line_columns(line))
         for index, line in enumerate(lines)
     )
@@ -41,11 +41,11 @@ def insert_lines(expense: Expense, lines: Sequence[LineInput]) -> None:
 
 def stock_and_insert_lines(
     change: HouseholdChange, actor: Membership, expense: Expense, lines: Sequence[LineInput]
-) -> None:
+) -> list[ExpenseLine]:
     """Add the ticked lines to the pantry, and link each of them to the item that it stocked."""
     stocked_items = stock_bill_lines(change, actor, lines)
     linked_lines = [
         {**line, "item_id": item.id} if item else line
         for line, item in zip(lines, stocked_items, strict=True)
     ]
-    insert_lines(expense, linked_lines)
+    return insert_lines(expense, linked_lines)

@@ -109,3 +109,7 @@ class TestPrices:
 
     def test_another_household_sees_no_prices(self, other_household_client, item_id):
         assert other_household_client.get(f"/prices/{item_id}").status_code == 404
+
+
+def test_creation_response_equals_the_stored_bill(owner_client, bill):
+    assert owner_client.get(f"/expenses/{bill['id']}").json() == bill
