@@ -10,6 +10,7 @@ from samaan.accounts.identity import InvalidIdTokenError
 from samaan.accounts.serializers import GoogleSignInSerializer, SessionSerializer
 from samaan.accounts.services import create_session, verify_id_token
 from samaan.accounts.throttles import FailedSignInThrottle, SignInThrottle
+from samaan.core.serialization import serialize_object
 from samaan.core.throttles import enforce_throttle
 from samaan.core.validation import validate_body
 
@@ -28,7 +29,7 @@ class GoogleSignInView(APIView):
             enforce_throttle(FailedSignInThrottle(), self)
             raise
         enforce_throttle(SignInThrottle(identity.subject), self)
-        return Response(SessionSerializer(create_session(identity)).data)
+        return Response(serialize_object(SessionSerializer, create_session(identity)))
 
 
 class SessionView(APIView):

@@ -42,9 +42,15 @@ def read_manifest(path: Path, file_version: tuple[int, int]) -> PhotoIndex:
     return {(photo.collection, photo.image_key): photo for photo in photos}
 
 
+@lru_cache(maxsize=1)
+def get_manifest_path(photo_directory: Path) -> Path:
+    """Cached because every image URL needs it, and joining paths takes longer than the stat."""
+    return photo_directory / MANIFEST_NAME
+
+
 def get_photos() -> PhotoIndex:
     """Return photos by (collection, image_key). One stat call detects another process's import."""
-    path = settings.PHOTO_DIRECTORY / MANIFEST_NAME
+    path = get_manifest_path(settings.PHOTO_DIRECTORY)
     try:
         file_status = path.stat()
     except FileNotFoundError:

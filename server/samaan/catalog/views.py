@@ -14,6 +14,7 @@ from samaan.catalog.serializers import (
     SearchQuerySerializer,
     serialize_barcode_product,
 )
+from samaan.core.serialization import serialize_objects
 from samaan.core.validation import validate_query
 
 
@@ -41,7 +42,7 @@ class ProductSearchView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_query(SearchQuerySerializer, request)
         products = search_products(query["q"], query["limit"])
-        return Response(CatalogProductSerializer(products, many=True).data)
+        return Response(serialize_objects(CatalogProductSerializer, products))
 
 
 class PhotoCreditListView(APIView):
@@ -54,4 +55,4 @@ class PhotoCreditListView(APIView):
     )
     def get(self, request: Request) -> Response:
         photos = list_photos(**validate_query(PhotoCreditQuerySerializer, request))
-        return Response(PhotoCreditSerializer(photos, many=True).data)
+        return Response(serialize_objects(PhotoCreditSerializer, photos))

@@ -6,11 +6,11 @@ from djangorestframework_camel_case.util import underscoreize
 from rest_framework.request import Request
 from rest_framework.serializers import Serializer
 
+from samaan.core.serialization import get_shared_serializer
+
 
 def validate_data(serializer_class: type[Serializer[Any]], data: Any) -> dict[str, Any]:
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_shared_serializer(serializer_class).run_validation(data))
 
 
 def validate_body(serializer_class: type[Serializer[Any]], request: Request) -> dict[str, Any]:

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from samaan.accounts.authentication import get_user
+from samaan.core.serialization import serialize_object
 from samaan.core.throttles import enforce_throttle
 from samaan.core.validation import validate_body
 from samaan.households.changes import begin_change
@@ -40,7 +41,9 @@ class HouseholdListView(APIView):
     def post(self, request: Request) -> Response:
         data = validate_body(CreateHouseholdSerializer, request)
         household = create_household(get_user(request), **data)
-        return Response(HouseholdSerializer(household).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(HouseholdSerializer, household), status=status.HTTP_201_CREATED
+        )
 
 
 class JoinHouseholdView(APIView):
@@ -58,7 +61,7 @@ class JoinHouseholdView(APIView):
         except InvalidInviteError:
             throttle.record_failure()
             raise
-        return Response(HouseholdSerializer(household).data)
+        return Response(serialize_object(HouseholdSerializer, household))
 
 
 class CurrentHouseholdView(APIView):
@@ -67,7 +70,7 @@ class CurrentHouseholdView(APIView):
     @extend_schema(operation_id="getCurrentHousehold", responses=HouseholdSerializer)
     def get(self, request: Request) -> Response:
         household = get_object_or_404(Household, memberships__user=get_user(request))
-        return Response(HouseholdSerializer(household).data)
+        return Response(serialize_object(HouseholdSerializer, household))
 
     @extend_schema(
         operation_id="updateHousehold",
@@ -79,7 +82,7 @@ class CurrentHouseholdView(APIView):
         data = validate_body(UpdateHouseholdSerializer, request)
         with begin_change(actor.household_id) as change:
             update_household(change, actor, **data)
-        return Response(HouseholdSerializer(change.household).data)
+        return Response(serialize_object(HouseholdSerializer, change.household))
 
 
 class InviteView(APIView):
@@ -88,7 +91,7 @@ class InviteView(APIView):
         actor = get_membership(request)
         with begin_change(actor.household_id) as change:
             regenerate_invite(change, actor)
-        return Response(HouseholdSerializer(change.household).data)
+        return Response(serialize_object(HouseholdSerializer, change.household))
 
 
 class OwnerView(APIView):
@@ -102,7 +105,7 @@ class OwnerView(APIView):
         data = validate_body(TransferOwnershipSerializer, request)
         with begin_change(actor.household_id) as change:
             transfer_ownership(change, actor, **data)
-        return Response(HouseholdSerializer(change.household).data)
+        return Response(serialize_object(HouseholdSerializer, change.household))
 
 
 class MemberView(APIView):

@@ -4,6 +4,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body
 from samaan.households.changes import begin_change
 from samaan.households.permissions import get_membership
@@ -30,7 +31,7 @@ class SplitwisePreviewView(APIView):
         data = validate_body(SplitwiseFileSerializer, request)
         export = parse_export(data["file"].read())
         preview = build_import_preview(get_membership(request).household_id, export)
-        return Response(ImportPreviewSerializer(preview).data)
+        return Response(serialize_object(ImportPreviewSerializer, preview))
 
 
 class SplitwiseImportView(APIView):
@@ -47,4 +48,4 @@ class SplitwiseImportView(APIView):
         export = parse_export(data.pop("file").read())
         with begin_change(actor.household_id) as change:
             result = import_splitwise_export(change, actor, export, **data)
-        return Response(ImportResultSerializer(result).data)
+        return Response(serialize_object(ImportResultSerializer, result))

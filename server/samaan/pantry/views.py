@@ -5,6 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from samaan.catalog.serializers import BarcodeQuerySerializer
+from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.households.changes import begin_change
 from samaan.households.permissions import get_membership
@@ -33,7 +34,7 @@ class StockEventListView(APIView):
     def get(self, request: Request) -> Response:
         query = validate_query(ItemHistoryQuerySerializer, request)
         page = get_history_page(get_membership(request).household, **query)
-        return Response(ItemHistoryPageSerializer(page).data)
+        return Response(serialize_object(ItemHistoryPageSerializer, page))
 
     @extend_schema(
         operation_id="createStockEvent",
@@ -45,7 +46,9 @@ class StockEventListView(APIView):
         data = validate_body(CreateStockEventSerializer, request)
         with begin_change(actor.household_id) as change:
             event = create_stock_event(change, actor, **data)
-        return Response(StockEventSerializer(event).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(StockEventSerializer, event), status=status.HTTP_201_CREATED
+        )
 
 
 class CartLineListView(APIView):

@@ -10,6 +10,9 @@ class RecordListField(serializers.ListField):
 
     child = serializers.DictField()
 
+    def to_representation(self, data: Any) -> list[Any]:
+        return list(data)
+
 
 class DataExportSerializer(serializers.Serializer[Any]):
     exported_at = serializers.DateTimeField()

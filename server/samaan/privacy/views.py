@@ -8,6 +8,7 @@ from rest_framework.views import APIView
 
 from samaan.accounts.authentication import get_user
 from samaan.accounts.serializers import UpdateUserSerializer, UserSerializer
+from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.households.serializers import LeaveHouseholdSerializer
 from samaan.privacy.selectors import build_data_export
@@ -20,14 +21,14 @@ class CurrentUserView(APIView):
 
     @extend_schema(operation_id="getCurrentUser", responses=UserSerializer)
     def get(self, request: Request) -> Response:
-        return Response(UserSerializer(get_user(request)).data)
+        return Response(serialize_object(UserSerializer, get_user(request)))
 
     @extend_schema(
         operation_id="updateCurrentUser", request=UpdateUserSerializer, responses=UserSerializer
     )
     def patch(self, request: Request) -> Response:
         user = update_user(get_user(request), **validate_body(UpdateUserSerializer, request))
-        return Response(UserSerializer(user).data)
+        return Response(serialize_object(UserSerializer, user))
 
     @extend_schema(
         operation_id="deleteCurrentUser",
@@ -46,4 +47,6 @@ class DataExportView(APIView):
 
     @extend_schema(operation_id="exportUserData", responses=DataExportSerializer)
     def get(self, request: Request) -> Response:
-        return Response(DataExportSerializer(build_data_export(get_user(request))).data)
+        return Response(
+            serialize_object(DataExportSerializer, build_data_export(get_user(request)))
+        )

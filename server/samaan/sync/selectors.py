@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from samaan.core.errors import ConflictError
+from samaan.core.serialization import serialize_object, serialize_objects
 from samaan.expenses.selectors.trips import list_changed_trips
 from samaan.expenses.serializers.trips import TripSerializer
 from samaan.households.cursor_epochs import is_cursor_valid
@@ -25,11 +26,11 @@ def list_changed_rows(household: Household, since: int) -> dict[str, Any]:
     # reference dangling.
     cart_lines = list_changed_lines(household, since)
     pantry_items, suggestions = list_changed_items(household, since)
-    trips = list(map(TripSerializer().to_representation, list_changed_trips(household.id, since)))
+    trips = serialize_objects(TripSerializer, list_changed_trips(household.id, since))
     participants = Participant.objects.filter(household=household, change_sequence__gt=since)
     participants = participants.select_related("user").order_by("created_at")
     return {
-        "participants": list(map(ParticipantSerializer().to_representation, participants)),
+        "participants": serialize_objects(ParticipantSerializer, participants),
         "pantry_items": pantry_items,
         "cart_lines": cart_lines,
         "suggestions": suggestions,
@@ -50,6 +51,6 @@ def get_changes(household: Household, since: int) -> dict[str, Any]:
     return {
         "cursor": household.change_sequence,
         "ledger_version": household.ledger_version,
-        "household": HouseholdSerializer(household).data,
+        "household": serialize_object(HouseholdSerializer, household),
         **rows,
     }

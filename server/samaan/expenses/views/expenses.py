@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.expenses.models import Expense
 from samaan.expenses.selectors.expenses import (
@@ -63,7 +64,9 @@ class ExpenseListView(APIView):
         data = validate_body(CreateExpenseSerializer, request)
         with begin_change(actor.household_id) as change:
             expense = create_expense(change, actor, **data)
-        return Response(ExpenseSerializer(expense).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(ExpenseSerializer, expense), status=status.HTTP_201_CREATED
+        )
 
 
 class DeletedExpenseListView(APIView):
@@ -82,7 +85,7 @@ class ExpenseDetailView(APIView):
     @extend_schema(operation_id="getExpense", responses=ExpenseSerializer)
     def get(self, request: Request, id: UUID) -> Response:
         expense = get_expense(get_membership(request).household_id, id)
-        return Response(ExpenseSerializer(expense).data)
+        return Response(serialize_object(ExpenseSerializer, expense))
 
     @extend_schema(
         operation_id="updateExpense", request=UpdateExpenseSerializer, responses=ExpenseSerializer
@@ -93,7 +96,7 @@ class ExpenseDetailView(APIView):
         with begin_change(actor.household_id) as change:
             expense = update_expense(change, actor, id, **data)
             # Read under the lock, so that the shares belong to this version of the expense.
-            return Response(ExpenseSerializer(expense).data)
+            return Response(serialize_object(ExpenseSerializer, expense))
 
     @extend_schema(operation_id="deleteExpense", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:
@@ -109,4 +112,4 @@ class RestoreExpenseView(APIView):
         actor = get_membership(request)
         with begin_change(actor.household_id) as change:
             expense = restore_expense(change, actor, id)
-        return Response(ExpenseSerializer(expense).data)
+        return Response(serialize_object(ExpenseSerializer, expense))

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.serialization import serialize_object, serialize_objects
 from samaan.core.validation import validate_query
 from samaan.expenses.choices import InsightsScope
 from samaan.expenses.selectors.insights import get_insights
@@ -31,7 +32,7 @@ class InsightsView(APIView):
         month = query.get("month") or viewer.household.get_local_date().replace(day=1)
         participant_id = viewer.participant_id if query["scope"] == InsightsScope.MY_SHARE else None
         insights = get_insights(viewer.household_id, month, participant_id)
-        return Response(InsightsSerializer(insights).data)
+        return Response(serialize_object(InsightsSerializer, insights))
 
 
 class ItemPriceListView(APIView):
@@ -40,4 +41,4 @@ class ItemPriceListView(APIView):
         """The item's 24 latest prices, newest first."""
         household_id = get_membership(request).household_id
         item = get_object_or_404(PantryItem, household_id=household_id, id=item_id)
-        return Response(ItemPriceSerializer(list_item_prices(item), many=True).data)
+        return Response(serialize_objects(ItemPriceSerializer, list_item_prices(item)))

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body
 from samaan.expenses.selectors.recurring import get_recurring_overview
 from samaan.expenses.serializers.recurring import (
@@ -27,7 +28,7 @@ class RecurringExpenseListView(APIView):
     @extend_schema(operation_id="listRecurringExpenses", responses=RecurringOverviewSerializer)
     def get(self, request: Request) -> Response:
         overview = get_recurring_overview(get_membership(request))
-        return Response(RecurringOverviewSerializer(overview).data)
+        return Response(serialize_object(RecurringOverviewSerializer, overview))
 
     @extend_schema(
         operation_id="createRecurringExpense",
@@ -39,7 +40,9 @@ class RecurringExpenseListView(APIView):
         data = validate_body(CreateRecurringExpenseSerializer, request)
         with begin_change(actor.household_id) as change:
             recurring = create_recurring_expense(change, actor, **data)
-        return Response(RecurringExpenseSerializer(recurring).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(RecurringExpenseSerializer, recurring), status=status.HTTP_201_CREATED
+        )
 
 
 class RecurringExpenseDetailView(APIView):
@@ -52,7 +55,7 @@ class RecurringExpenseDetailView(APIView):
         data = validate_body(UpdateRecurringExpenseSerializer, request)
         with begin_change(get_membership(request).household_id) as change:
             recurring = update_recurring_expense(change, id, **data)
-        return Response(RecurringExpenseSerializer(recurring).data)
+        return Response(serialize_object(RecurringExpenseSerializer, recurring))
 
     @extend_schema(operation_id="deleteRecurringExpense", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:

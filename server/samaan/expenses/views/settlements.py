@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.expenses.selectors.balances import get_balances, get_payment_plan, select_settlements
 from samaan.expenses.selectors.ledgers import get_ledger
@@ -39,7 +40,7 @@ class BalancesView(APIView):
             ],
             "payments": get_payment_plan(ledger, balances),
         }
-        return Response(LedgerBalancesSerializer(body).data)
+        return Response(serialize_object(LedgerBalancesSerializer, body))
 
 
 class SettlementListView(APIView):
@@ -52,7 +53,7 @@ class SettlementListView(APIView):
         query = validate_query(LedgerPageQuerySerializer, request)
         ledger = get_ledger(get_membership(request).household_id, query.get("trip_id"))
         page = get_page(request, select_settlements(ledger), query["page"])
-        return Response(SettlementPageSerializer(page).data)
+        return Response(serialize_object(SettlementPageSerializer, page))
 
     @extend_schema(
         operation_id="createSettlement",
@@ -64,7 +65,9 @@ class SettlementListView(APIView):
         data = validate_body(CreateSettlementSerializer, request)
         with begin_change(actor.household_id) as change:
             settlement = create_settlement(change, actor, **data)
-        return Response(SettlementSerializer(settlement).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_object(SettlementSerializer, settlement), status=status.HTTP_201_CREATED
+        )
 
 
 class SettlementDetailView(APIView):

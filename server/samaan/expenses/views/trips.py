@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.serialization import serialize_object, serialize_objects
 from samaan.core.validation import validate_body
 from samaan.expenses.selectors.trips import list_trip_summaries
 from samaan.expenses.serializers.trips import (
@@ -27,7 +28,7 @@ class TripListView(APIView):
         data = validate_body(CreateTripSerializer, request)
         with begin_change(get_membership(request).household_id) as change:
             trip = create_trip(change, **data)
-        return Response(TripSerializer(trip).data, status=status.HTTP_201_CREATED)
+        return Response(serialize_object(TripSerializer, trip), status=status.HTTP_201_CREATED)
 
 
 class TripDetailView(APIView):
@@ -38,7 +39,7 @@ class TripDetailView(APIView):
         data = validate_body(UpdateTripSerializer, request)
         with begin_change(get_membership(request).household_id) as change:
             trip = update_trip(change, id, **data)
-        return Response(TripSerializer(trip).data)
+        return Response(serialize_object(TripSerializer, trip))
 
     @extend_schema(operation_id="deleteTrip", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:
@@ -51,4 +52,4 @@ class TripSummaryListView(APIView):
     @extend_schema(operation_id="listTripSummaries", responses=TripSummarySerializer(many=True))
     def get(self, request: Request) -> Response:
         summaries = list_trip_summaries(get_membership(request))
-        return Response(TripSummarySerializer(summaries, many=True).data)
+        return Response(serialize_objects(TripSummarySerializer, summaries))
