@@ -4,16 +4,14 @@ import { apiMock } from '@/testing/apiMock';
 import { renderScreen } from '@/testing/renderApp';
 
 test('each imported photo shows its author and licence', async () => {
-  apiMock
-    .onGet('/catalog/credits')
-    .reply(200, [
-      {
-        imageUrl: '/images/photos/onion.webp',
-        subject: 'Onion',
-        author: 'Author',
-        license: 'CC BY 4.0',
-      },
-    ]);
+  apiMock.onGet('/catalog/credits').reply(200, [
+    {
+      imageUrl: '/images/photos/onion.webp',
+      subject: 'Onion',
+      author: 'Author',
+      license: 'CC BY 4.0',
+    },
+  ]);
 
   await renderScreen('Credits');
 
