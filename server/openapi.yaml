@@ -476,6 +476,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /guests:
+    get:
+      operationId: listGuests
+      tags:
+      - guests
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Guest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /guests/{id}/merge:
+    post:
+      operationId: mergeGuest
+      description: Move the guest's records, trips and balances to a member. This
+        cannot be undone.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MergeGuestRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: getHealth
@@ -2780,6 +2833,22 @@ components:
           maxLength: 4096
       required:
       - idToken
+    Guest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        balancePaise:
+          type: integer
+          description: Over the household and every trip. Positive when the guest
+            is owed.
+      required:
+      - balancePaise
+      - id
+      - name
     Household:
       type: object
       properties:
@@ -3073,6 +3142,15 @@ components:
       - recipeId
       - servings
       - title
+    MergeGuestRequest:
+      type: object
+      properties:
+        participantId:
+          type: string
+          format: uuid
+          description: The member who is the same person.
+      required:
+      - participantId
     MonthTotal:
       type: object
       properties:

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from samaan.expenses.views import expenses, export, insights, recurring, settlements, trips
+from samaan.expenses.views import expenses, export, guests, insights, recurring, settlements, trips
 
 urlpatterns = [
     path("expenses", expenses.ExpenseListView.as_view()),
@@ -16,6 +16,8 @@ urlpatterns = [
     path("trips", trips.TripListView.as_view()),
     path("trips/summaries", trips.TripSummaryListView.as_view()),
     path("trips/<uuid:id>", trips.TripDetailView.as_view()),
+    path("guests", guests.GuestListView.as_view()),
+    path("guests/<uuid:id>/merge", guests.MergeGuestView.as_view()),
     path("recurring-expenses", recurring.RecurringExpenseListView.as_view()),
     path("recurring-expenses/<uuid:id>", recurring.RecurringExpenseDetailView.as_view()),
 ]

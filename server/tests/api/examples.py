@@ -151,6 +151,10 @@ HOUSEHOLD_EXAMPLES = [
     build_example("GET /trips/summaries"),
     build_example("PUT /trips/{id}", path={"id": RowId("empty_trip")}, json=TRIP_FIELDS),
     build_example("DELETE /trips/{id}", path={"id": RowId("empty_trip")}),
+    build_example("GET /guests"),
+    build_example(
+        "POST /guests/{id}/merge", path={"id": RowId("guest")}, json={"participantId": MEMBER}
+    ),
     build_example("GET /recurring-expenses"),
     build_example("POST /recurring-expenses", json={"id": NewId("recurring"), **RECURRING_FIELDS}),
     build_example(

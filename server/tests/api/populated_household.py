@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from samaan.accounts.tests.factories import create_api_client
 from samaan.households.tests.factories import create_member, create_owner
@@ -55,6 +55,7 @@ class PopulatedHousehold:
         }
         for row_name, example_name in EXAMPLE_NAME_BY_CREATED_ROW.items():
             self.create_row(row_name, EXAMPLE_BY_NAME[example_name])
+        self.ids["guest"] = UUID(self.owner_client.get("/guests").json()[0]["id"])
         for example_name in OTHER_EXAMPLE_NAMES:
             self.apply_example(EXAMPLE_BY_NAME[example_name])
         self.owner_client.delete(f"/expenses/{self.ids['deleted_expense']}")

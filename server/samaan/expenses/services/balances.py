@@ -60,3 +60,11 @@ def apply_balance_deltas(
         update_fields=["amount_paise"],
     )
     change.mark_ledger_changed()
+
+
+def transfer_balances(change: HouseholdChange, *, from_id: UUID, to_id: UUID) -> None:
+    """Add each balance of the participant `from_id` to that of `to_id`, and delete it."""
+    balances = Balance.objects.filter(participant_id=from_id)
+    for balance in balances:
+        apply_balance_deltas(change, balance.ledger, added=[(to_id, balance.amount_paise)])
+    balances.delete()
