@@ -5,7 +5,10 @@ from samaan.households.models import Household
 
 
 class ImportedFile(models.Model):
-    """The ids of a file's expenses and settlements, for comparison with a later export."""
+    """What a later export of the same group is compared with. It holds no person's name."""
 
     household = models.ForeignKey(Household, on_delete=models.CASCADE)
+    # The ids of the file's expenses and settlements.
     row_ids = ArrayField(models.UUIDField())
+    # See splitwise/person_keys.py.
+    sample_by_person_key = models.JSONField()

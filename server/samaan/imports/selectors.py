@@ -43,7 +43,7 @@ def suggest_member_id(
 
 def build_import_preview(household_id: UUID, export: SplitwiseExport) -> ImportPreview:
     members = list(select_current_participants(Ledger(household_id)).select_related("user"))
-    records = convert_to_records(export)
+    records = convert_to_records(export, person_keys=export.names)
     return ImportPreview(
         participants=[
             PreviewParticipant(name, balance_paise, suggest_member_id(name, export.names, members))

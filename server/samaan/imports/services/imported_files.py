@@ -3,10 +3,12 @@
 from uuid import UUID
 
 from samaan.core.errors import ConflictError
+from samaan.expenses.descriptions import describe_expense, describe_settlement
 from samaan.expenses.models import Expense, Settlement
-from samaan.expenses.money import convert_to_rupees
 from samaan.households.models import Household
 from samaan.imports.models import ImportedFile
+from samaan.imports.splitwise.parser import SplitwiseExport
+from samaan.imports.splitwise.person_keys import SampleByKey, assign_person_keys
 
 
 class OutdatedRowError(ConflictError):
@@ -18,20 +20,26 @@ class OutdatedRowError(ConflictError):
         )
 
 
-def reject_outdated_rows(household: Household, row_ids: set[UUID]) -> None:
+def get_person_keys(household: Household, export: SplitwiseExport) -> list[str]:
+    earlier_files = ImportedFile.objects.filter(household=household).order_by("-id")
+    earlier_samples = list(earlier_files.values_list("sample_by_person_key", flat=True))
+    return assign_person_keys(household.id, export, earlier_samples)
+
+
+def reject_outdated_rows(row_ids: set[UUID]) -> None:
     """Raise if any of `row_ids` still counts, because its edited version would count again."""
     if expense := Expense.objects.filter(id__in=row_ids, deleted_at=None).first():
-        raise OutdatedRowError(f"“{expense.title}” of {expense.date:%d %b %Y}")
+        raise OutdatedRowError(describe_expense(expense))
     if settlement := Settlement.objects.filter(id__in=row_ids, is_undone=False).first():
-        rupees = convert_to_rupees(settlement.amount_paise)
-        payment_date = household.get_local_date(settlement.at)
-        raise OutdatedRowError(f"The ₹{rupees} payment of {payment_date:%d %b %Y}")
+        raise OutdatedRowError(describe_settlement(settlement))
 
 
-def record_imported_file(household: Household, row_ids: set[UUID]) -> None:
-    """Store `row_ids` in place of each earlier file that shares a row with them."""
+def record_imported_file(household: Household, row_ids: set[UUID], samples: SampleByKey) -> None:
+    """Store this file, replacing each earlier file that shares a row with it."""
     for earlier_file in ImportedFile.objects.filter(household=household):
         if not row_ids.isdisjoint(earlier_file.row_ids):
-            reject_outdated_rows(household, set(earlier_file.row_ids) - row_ids)
+            reject_outdated_rows(set(earlier_file.row_ids) - row_ids)
             earlier_file.delete()
-    ImportedFile.objects.create(household=household, row_ids=list(row_ids))
+    ImportedFile.objects.create(
+        household=household, row_ids=list(row_ids), sample_by_person_key=samples
+    )

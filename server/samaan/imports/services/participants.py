@@ -43,13 +43,13 @@ def get_or_create_guest(change: HouseholdChange, ledger: Ledger, name: str) -> P
 
 def resolve_participants(
     change: HouseholdChange, ledger: Ledger, names: Sequence[str], chosen_ids: Sequence[UUID | None]
-) -> dict[str, UUID]:
-    """Map names to participants, with a guest for each None, and add them to the ledger's trip."""
-    id_by_name = {
-        name: chosen_id or get_or_create_guest(change, ledger, name).id
+) -> list[UUID]:
+    """Return `chosen_ids` with a guest for each None, and add them to the ledger's trip."""
+    resolved_ids = [
+        chosen_id or get_or_create_guest(change, ledger, name).id
         for name, chosen_id in zip(names, chosen_ids, strict=True)
-    }
-    participant_ids = set(id_by_name.values())
+    ]
+    participant_ids = set(resolved_ids)
     if len(participant_ids) < len(names):
         raise InvalidInputError(
             "Choose a different person for each name.",
@@ -60,4 +60,4 @@ def resolve_participants(
         trip = get_trip(ledger.household_id, ledger.trip_id)
         participant_ids.update(trip.participants.values_list("id", flat=True))
         save_trip(change, trip, list(participant_ids))
-    return id_by_name
+    return resolved_ids

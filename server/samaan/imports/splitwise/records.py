@@ -1,7 +1,10 @@
-"""Converts the rows of an export to expenses and settlements with the same net amounts."""
+"""Converts the rows of an export to expenses and settlements with the same net amounts.
+
+A record identifies each person by their key; see person_keys.py.
+"""
 
 from collections import Counter, defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 
@@ -22,16 +25,16 @@ class ExpenseRecord:
     date: date
     title: str
     type: ExpenseType
-    payer_name: str
-    share_by_name: dict[str, int]
+    payer_key: str
+    share_by_person: dict[str, int]
 
 
 @dataclass(frozen=True)
 class SettlementRecord:
     key: str
     date: date
-    payer_name: str
-    payee_name: str
+    payer_key: str
+    payee_key: str
     amount_paise: int
 
 
@@ -50,53 +53,53 @@ def is_settlement(row: ExportRow) -> bool:
 
 
 def convert_to_settlements(
-    row: ExportRow, net_by_name: dict[str, int], row_key: str
+    row: ExportRow, net_by_person: dict[str, int], row_key: str
 ) -> Iterator[SettlementRecord]:
-    for payee_name, payer_name, amount_paise in match_debtors_to_creditors(net_by_name):
-        key = repr((row_key, payer_name, payee_name))
-        yield SettlementRecord(key, row.date, payer_name, payee_name, amount_paise)
+    for payee_key, payer_key, amount_paise in match_debtors_to_creditors(net_by_person):
+        key = repr((row_key, payer_key, payee_key))
+        yield SettlementRecord(key, row.date, payer_key, payee_key, amount_paise)
 
 
 def convert_to_expenses(
-    row: ExportRow, net_by_name: dict[str, int], row_key: str
+    row: ExportRow, net_by_person: dict[str, int], row_key: str
 ) -> Iterator[ExpenseRecord]:
     """Yield one expense for each creditor. They divide the part of the cost that nobody owes."""
     debts_by_creditor: defaultdict[str, dict[str, int]] = defaultdict(dict)
-    for debtor_name, creditor_name, amount_paise in match_debtors_to_creditors(net_by_name):
-        debts_by_creditor[creditor_name][debtor_name] = amount_paise
-    lent_paise = sum(net for net in net_by_name.values() if net > 0)
+    for debtor_key, creditor_key, amount_paise in match_debtors_to_creditors(net_by_person):
+        debts_by_creditor[creditor_key][debtor_key] = amount_paise
+    lent_paise = sum(net for net in net_by_person.values() if net > 0)
     own_shares = split_by_weights(max(row.cost_paise - lent_paise, 0), [1] * len(debts_by_creditor))
 
-    for (creditor_name, debts), own_share in zip(
-        debts_by_creditor.items(), own_shares, strict=True
-    ):
-        amount_by_name = debts | {creditor_name: own_share}
+    for (creditor_key, debts), own_share in zip(debts_by_creditor.items(), own_shares, strict=True):
+        amount_by_person = debts | {creditor_key: own_share}
         yield ExpenseRecord(
-            key=repr((row_key, creditor_name)),
+            key=repr((row_key, creditor_key)),
             date=row.date,
             title=row.description[:MAX_TITLE_LENGTH] or UNTITLED_EXPENSE_TITLE,
             type=get_expense_type(row.category),
-            payer_name=creditor_name,
-            share_by_name={name: paise for name, paise in sorted(amount_by_name.items()) if paise},
+            payer_key=creditor_key,
+            share_by_person={key: paise for key, paise in amount_by_person.items() if paise},
         )
 
 
-def convert_to_records(export: SplitwiseExport) -> Records:
+def convert_to_records(export: SplitwiseExport, person_keys: Sequence[str]) -> Records:
     records = Records()
     occurrence_counts: Counter[str] = Counter()
     for row in export.rows:
-        # Sorting by name makes the records independent of the order of the columns.
-        columns = sorted(zip(export.names, row.net_amounts, strict=True))
-        net_by_name = {name: net for name, net in columns if net != 0}
-        content_key = repr((row.date.isoformat(), row.description, row.cost_paise, net_by_name))
+        # Sorting by key makes the records independent of the order of the columns.
+        columns = sorted(zip(person_keys, row.net_amounts, strict=True))
+        net_by_person = {key: net for key, net in columns if net != 0}
+        # A payment's description contains names, which can change between exports.
+        description = "" if is_settlement(row) else row.description
+        content_key = repr((row.date.isoformat(), description, row.cost_paise, net_by_person))
         # Two identical rows are two expenses, such as the same fare twice in a day.
         occurrence_counts[content_key] += 1
         row_key = f"{content_key} {occurrence_counts[content_key]}"
 
-        if not net_by_name:
+        if not net_by_person:
             records.skipped_row_count += 1
         elif is_settlement(row):
-            records.settlements.extend(convert_to_settlements(row, net_by_name, row_key))
+            records.settlements.extend(convert_to_settlements(row, net_by_person, row_key))
         else:
-            records.expenses.extend(convert_to_expenses(row, net_by_name, row_key))
+            records.expenses.extend(convert_to_expenses(row, net_by_person, row_key))
     return records

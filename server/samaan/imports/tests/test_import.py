@@ -9,6 +9,7 @@ from samaan.expenses.tests.factories import (
     list_expenses,
 )
 from samaan.households.models import Household, Participant
+from samaan.households.tests.factories import create_member
 from samaan.imports.tests.factories import (
     EXPORT_TEXT,
     FOOTER_BALANCES,
@@ -16,17 +17,6 @@ from samaan.imports.tests.factories import (
     build_export_text,
     post_file,
 )
-
-
-@pytest.fixture
-def import_text(owner_client, owner, member):
-    """Imports a file, with its names mapped to the owner, the member and a guest."""
-
-    def post_import(text, **overrides):
-        fields = {"participantIds": [get_id(owner), get_id(member), "guest"]} | overrides
-        return post_file(owner_client, "/imports/splitwise", text, **fields)
-
-    return post_import
 
 
 def test_preview_describes_the_file_and_saves_nothing(owner_client, owner, member):
@@ -78,45 +68,15 @@ def test_import_into_a_trip_adds_its_people_to_the_trip(owner_client, owner, imp
     assert list_balances(owner_client) == [0, 0]
 
 
-def test_second_import_adds_nothing_even_when_saved_another_way(owner_client, import_text):
+def test_member_who_joins_later_takes_over_the_guests_balance(owner_client, household, import_text):
     import_text(EXPORT_TEXT)
+    [guest] = owner_client.get("/guests").json()
+    new_member = create_member(household, "Kabir")
 
-    response = import_text(EXPORT_TEXT.replace(",", ";"), participantIds=["guest"] * 3)
+    owner_client.post(f"/guests/{guest['id']}/merge", {"participantId": get_id(new_member)})
 
-    assert response.json() == {"expenseCount": 0, "settlementCount": 0, "alreadyImportedCount": 3}
-    assert list_balances(owner_client) == FOOTER_BALANCES
-
-
-def test_later_export_adds_only_its_new_rows_to_the_same_guest(owner_client, import_text):
-    import_text(build_export_text(ROWS[0]))
-
-    import_text(EXPORT_TEXT)
-
-    assert list_balances(owner_client) == FOOTER_BALANCES
-
-
-@pytest.mark.parametrize(
-    ("index", "expected_description"),
-    [(1, "“Auto” of 14 Mar 2026"), (2, "The ₹200.00 payment of 02 Apr 2026")],
-)
-def test_row_edited_since_the_last_import_is_refused_by_name(
-    import_text, index, expected_description
-):
-    import_text(build_export_text(ROWS[0], ROWS[index]))
-
-    response = import_text(build_export_text(ROWS[0], ROWS[index].replace("2026", "2025")))
-
-    assert response.status_code == 409
-    assert response.json()["message"].startswith(expected_description)
-
-
-def test_edited_row_is_imported_once_its_earlier_version_is_deleted(owner_client, import_text):
-    import_text(EXPORT_TEXT)
-    owner_client.delete(f"/expenses/{Expense.objects.get(title='Auto').id}")
-
-    import_text(EXPORT_TEXT.replace("Auto", "Rickshaw"))
-
-    assert list_balances(owner_client) == FOOTER_BALANCES
+    balances = owner_client.get("/balances").json()["balances"]
+    assert balances[2:] == [{"participantId": get_id(new_member), "amountPaise": -30_000}]
 
 
 def test_identical_rows_are_separate_expenses(import_text):

@@ -1,0 +1,85 @@
+import pytest
+
+from samaan.expenses.models import Expense
+from samaan.expenses.tests.factories import list_balances
+from samaan.imports.tests.factories import EXPORT_TEXT, FOOTER_BALANCES, ROWS, build_export_text
+
+
+def rename_people(text, names):
+    for name in names:
+        text = text.replace(name, f"{name} Rao")
+    return text
+
+
+def test_second_import_adds_nothing_even_when_saved_another_way(owner_client, import_text):
+    import_text(EXPORT_TEXT)
+
+    response = import_text(EXPORT_TEXT.replace(",", ";"), participantIds=["guest"] * 3)
+
+    assert response.json() == {"expenseCount": 0, "settlementCount": 0, "alreadyImportedCount": 3}
+    assert list_balances(owner_client) == FOOTER_BALANCES
+
+
+def test_later_export_adds_only_its_new_rows_to_the_same_guest(owner_client, import_text):
+    import_text(build_export_text(ROWS[0]))
+
+    import_text(EXPORT_TEXT)
+
+    assert list_balances(owner_client) == FOOTER_BALANCES
+
+
+@pytest.mark.parametrize(
+    ("index", "expected_description"),
+    [(1, "“Auto” of 14 Mar 2026"), (2, "The ₹200.00 payment of 02 Apr 2026")],
+)
+def test_row_edited_since_the_last_import_is_refused_by_name(
+    import_text, index, expected_description
+):
+    import_text(build_export_text(ROWS[0], ROWS[index]))
+
+    response = import_text(build_export_text(ROWS[0], ROWS[index].replace("2026", "2025")))
+
+    assert response.status_code == 409
+    assert response.json()["message"].startswith(expected_description)
+
+
+def test_edited_row_is_imported_once_its_earlier_version_is_deleted(owner_client, import_text):
+    import_text(EXPORT_TEXT)
+    owner_client.delete(f"/expenses/{Expense.objects.get(title='Auto').id}")
+
+    import_text(EXPORT_TEXT.replace("Auto", "Rickshaw"))
+
+    assert list_balances(owner_client) == FOOTER_BALANCES
+
+
+@pytest.mark.parametrize("names", [["Ananya R"], ["Ananya R", "Rohan M", "Kabir"]])
+def test_export_with_renamed_people_adds_nothing(import_text, names):
+    import_text(EXPORT_TEXT)
+
+    response = import_text(rename_people(EXPORT_TEXT, names))
+
+    assert response.json() == {"expenseCount": 0, "settlementCount": 0, "alreadyImportedCount": 3}
+
+
+def test_person_renamed_before_each_export_gets_only_the_new_rows(owner_client, import_text):
+    import_text(build_export_text(ROWS[0]))
+    import_text(build_export_text(*ROWS[:2]).replace("Ananya R", "Anu"))
+
+    import_text(rename_people(EXPORT_TEXT, ["Ananya R"]))
+
+    assert list_balances(owner_client) == FOOTER_BALANCES
+
+
+def test_row_whose_payer_changed_is_refused(import_text):
+    import_text(build_export_text(*ROWS[:2]))
+    edited_row = ROWS[1].replace("-45.25,45.25", "45.25,-45.25")
+
+    assert import_text(build_export_text(ROWS[0], edited_row)).status_code == 409
+
+
+def test_equal_payment_by_another_person_is_imported(import_text):
+    import_text(EXPORT_TEXT)
+
+    response = import_text(build_export_text(ROWS[2]).replace("Kabir", "Zoya"))
+
+    assert response.json()["settlementCount"] == 1
