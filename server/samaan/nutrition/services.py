@@ -4,11 +4,11 @@ from uuid import UUID
 
 from samaan.accounts.models import User
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import DuplicateIdError
 from samaan.households.models import Membership
 from samaan.nutrition.models import Meal, NutritionGoal
 from samaan.nutrition.nutrients import scale_nutrients
 from samaan.nutrition.selectors import get_recipe
-from samaan.pantry.errors import DuplicateIdError
 from samaan.pantry.services.stock import record_uses
 
 

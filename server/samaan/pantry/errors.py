@@ -1,10 +1,5 @@
 from samaan.catalog.choices import Unit
-from samaan.core.errors import ConflictError, InvalidInputError
-
-
-class DuplicateIdError(ConflictError):
-    def __init__(self) -> None:
-        super().__init__("This couldn't be saved. Try again.", code="id_conflict", field="id")
+from samaan.core.errors import InvalidInputError
 
 
 class UnitConversionError(InvalidInputError):

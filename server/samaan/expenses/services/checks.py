@@ -1,26 +1,14 @@
 """Checks that every kind of money record shares."""
 
 from collections.abc import Collection, Iterable
-from typing import TypeVar
 from uuid import UUID
 
-from samaan.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from samaan.expenses.models import Expense, RecurringExpense, Settlement, Trip
+from samaan.core.errors import ForbiddenError, InvalidInputError
 from samaan.expenses.models.base import Ledger
 from samaan.expenses.selectors.ledgers import select_current_participants
 from samaan.expenses.splits import ShareInput
 from samaan.households.changes import HouseholdChange
 from samaan.households.models import Membership
-
-Row = TypeVar("Row", Expense, RecurringExpense, Settlement, Trip)
-
-
-def find_created_row(change: HouseholdChange, model: type[Row], row_id: UUID) -> Row | None:
-    """Return the row that an earlier request created with the client-generated `row_id`."""
-    row = model.objects.filter(id=row_id).first()
-    if row and row.household_id != change.household.id:
-        raise ConflictError("This couldn't be saved. Try again.", code="id_conflict", field="id")
-    return row
 
 
 def require_party_or_owner(

@@ -15,11 +15,12 @@ from samaan.expenses.models.base import Ledger
 from samaan.expenses.models.expenses import ExpenseDetails
 from samaan.expenses.selectors.ledgers import get_ledger
 from samaan.expenses.services.balances import apply_balance_deltas, get_expense_deltas
-from samaan.expenses.services.checks import find_created_row, validate_payer_and_sharers
+from samaan.expenses.services.checks import validate_payer_and_sharers
 from samaan.expenses.services.lines import LineInput, stock_and_insert_lines
 from samaan.expenses.splits import ComputedShare, ShareInput, compute_shares
 from samaan.expenses.text import build_search_text, normalize_store
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import find_created_row
 from samaan.households.models import Household, Membership
 
 INSERT_BATCH_SIZE = 5000

@@ -10,13 +10,13 @@ from samaan.expenses.models.base import Ledger
 from samaan.expenses.recurrence import find_next_occurrence
 from samaan.expenses.selectors.recurring import get_recurring_expense, select_recurring_expenses
 from samaan.expenses.services.checks import (
-    find_created_row,
     require_party_or_owner,
     validate_payer_and_sharers,
 )
 from samaan.expenses.services.expenses import ExpenseTerms, NewExpense, insert_expenses
 from samaan.expenses.splits import ShareInput, compute_shares
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import find_created_row
 from samaan.households.models import Membership
 
 MAX_BACKDATING = timedelta(days=366)

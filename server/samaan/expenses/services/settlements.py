@@ -11,12 +11,12 @@ from samaan.expenses.selectors.balances import get_balances, get_payment_plan, s
 from samaan.expenses.selectors.ledgers import get_ledger
 from samaan.expenses.services.balances import apply_balance_deltas, get_settlement_deltas
 from samaan.expenses.services.checks import (
-    find_created_row,
     require_in_ledger,
     require_party_or_owner,
 )
 from samaan.expenses.settlement_plan import Payment, deduct_payment
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import find_created_row
 from samaan.households.models import Membership
 
 DUPLICATE_SETTLEMENT_WINDOW = timedelta(minutes=10)

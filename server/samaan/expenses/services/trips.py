@@ -8,8 +8,9 @@ from samaan.expenses.limits import MAX_PARTICIPANT_COUNT
 from samaan.expenses.models import Trip
 from samaan.expenses.models.base import Ledger
 from samaan.expenses.selectors.trips import get_trip, list_recorded_participant_ids
-from samaan.expenses.services.checks import find_created_row, require_in_ledger
+from samaan.expenses.services.checks import require_in_ledger
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import find_created_row
 from samaan.households.models import Participant, ParticipantStatus
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from samaan.catalog.selectors import classify_name
 from samaan.core.errors import ConflictError, NotFoundError
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import find_created_row
 from samaan.households.models import Membership
 from samaan.pantry.choices import CartLineStatus, StockEventSource
 from samaan.pantry.models import CartLine, PantryItem, StockEvent
@@ -18,7 +19,7 @@ from samaan.pantry.selectors.cart import (
 from samaan.pantry.selectors.items import get_item, require_active_item
 from samaan.pantry.services.event_log import save_events
 from samaan.pantry.services.items import create_empty_item
-from samaan.pantry.services.rows import find_created_row, resolve_field_writes
+from samaan.pantry.services.rows import resolve_field_writes
 from samaan.pantry.services.stock import build_purchase_event
 from samaan.pantry.services.suggestions import save_items
 from samaan.pantry.services.units import convert_for_item

@@ -6,6 +6,7 @@ from samaan.catalog.index import get_catalog_index
 from samaan.catalog.models import CatalogProduct
 from samaan.catalog.selectors import classify_name, match_products
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import find_created_row
 from samaan.households.models import Membership
 from samaan.pantry.choices import StockEventSource
 from samaan.pantry.models import PantryItem
@@ -13,7 +14,7 @@ from samaan.pantry.selectors.items import get_active_item, get_active_items, get
 from samaan.pantry.selectors.matching import list_generic_product_ids
 from samaan.pantry.services.event_log import save_events
 from samaan.pantry.services.purchases import refresh_purchase_estimates
-from samaan.pantry.services.rows import find_created_row, resolve_field_writes
+from samaan.pantry.services.rows import resolve_field_writes
 from samaan.pantry.services.stock import build_purchase_event
 from samaan.pantry.services.suggestions import save_items
 from samaan.pantry.services.units import change_item_unit, convert_for_item

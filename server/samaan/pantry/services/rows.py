@@ -3,28 +3,12 @@
 from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, TypeVar
-from uuid import UUID
 
 from django.db.models import Model
 
-from samaan.households.changes import HouseholdChange
-from samaan.pantry.errors import DuplicateIdError
 from samaan.pantry.models.items import GroceryRow
 
 AnyModel = TypeVar("AnyModel", bound=Model)
-
-
-def find_created_row(
-    change: HouseholdChange, model: type[AnyModel], row_id: UUID
-) -> AnyModel | None:
-    """Return the row that an earlier attempt created; raise a 409 if it is another household's."""
-    rows = model._default_manager.filter(pk=row_id)
-    if not rows.exists():
-        return None
-    row = rows.filter(household=change.household).first()
-    if row is None:
-        raise DuplicateIdError
-    return row
 
 
 def resolve_field_writes(

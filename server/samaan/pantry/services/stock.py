@@ -6,9 +6,9 @@ from uuid import UUID
 
 from samaan.core.errors import NotFoundError
 from samaan.households.changes import HouseholdChange
+from samaan.households.idempotency import DuplicateIdError
 from samaan.households.models import Membership
 from samaan.pantry.choices import StockEventKind, StockEventSource
-from samaan.pantry.errors import DuplicateIdError
 from samaan.pantry.models import PantryItem, StockEvent
 from samaan.pantry.selectors.items import get_items_by_id, require_active_item
 from samaan.pantry.services.event_log import save_events
