@@ -7,7 +7,7 @@ from decimal import Decimal
 from pathlib import Path
 
 from samaan.bills.contracts import BillSource, ExtractedBill, ExtractedLine
-from samaan.bills.errors import UnreadableBillError
+from samaan.bills.errors import UnreadableBillError, UnreadableReason
 from samaan.catalog.choices import Unit
 from samaan.core.choices import ExpenseType
 
@@ -46,7 +46,7 @@ def extract_with_delay(source: BillSource, today: date) -> ExtractedBill:
 
 def extract_with_timeout(source: BillSource, today: date) -> ExtractedBill:
     time.sleep(TIMEOUT_SECONDS)
-    raise UnreadableBillError("Reading took too long.")
+    raise UnreadableBillError("Reading took too long.", UnreadableReason.TIMEOUT)
 
 
 def extract_with_failure(source: BillSource, today: date) -> ExtractedBill:

@@ -109,7 +109,8 @@ def stock_demo_bills(change: HouseholdChange, demo: DemoHousehold) -> None:
             lines_by_age[age].append(line | {"quantity": quantity, "price_paise": price_paise})
     for age in sorted(lines_by_age, reverse=True):
         bill_change = backdate_change(change, timedelta(days=age))
-        stock_bill_lines(bill_change, demo.ananya, lines_by_age[age])
+        bill_date = demo.household.get_local_date(bill_change.occurred_at)
+        stock_bill_lines(bill_change, demo.ananya, lines_by_age[age], bill_date)
 
 
 def log_demo_uses(change: HouseholdChange, demo: DemoHousehold) -> None:

@@ -43,7 +43,7 @@ def stock_and_insert_lines(
     change: HouseholdChange, actor: Membership, expense: Expense, lines: Sequence[LineInput]
 ) -> list[ExpenseLine]:
     """Add the ticked lines to the pantry, and link each of them to the item that it stocked."""
-    stocked_items = stock_bill_lines(change, actor, lines)
+    stocked_items = stock_bill_lines(change, actor, lines, expense.date)
     linked_lines = [
         {**line, "item_id": item.id} if item else line
         for line, item in zip(lines, stocked_items, strict=True)

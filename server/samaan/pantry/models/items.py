@@ -39,6 +39,7 @@ class PantryItem(GroceryRow):
     usual_duration_days = models.PositiveSmallIntegerField(null=True)
     last_price_paise = models.BigIntegerField(null=True)
     last_price_quantity = models.DecimalField(max_digits=18, decimal_places=3, null=True)
+    last_price_date = models.DateField(null=True)
     updated_at = models.DateTimeField(auto_now=True)
 
     # Derived from the stock events, as quantity is. See services/event_log.py.

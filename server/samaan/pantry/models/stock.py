@@ -24,6 +24,8 @@ class StockEvent(models.Model):
     delta = models.DecimalField(max_digits=18, decimal_places=3, default=Decimal(0))
     counted_quantity = models.DecimalField(max_digits=18, decimal_places=3, null=True)
     at = models.DateTimeField()
+    # A bill adds its stock at `at`, when it is saved. The purchase interval reads this date.
+    bill_date = models.DateField(null=True)
     # The order of arrival within the item, from 1. It is 0 until the event is saved.
     sort_index = models.PositiveIntegerField(default=0)
     is_voided = models.BooleanField(default=False)

@@ -1,7 +1,7 @@
 """Stocks the ticked lines of a saved bill."""
 
 from collections.abc import Collection, Iterable, Sequence
-from datetime import timedelta
+from datetime import date, timedelta
 from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
@@ -47,7 +47,7 @@ def build_finished_events(
             StockEvent(
                 item=item,
                 participant_id=actor.participant_id,
-                kind=StockEventKind.USE,
+                kind=StockEventKind.CORRECTION,
                 source=StockEventSource.BILL,
                 counted_quantity=Decimal(0),
                 at=purchase.at - offset,
@@ -74,13 +74,33 @@ def mark_open_lines_bought(
     upsert_rows(CartLine, cart_lines)
 
 
+def copy_quantities_to_cart_lines(change: HouseholdChange, purchases: Sequence[StockEvent]) -> None:
+    """Make each line that `purchases` bought show the quantity on the bill."""
+    purchase_by_id: dict[UUID | None, StockEvent] = {event.id: event for event in purchases}
+    cart_lines = list(CartLine.objects.filter(purchase_event__in=purchases, is_deleted=False))
+    for cart_line in cart_lines:
+        purchase = purchase_by_id[cart_line.purchase_event_id]
+        cart_line.quantity, cart_line.unit = purchase.delta, purchase.item.unit
+        cart_line.change_sequence = change.sequence
+    upsert_rows(CartLine, cart_lines)
+
+
+def remember_price(item: PantryItem, price_paise: int, quantity: Decimal, bill_date: date) -> None:
+    """Set the item's last price, unless the line was free or a newer bill has set it."""
+    if price_paise > 0 and bill_date >= (item.last_price_date or bill_date):
+        item.last_price_paise = price_paise
+        item.last_price_quantity = quantity
+        item.last_price_date = bill_date
+
+
 def stock_bill_lines(
-    change: HouseholdChange, actor: Membership, lines: Sequence[BillLine]
+    change: HouseholdChange, actor: Membership, lines: Sequence[BillLine], bill_date: date
 ) -> list[PantryItem | None]:
     """Return the item of each of `lines`, or None where `add_to_pantry` is not set."""
     line_by_index = {index: line for index, line in enumerate(lines) if line.get("add_to_pantry")}
     if not line_by_index:
         return [None] * len(lines)
+    bill_date = min(bill_date, change.household.get_local_date(change.occurred_at))
     item_by_index = resolve_line_items(change, line_by_index)
     cart_events = get_claimed_cart_events(change.household, line_by_index.values())
 
@@ -89,16 +109,17 @@ def stock_bill_lines(
         item = item_by_index[index]
         item.pack_size = line.get("pack_size") or item.pack_size
         quantity = convert_for_item(item, line["quantity"], line["unit"], f"lines.{index}.")
-        if line["price_paise"] > 0:
-            item.last_price_paise, item.last_price_quantity = line["price_paise"], quantity
+        remember_price(item, line["price_paise"], quantity, bill_date)
         if line.get("is_old_stock_finished"):
             finished_items.add(item)
         if event := cart_events.pop((line.get("cart_purchase_id"), item.id), None):
             event.item, event.delta, event.source = item, quantity, StockEventSource.BILL
         else:
             event = build_purchase_event(change, actor, item, quantity, StockEventSource.BILL)
+        event.bill_date = bill_date
         purchases.append(event)
 
     mark_open_lines_bought(change, actor, [event for event in purchases if not event.sort_index])
     save_events(change, [*build_finished_events(actor, finished_items, purchases), *purchases])
+    copy_quantities_to_cart_lines(change, purchases)
     return [item_by_index.get(index) for index in range(len(lines))]

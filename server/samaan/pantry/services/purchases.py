@@ -32,12 +32,13 @@ def refresh_purchase_estimates(household: Household, items: Collection[PantryIte
     if not items:
         return
     events = StockEvent.objects.filter(kind=StockEventKind.PURCHASE, is_voided=False)
-    rows = events.order_by("-at", "-sort_index").values_list("item_id", "at", "delta")
+    rows = events.order_by("-at", "-sort_index").values_list("item_id", "at", "bill_date", "delta")
     first_query, *other_queries = (
         rows.filter(item_id=item.id)[:MAX_PURCHASE_EVENT_COUNT] for item in items
     )
     purchases_by_item_id = defaultdict(list)
-    for item_id, at, quantity in first_query.union(*other_queries, all=True):
-        purchases_by_item_id[item_id].append(Purchase(household.get_local_date(at), quantity))
+    for item_id, at, bill_date, quantity in first_query.union(*other_queries, all=True):
+        purchase_date = bill_date or household.get_local_date(at)
+        purchases_by_item_id[item_id].append(Purchase(purchase_date, quantity))
     for item in items:
         set_purchase_estimate(item, sum_purchases_by_day(purchases_by_item_id[item.id]))

@@ -52,5 +52,7 @@ def build_bill_line(name, quantity=1, unit="pc", **values):
     return line | {"add_to_pantry": True} | values
 
 
-def stock_lines(actor, *lines, days_ago=0):
-    return call_service(stock_bill_lines, actor, lines, days_ago=days_ago)
+def stock_lines(actor, *lines, days_ago=0, bill_age_days=0):
+    """Save, `days_ago` days ago, a bill that was then `bill_age_days` days old."""
+    bill_date = actor.household.get_local_date() - timedelta(days=days_ago + bill_age_days)
+    return call_service(stock_bill_lines, actor, lines, bill_date, days_ago=days_ago)
