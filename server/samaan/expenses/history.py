@@ -1,4 +1,4 @@
-"""Compares two versions of an expense."""
+"""The snapshots of an expense that its history stores and compares."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -22,6 +22,14 @@ class ExpenseSnapshot:
 
     def to_json(self) -> dict[str, Any]:
         return {**vars(self), "shares": [share._asdict() for share in self.shares]}
+
+
+def replace_participant(snapshot_json: dict[str, Any], *, old_id: UUID, new_id: UUID) -> None:
+    if snapshot_json["payer_id"] == str(old_id):
+        snapshot_json["payer_id"] = str(new_id)
+    for share in snapshot_json["shares"]:
+        if share["participant_id"] == str(old_id):
+            share["participant_id"] = str(new_id)
 
 
 def is_split_changed(before: ExpenseSnapshot, after: ExpenseSnapshot) -> bool:

@@ -5,15 +5,17 @@ from uuid import UUID
 from django.db.models import F, Q, QuerySet
 
 from samaan.core.errors import ConflictError
+from samaan.expenses.choices import ExpenseAction
 from samaan.expenses.descriptions import describe_expense, describe_settlement
-from samaan.expenses.models import Expense, Settlement, Share
+from samaan.expenses.history import replace_participant
+from samaan.expenses.models import Expense, ExpenseHistoryEntry, Settlement, Share
 from samaan.expenses.models.base import Ledger
 from samaan.expenses.selectors.guests import get_guest
 from samaan.expenses.selectors.ledgers import select_current_participants
 from samaan.expenses.services.balances import transfer_balances
 from samaan.expenses.services.checks import require_in_ledger, require_party_or_owner
 from samaan.households.changes import HouseholdChange
-from samaan.households.models import Membership, Participant
+from samaan.households.models import Membership, Participant, ParticipantStatus
 
 
 class SharedRecordError(ConflictError):
@@ -43,6 +45,16 @@ def transfer_expenses(guest: Participant, member_id: UUID) -> None:
     Share.objects.filter(expense__in=expenses, participant=guest).update(participant_id=member_id)
 
 
+def transfer_history(guest: Participant, member_id: UUID) -> None:
+    edits = ExpenseHistoryEntry.objects.filter(
+        expense__household_id=guest.household_id, action=ExpenseAction.EDITED
+    )
+    for edit in edits:
+        for snapshot in filter(None, (edit.before, edit.after)):
+            replace_participant(snapshot, old_id=guest.id, new_id=member_id)
+    ExpenseHistoryEntry.objects.bulk_update(edits, ["before", "after"])
+
+
 def transfer_settlements(guest: Participant, member_id: UUID) -> None:
     paid_settlements = Settlement.objects.filter(payer=guest)
     received_settlements = Settlement.objects.filter(payee=guest)
@@ -61,13 +73,18 @@ def transfer_trips(change: HouseholdChange, guest: Participant, member_id: UUID)
     guest.trips.clear()
 
 
+def anonymize_guest(change: HouseholdChange, guest: Participant) -> None:
+    """Remove the guest's name, which would otherwise outlive the member's account."""
+    guest.guest_name = ""
+    guest.status = ParticipantStatus.FORMER
+    guest.change_sequence = change.sequence
+    guest.save()
+
+
 def merge_guest(
     change: HouseholdChange, actor: Membership, guest_id: UUID, *, participant_id: UUID
 ) -> None:
-    """Give the member `participant_id` the guest's records, trips and balances.
-
-    The guest's row stays, because the snapshots in expense history reference it.
-    """
+    """Give the member `participant_id` the guest's records, trips and balances."""
     guest = get_guest(change.household.id, guest_id)
     ledger = Ledger(change.household.id)
     member_ids = set(select_current_participants(ledger).values_list("id", flat=True))
@@ -76,7 +93,9 @@ def merge_guest(
     require_party_or_owner(change, actor, [participant_id], message)
 
     transfer_expenses(guest, participant_id)
+    transfer_history(guest, participant_id)
     transfer_settlements(guest, participant_id)
     transfer_trips(change, guest, participant_id)
     transfer_balances(change, from_id=guest.id, to_id=participant_id)
+    anonymize_guest(change, guest)
     change.mark_ledger_changed()

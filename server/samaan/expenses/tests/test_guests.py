@@ -6,6 +6,7 @@ from samaan.expenses.tests.factories import (
     add_expense,
     add_settlement,
     add_trip,
+    edit_expense,
     get_id,
     get_invalid_fields,
     list_balances,
@@ -54,6 +55,27 @@ def test_member_becomes_the_payer_and_sharer(owner_client, owner, member, trip, 
     merged = owner_client.get(f"/expenses/{expense['id']}").json()
     assert merged["payerId"] == get_id(member)
     assert [share["participantId"] for share in merged["shares"]] == [get_id(member), get_id(owner)]
+
+
+def test_edit_history_names_the_member(owner_client, member, trip, guest):
+    expense = add_expense(owner_client, guest, [guest], tripId=trip["id"])
+    edit_expense(owner_client, expense, title="Lunch")
+
+    merge_guest(owner_client, guest, member)
+
+    [edit] = owner_client.get(f"/expenses/{expense['id']}").json()["history"]
+    assert (
+        edit["before"]["payerId"] == edit["after"]["shares"][0]["participantId"] == get_id(member)
+    )
+
+
+def test_change_feed_erases_the_guests_name(owner_client, member, guest):
+    cursor = owner_client.get("/sync").json()["cursor"]
+
+    merge_guest(owner_client, guest, member)
+
+    [participant] = owner_client.get("/sync", {"since": cursor}).json()["participants"]
+    assert participant["name"] == "Former member"
 
 
 def test_member_becomes_the_party_of_each_settlement(owner_client, owner, member, trip, guest):
