@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import date
 from typing import NotRequired, TypedDict, Unpack
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from samaan.core.errors import ConflictError, InvalidInputError
 from samaan.expenses.limits import MAX_PARTICIPANT_COUNT
@@ -21,8 +21,11 @@ class TripFields(TypedDict):
     cover: NotRequired[str]
 
 
-def create_guest(change: HouseholdChange, guest_name: str) -> Participant:
+def create_guest(
+    change: HouseholdChange, guest_name: str, guest_id: UUID | None = None
+) -> Participant:
     return Participant.objects.create(
+        id=guest_id or uuid4(),
         household=change.household,
         guest_name=guest_name,
         status=ParticipantStatus.GUEST,

@@ -1,10 +1,11 @@
 """Compares a file with the earlier exports of the same group."""
 
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from samaan.core.errors import ConflictError
 from samaan.expenses.descriptions import describe_expense, describe_settlement
 from samaan.expenses.models import Expense, Settlement
+from samaan.expenses.models.base import Ledger
 from samaan.households.models import Household
 from samaan.imports.models import ImportedFile
 from samaan.imports.splitwise.parser import SplitwiseExport
@@ -18,6 +19,11 @@ class OutdatedRowError(ConflictError):
             "Remove it from Samaan, then import again.",
             code="outdated_import",
         )
+
+
+def get_id_namespace(ledger: Ledger) -> UUID:
+    """Return the UUID namespace in which every import into `ledger` derives its ids."""
+    return uuid5(ledger.household_id, str(ledger.trip_id))
 
 
 def get_person_keys(household: Household, export: SplitwiseExport) -> list[str]:

@@ -14,7 +14,11 @@ from samaan.expenses.services.settlements import insert_settlements
 from samaan.expenses.splits import ComputedShare
 from samaan.households.changes import HouseholdChange
 from samaan.households.models import Membership
-from samaan.imports.services.imported_files import get_person_keys, record_imported_file
+from samaan.imports.services.imported_files import (
+    get_id_namespace,
+    get_person_keys,
+    record_imported_file,
+)
 from samaan.imports.services.participants import resolve_participants, validate_chosen_ids
 from samaan.imports.splitwise.parser import SplitwiseExport
 from samaan.imports.splitwise.person_keys import sample_columns
@@ -32,7 +36,7 @@ class ImportResult:
 
 def derive_row_ids(ledger: Ledger, records: Sequence[Record]) -> dict[UUID, Record]:
     """Key each record by an id that is the same whenever it is imported into `ledger`."""
-    namespace = uuid5(ledger.household_id, str(ledger.trip_id))
+    namespace = get_id_namespace(ledger)
     return {uuid5(namespace, record.key): record for record in records}
 
 
@@ -99,7 +103,9 @@ def import_splitwise_export(
     if new_expenses or new_settlements:
         row_ids = {*expense_by_id, *settlement_by_id}
         record_imported_file(change.household, row_ids, sample_columns(export, person_keys))
-        resolved_ids = resolve_participants(change, ledger, export.names, participant_ids)
+        resolved_ids = resolve_participants(
+            change, ledger, export.names, person_keys, participant_ids
+        )
         id_by_key = dict(zip(person_keys, resolved_ids, strict=True))
         expenses = [
             build_expense(actor, row_id, record, id_by_key)

@@ -1,7 +1,8 @@
 import pytest
 
 from samaan.expenses.models import Expense
-from samaan.expenses.tests.factories import list_balances
+from samaan.expenses.tests.factories import get_id, list_balances
+from samaan.households.tests.factories import create_member
 from samaan.imports.tests.factories import EXPORT_TEXT, FOOTER_BALANCES, ROWS, build_export_text
 
 
@@ -68,6 +69,25 @@ def test_person_renamed_before_each_export_gets_only_the_new_rows(owner_client, 
     import_text(rename_people(EXPORT_TEXT, ["Ananya R"]))
 
     assert list_balances(owner_client) == FOOTER_BALANCES
+
+
+def test_renamed_guest_keeps_one_balance(owner_client, import_text):
+    import_text(build_export_text(ROWS[0]))
+
+    import_text(rename_people(EXPORT_TEXT, ["Kabir"]))
+
+    assert list_balances(owner_client) == FOOTER_BALANCES
+
+
+def test_merged_guest_can_be_imported_as_a_new_guest(owner_client, household, import_text):
+    import_text(build_export_text(ROWS[0]))
+    [guest] = owner_client.get("/guests").json()
+    new_member = create_member(household, "Kabir")
+    owner_client.post(f"/guests/{guest['id']}/merge", {"participantId": get_id(new_member)})
+
+    import_text(EXPORT_TEXT)
+
+    assert [guest["balancePaise"] for guest in owner_client.get("/guests").json()] == [20_000]
 
 
 def test_row_whose_payer_changed_is_refused(import_text):
