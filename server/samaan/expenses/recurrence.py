@@ -28,5 +28,16 @@ def find_next_occurrence(start_date: date, frequency: str, *, on_or_after: date)
     return next(occurrence for occurrence in occurrences if occurrence >= on_or_after)
 
 
+def get_next_period_start(day: date, frequency: str) -> date:
+    """Return the first day of the calendar week, month, quarter or year after that of `day`."""
+    period_start_by_frequency: dict[str, date] = {
+        Frequency.WEEKLY: day - relativedelta(days=day.weekday()),
+        Frequency.MONTHLY: day.replace(day=1),
+        Frequency.QUARTERLY: day.replace(day=1) - relativedelta(months=(day.month - 1) % 3),
+        Frequency.YEARLY: day.replace(month=1, day=1),
+    }
+    return period_start_by_frequency[frequency] + PERIOD_BY_FREQUENCY[frequency]
+
+
 def compute_monthly_amount(amount_paise: int, frequency: str) -> int:
     return round(amount_paise * OCCURRENCES_PER_MONTH[frequency])

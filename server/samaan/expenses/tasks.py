@@ -1,3 +1,4 @@
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,11 +8,13 @@ from django.utils import timezone
 from samaan.expenses.models import RecurringExpense
 from samaan.expenses.services.recurring import create_due_expenses
 from samaan.households.changes import begin_change
+from samaan.households.errors import NoHouseholdError
 
 
 @shared_task
 def create_household_due_expenses(household_id: str) -> None:
-    with begin_change(UUID(household_id)) as change:
+    # The household can be deleted while the task is queued.
+    with suppress(NoHouseholdError), begin_change(UUID(household_id)) as change:
         create_due_expenses(change)
 
 

@@ -7,7 +7,7 @@ from samaan.core.errors import InvalidInputError
 from samaan.expenses.choices import ExpenseOrigin
 from samaan.expenses.models import Expense, RecurringExpense, RecurringShare
 from samaan.expenses.models.base import Ledger
-from samaan.expenses.recurrence import find_next_occurrence
+from samaan.expenses.recurrence import find_next_occurrence, get_next_period_start
 from samaan.expenses.selectors.recurring import get_recurring_expense, select_recurring_expenses
 from samaan.expenses.services.checks import (
     require_party_or_owner,
@@ -43,8 +43,10 @@ def build_occurrence(recurring: RecurringExpense) -> NewExpense:
 
 
 def schedule_next_occurrence(recurring: RecurringExpense, *, on_or_after: date) -> None:
-    if recurring.last_created_date:
-        on_or_after = max(on_or_after, recurring.last_created_date + timedelta(days=1))
+    """Skip the period of the last expense, unless a later `start_date` restarts the schedule."""
+    last_date = recurring.last_created_date
+    if last_date and recurring.start_date <= last_date:
+        on_or_after = max(on_or_after, get_next_period_start(last_date, recurring.frequency))
     recurring.next_date = find_next_occurrence(
         recurring.start_date, recurring.frequency, on_or_after=on_or_after
     )
@@ -117,6 +119,8 @@ def update_recurring_expense(
     **fields: Unpack[RecurringFields],
 ) -> RecurringExpense:
     """Change future occurrences. Resuming or rescheduling creates none for past dates."""
+    # An occurrence that is due but that the hourly task has not reached keeps the old terms.
+    create_due_expenses(change)
     recurring = get_recurring_expense(change.household.id, recurring_expense_id)
     former_participant_ids = recurring.former_participant_ids
     was_paused = recurring.is_paused

@@ -1,6 +1,8 @@
+from uuid import uuid4
+
 import pytest
 
-from samaan.expenses.tasks import enqueue_due_recurring_expenses
+from samaan.expenses.tasks import create_household_due_expenses, enqueue_due_recurring_expenses
 from samaan.expenses.tests.factories import (
     build_expense_body,
     get_id,
@@ -89,6 +91,46 @@ def test_rescheduling_does_not_repeat_todays_occurrence(owner_client, rent):
 
     assert response.json()["nextDate"] == "2027-02-07"
     assert list_expense_dates(owner_client) == ["2027-01-31"]
+
+
+@pytest.mark.parametrize(
+    ("frequency", "start_date", "new_start_date", "expected_next_date"),
+    [
+        ("weekly", "2027-01-18", "2027-01-24", "2027-02-07"),
+        ("monthly", "2026-12-01", "2026-12-31", "2027-02-28"),
+        ("quarterly", "2026-10-01", "2026-11-01", "2027-05-01"),
+        ("yearly", "2027-01-01", "2026-03-01", "2028-03-01"),
+    ],
+)
+def test_moving_the_day_later_does_not_bill_a_period_twice(
+    owner_client, owner, frequency, start_date, new_start_date, expected_next_date
+):
+    body = build_recurring_body(owner, [owner], frequency=frequency, startDate=start_date)
+    recurring = post_created(owner_client, "/recurring-expenses", body)
+
+    response = edit_recurring(owner_client, recurring, startDate=new_start_date)
+
+    assert response.json()["nextDate"] == expected_next_date
+    assert "2027-01-31" not in list_expense_dates(owner_client)
+
+
+def test_future_start_date_is_the_next_occurrence(owner_client, rent):
+    response = edit_recurring(owner_client, rent, frequency="yearly", startDate="2027-02-10")
+
+    assert response.json()["nextDate"] == "2027-02-10"
+
+
+def test_rescheduling_keeps_an_occurrence_missed_in_downtime(owner_client, rent, time_machine):
+    time_machine.move_to("2027-03-02T12:00:00+05:30")
+
+    edit_recurring(owner_client, rent, startDate="2027-03-25")
+
+    assert list_expense_dates(owner_client) == ["2027-01-31", "2027-02-28"]
+
+
+@pytest.mark.django_db
+def test_task_of_a_deleted_household_succeeds():
+    assert create_household_due_expenses.apply([str(uuid4())]).successful()
 
 
 def test_resuming_skips_the_paused_periods(owner_client, rent, run_task_at):
