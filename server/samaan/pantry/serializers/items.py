@@ -53,6 +53,12 @@ class UpdateItemSerializer(OptionalItemFieldsSerializer):
         Unit.choices, required=False, help_text="Defaults to `unit`, then to the item's unit."
     )
 
+    def to_internal_value(self, data: Any) -> Any:
+        # Ignoring it, as any other unknown field is ignored, would acknowledge a lost write.
+        if isinstance(data, dict) and "quantity" in data:
+            raise serializers.ValidationError({"quantity": "Change the quantity with a count."})
+        return super().to_internal_value(data)
+
 
 class BarcodeLookupSerializer(serializers.Serializer[Any]):
     """`itemId` and `product` are both null for an unknown barcode."""

@@ -1,4 +1,5 @@
 from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 
@@ -6,6 +7,7 @@ from samaan.catalog.product_files import get_product_id
 from samaan.catalog.units import PackSize
 from samaan.core.errors import InvalidInputError, NotFoundError
 from samaan.pantry.selectors.replica import list_changed_items
+from samaan.pantry.serializers.items import UpdateItemSerializer
 from samaan.pantry.services.images import restamp_items_with_images
 from samaan.pantry.services.items import delete_item, update_item
 from samaan.pantry.tests.factories import (
@@ -128,3 +130,9 @@ def test_restamping_resends_only_the_items_of_the_changed_images(owner, househol
 
     rows, _ = list_changed_items(household, since=cursor)
     assert [row["name"] for row in rows] == ["Potato"]
+
+
+def test_quantity_in_an_update_is_refused_rather_than_ignored():
+    serializer = UpdateItemSerializer(data={"id": uuid4(), "quantity": 3})
+
+    assert (serializer.is_valid(), list(serializer.errors)) == (False, ["quantity"])
