@@ -2317,8 +2317,7 @@ components:
             type: object
             additionalProperties: {}
         nutrition:
-          type: object
-          additionalProperties: {}
+          $ref: '#/components/schemas/NutritionExport'
       required:
       - cartLines
       - devices
@@ -3203,6 +3202,20 @@ components:
       required:
       - consumed
       - date
+      - goal
+      - meals
+    NutritionExport:
+      type: object
+      properties:
+        goal:
+          allOf:
+          - $ref: '#/components/schemas/NutritionGoal'
+          nullable: true
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meal'
+      required:
       - goal
       - meals
     NutritionGoal:

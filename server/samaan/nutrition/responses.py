@@ -4,6 +4,7 @@ from typing import Any
 
 from samaan.catalog.images import get_product_image_url, get_recipe_image_url
 from samaan.catalog.models import CatalogProduct
+from samaan.core.serialization import serialize_object
 from samaan.nutrition.availability import (
     Coverage,
     LineAvailability,
@@ -74,4 +75,4 @@ def build_recipe_detail(recipe: Recipe, servings: int, stock: Stock) -> dict[str
         "steps": recipe.steps,
         "deductions": plan_deductions(availabilities),
     }
-    return RecipeDetailSerializer(detail).data
+    return serialize_object(RecipeDetailSerializer, detail)

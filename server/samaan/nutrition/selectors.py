@@ -1,7 +1,6 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
-from typing import Any
 from uuid import UUID
 
 from samaan.accounts.models import User
@@ -13,7 +12,6 @@ from samaan.nutrition.models import Meal, NutritionGoal
 from samaan.nutrition.nutrients import Nutrients, sum_nutrients
 from samaan.nutrition.recipe_files import read_recipes_by_id
 from samaan.nutrition.recipes import Recipe
-from samaan.nutrition.serializers.tracking import MealSerializer, NutritionGoalSerializer
 from samaan.pantry.selectors.items import get_active_items
 
 
@@ -62,11 +60,3 @@ def get_nutrition_day(membership: Membership) -> NutritionDay:
         meals=meals,
         consumed=sum_nutrients(meal.nutrients for meal in meals),
     )
-
-
-def export_nutrition_data(user: User) -> dict[str, Any]:
-    goal = NutritionGoal.objects.filter(user=user).first()
-    return {
-        "goal": NutritionGoalSerializer(goal).data if goal else None,
-        "meals": MealSerializer(Meal.objects.filter(user=user), many=True).data,
-    }

@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from samaan.accounts.authentication import get_user
+from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.households.changes import begin_change
 from samaan.households.permissions import get_membership
@@ -64,7 +65,8 @@ class RecipeDetailView(APIView):
 class NutritionDayView(APIView):
     @extend_schema(operation_id="getNutritionDay", responses=NutritionDaySerializer)
     def get(self, request: Request) -> Response:
-        return Response(NutritionDaySerializer(get_nutrition_day(get_membership(request))).data)
+        day = get_nutrition_day(get_membership(request))
+        return Response(serialize_object(NutritionDaySerializer, day))
 
 
 class NutritionGoalView(APIView):
@@ -75,7 +77,7 @@ class NutritionGoalView(APIView):
     )
     def put(self, request: Request) -> Response:
         goal = save_goal(get_user(request), **validate_body(NutritionGoalSerializer, request))
-        return Response(NutritionGoalSerializer(goal).data)
+        return Response(serialize_object(NutritionGoalSerializer, goal))
 
 
 class MealListView(APIView):
@@ -87,7 +89,7 @@ class MealListView(APIView):
         data = validate_body(LogMealSerializer, request)
         with begin_change(membership.household_id) as change:
             meal = log_meal(change, membership, **data)
-        return Response(MealSerializer(meal).data, status=status.HTTP_201_CREATED)
+        return Response(serialize_object(MealSerializer, meal), status=status.HTTP_201_CREATED)
 
 
 class MealDetailView(APIView):

@@ -16,7 +16,7 @@ from samaan.expenses.models import (
     Trip,
 )
 from samaan.households.models import Participant
-from samaan.nutrition.selectors import export_nutrition_data
+from samaan.nutrition.models import Meal, NutritionGoal
 from samaan.pantry.models import CartLine, PantryItem, StockEvent
 
 EXPENSE_FIELDS = ["id", "type", "title", "amount_paise", "is_paid_by_me", "my_share_paise"]
@@ -73,6 +73,13 @@ def export_pantry_data(user: User, participants: list[Participant]) -> dict[str,
         "cart_lines": lines.order_by("created_at").values(
             "name", "quantity", "unit", "created_at", "bought_at", "is_deleted"
         ),
+    }
+
+
+def export_nutrition_data(user: User) -> dict[str, Any]:
+    return {
+        "goal": NutritionGoal.objects.filter(user=user).first(),
+        "meals": Meal.objects.filter(user=user),
     }
 
 

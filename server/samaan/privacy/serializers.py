@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from samaan.accounts.serializers import UserSerializer
+from samaan.nutrition.serializers.tracking import MealSerializer, NutritionGoalSerializer
 
 
 class RecordListField(serializers.ListField):
@@ -12,6 +13,11 @@ class RecordListField(serializers.ListField):
 
     def to_representation(self, data: Any) -> list[Any]:
         return list(data)
+
+
+class NutritionExportSerializer(serializers.Serializer[Any]):
+    goal = NutritionGoalSerializer(allow_null=True)
+    meals = MealSerializer(many=True)
 
 
 class DataExportSerializer(serializers.Serializer[Any]):
@@ -27,4 +33,4 @@ class DataExportSerializer(serializers.Serializer[Any]):
     pantry_items = RecordListField()
     stock_events = RecordListField()
     cart_lines = RecordListField()
-    nutrition = serializers.DictField()
+    nutrition = NutritionExportSerializer()

@@ -7,7 +7,6 @@ from django.utils import timezone
 
 from samaan.nutrition.models import Meal
 from samaan.nutrition.recipe_files import read_recipes_by_id
-from samaan.nutrition.selectors import export_nutrition_data
 from samaan.pantry.models import StockEvent
 from samaan.pantry.tests.factories import create_pantry_item
 
@@ -113,8 +112,10 @@ def test_member_cannot_delete_the_meal_of_another(owner_client, member_client):
     assert Meal.objects.count() == 1
 
 
-def test_export_has_only_the_meals_of_its_user(owner, owner_client, member_client):
+def test_export_has_only_the_meals_of_its_user(owner_client, member_client):
     post_meal(owner_client)
     post_meal(member_client, recipeId="kheer")
 
-    assert [meal["title"] for meal in export_nutrition_data(owner.user)["meals"]] == ["Chapati"]
+    meals = owner_client.get("/me/export").json()["nutrition"]["meals"]
+
+    assert [meal["title"] for meal in meals] == ["Chapati"]
