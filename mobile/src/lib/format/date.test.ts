@@ -1,7 +1,11 @@
 import { formatDateRange, getDateInTimeZone } from './date';
 
-test('00:30 IST on 1 February is in February', () => {
-  expect(getDateInTimeZone(new Date('2027-01-31T19:00:00Z'), 'Asia/Kolkata')).toBe('2027-02-01');
+test.each([
+  ['2027-01-31T18:29:59Z', 'Asia/Kolkata', '2027-01-31'],
+  ['2027-01-31T18:30:00Z', 'Asia/Kolkata', '2027-02-01'],
+  ['2027-02-01T04:59:59Z', 'America/New_York', '2027-01-31'],
+])('the date of %s in %s is %s', (instant, timeZone, expected) => {
+  expect(getDateInTimeZone(new Date(instant), timeZone)).toBe(expected);
 });
 
 test.each([

@@ -1,5 +1,7 @@
 import dayjs, { type ConfigType } from 'dayjs';
 
+const INDIA_UTC_OFFSET_MS = 330 * 60_000;
+
 /** Formats as the API's calendar date: 2027-01-18. */
 export function formatIsoDate(date: ConfigType): string {
   return dayjs(date).format('YYYY-MM-DD');
@@ -12,6 +14,10 @@ export function formatIsoMonth(date: ConfigType): string {
 
 /** Returns the ISO calendar date of `instant` in the IANA zone `timeZone`. */
 export function getDateInTimeZone(instant: Date, timeZone: string): string {
+  // Hermes on iOS can reject this name (facebook/hermes#1100). Its offset is constant.
+  if (timeZone === 'Asia/Kolkata') {
+    return new Date(instant.getTime() + INDIA_UTC_OFFSET_MS).toISOString().slice(0, 10);
+  }
   const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
   const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
   return `${year}-${month}-${day}`;
