@@ -14,7 +14,7 @@ export const CLOSE_DURATION_MS = 220;
 
 type PresentedIdState = [string | null, Dispatch<SetStateAction<string | null>>];
 
-const SheetLayerContext = createContext<PresentedIdState | null>(null);
+export const SheetLayerContext = createContext<PresentedIdState | null>(null);
 
 /** iOS presents one modal at a time from each parent, so the sheets of a layer are serialised. */
 export function SheetLayer({ children }: { children: ReactNode }) {

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { SheetLayer, useIsPresented } from './SheetLayer';
+import { SheetLayerContext, useIsPresented } from './SheetLayer';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export interface SheetProps extends SheetPanelProps {
@@ -12,7 +12,10 @@ export interface SheetProps extends SheetPanelProps {
 
 /** A bottom sheet. Its children are mounted only while it is visible. */
 export function Sheet({ onClosed, ...props }: SheetProps) {
-  const isPresented = useIsPresented(props.isOpen);
+  const nestedLayer = useState<string | null>(null);
+  const [nestedSheetId] = nestedLayer;
+  // If two stacked modals are dismissed together, iOS leaves the outer one blocking every touch.
+  const isPresented = useIsPresented(props.isOpen || nestedSheetId !== null);
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
   useEffect(() => {
@@ -27,9 +30,9 @@ export function Sheet({ onClosed, ...props }: SheetProps) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
       <GestureHandlerRootView>
-        <SheetLayer>
+        <SheetLayerContext value={nestedLayer}>
           <SheetPanel {...props} />
-        </SheetLayer>
+        </SheetLayerContext>
       </GestureHandlerRootView>
     </Modal>
   );
