@@ -2,6 +2,8 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, type TextVariant, TYPOGRAPHY, useTheme } from '@/lib/theme';
 
+import { adaptStyleToDevanagari, containsDevanagari } from './devanagari';
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -16,9 +18,11 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const { colors } = useTheme();
+  const textStyle = [TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style];
+
   return (
     <Text
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      style={containsDevanagari(props.children) ? adaptStyleToDevanagari(textStyle) : textStyle}
       {...props}
     />
   );
