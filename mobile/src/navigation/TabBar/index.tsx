@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/Shared/AppText';
 import { ChromeBackground } from '@/components/Shared/ChromeBackground';
@@ -10,6 +10,9 @@ import { CHROME_MAX_FONT_SCALE } from '@/lib/theme';
 import type { TabParamList } from '@/navigation/types';
 
 import { useStyles } from './styles';
+
+/** VoiceOver announces tabs only inside a `tabbar`, a role that Android does not have. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const TAB_ICONS = {
   Pantry: 'file-tray-stacked',
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <ChromeBackground />
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;

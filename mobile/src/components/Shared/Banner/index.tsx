@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
+import { AlertRegion } from '@/components/Shared/AlertRegion';
 import { AppText } from '@/components/Shared/AppText';
 import { Icon, type IconName } from '@/components/Shared/Icon';
 import { Touchable } from '@/components/Shared/Touchable';
@@ -36,9 +37,9 @@ export function Banner({ tone, title, message, icon = 'alert-circle', onPress }:
 
   if (!onPress) {
     return (
-      <View accessible role="alert" aria-live="polite" style={style}>
+      <AlertRegion message={title} style={style}>
         {content}
-      </View>
+      </AlertRegion>
     );
   }
   return (

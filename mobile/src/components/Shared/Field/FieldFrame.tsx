@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AlertRegion } from '@/components/Shared/AlertRegion';
 import { AppText } from '@/components/Shared/AppText';
 import { Icon, type IconName } from '@/components/Shared/Icon';
-import { Inline } from '@/components/Shared/Stack';
 
 import { useStyles } from './styles';
 
@@ -19,12 +19,12 @@ export function FieldError({ message }: { message: string | undefined }) {
     return null;
   }
   return (
-    <Inline accessible role="alert" aria-live="polite" gap="xs" style={styles.note}>
+    <AlertRegion message={message} style={[styles.note, styles.error]}>
       <Icon name="alert-circle" size={16} color="danger" />
       <AppText variant="detail" color="danger" style={styles.errorText}>
         {message}
       </AppText>
-    </Inline>
+    </AlertRegion>
   );
 }
 

@@ -15,5 +15,6 @@ export const useStyles = createStyles(({ colors }) => ({
   value: { flex: 1, minWidth: 0 },
   currencySign: { marginRight: -6 },
   note: { marginTop: 6 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   errorText: { flexShrink: 1 },
 }));

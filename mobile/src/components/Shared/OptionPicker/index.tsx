@@ -37,7 +37,8 @@ export function OptionPicker<Value extends string>({
   const isWheel = Platform.OS === 'ios';
   const picker = (
     <Picker
-      aria-label={label}
+      // The Android picker ignores aria-label.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={(newValue) => onChange(newValue)}
