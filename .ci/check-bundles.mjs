@@ -7,6 +7,11 @@ import path from 'node:path';
 const MAX_BUNDLE_BYTES = 6_000_000;
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '../mobile');
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist');
+const RELEASE_SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: 'android-client-id',
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'ios-client-id',
+};
 
 function readOutputJson(relativePath) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
@@ -14,7 +19,7 @@ function readOutputJson(relativePath) {
 
 execFileSync('npx', ['expo', 'export', '-p', 'android', '-p', 'ios', '--source-maps'], {
   cwd: APP_DIRECTORY,
-  env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+  env: { ...process.env, ...RELEASE_SETTINGS },
   stdio: 'inherit',
 });
 

@@ -6,7 +6,7 @@ import { createDeviceServices } from '@/services/device';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+  throw new Error('Set EXPO_PUBLIC_API_URL in mobile/.env, or start the app with `npm run dev`');
 }
 const services = createDeviceServices(apiUrl);
 
