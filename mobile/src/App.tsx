@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
+import noop from 'lodash/noop';
 import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -15,6 +16,7 @@ import {
 import { ServicesContext } from '@/context/ServicesContext';
 import { SessionContext } from '@/context/SessionContext';
 import { FONT_ASSETS } from '@/lib/theme';
+import { ErrorBoundary } from '@/navigation/ErrorBoundary';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/types';
 import { SessionStore } from '@/session/SessionStore';
@@ -33,6 +35,11 @@ export function App({ services, children }: AppProps) {
   const [initialPreferences, setInitialPreferences] = useState<Preferences | null>(null);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const isReady = initialPreferences !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    // If this fails, the next start tries again.
+    services.files.deleteTemporaryFiles().catch(noop);
+  }, [services]);
 
   useEffect(() => {
     void Promise.all([loadPreferences(), sessionStore.restoreSession()]).then(([preferences]) =>
@@ -57,7 +64,9 @@ export function App({ services, children }: AppProps) {
             <SessionContext value={sessionStore}>
               <PreferencesProvider initialPreferences={initialPreferences}>
                 <SheetLayer>
-                  <RootNavigator />
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
                   {children}
                 </SheetLayer>
               </PreferencesProvider>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
 import {
   createContext,
   type ReactNode,
@@ -16,6 +17,8 @@ import { useRequiredContext } from '@/lib/hooks/useRequiredContext';
 import { parseStoredValue } from '@/lib/storage';
 import { ThemeContext, THEMES } from '@/lib/theme';
 import { applyLanguage } from '@/locales/i18n';
+
+import { useServices } from './ServicesContext';
 
 const STORAGE_KEY = 'preferences';
 
@@ -48,13 +51,18 @@ interface PreferencesProviderProps {
 
 /** Holds the preferences, and applies the theme and language that they select. */
 export function PreferencesProvider({ initialPreferences, children }: PreferencesProviderProps) {
+  const { setColorScheme } = useServices();
   const [preferences, setPreferences] = useState(initialPreferences);
+  const { appearance } = preferences;
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const systemLanguage = useLocales()[0].languageCode === 'hi' ? 'hi' : 'en';
-  const scheme = preferences.appearance === 'system' ? systemScheme : preferences.appearance;
+  const scheme = appearance === 'system' ? systemScheme : appearance;
   const language = preferences.language === 'system' ? systemLanguage : preferences.language;
 
   useLayoutEffect(() => applyLanguage(language), [language]);
+  useEffect(() => {
+    setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, setColorScheme]);
   useEffect(() => {
     void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(preferences));
   }, [preferences]);
@@ -69,6 +77,7 @@ export function PreferencesProvider({ initialPreferences, children }: Preference
 
   return (
     <PreferencesContext value={value}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ThemeContext value={THEMES[scheme]}>{children}</ThemeContext>
     </PreferencesContext>
   );

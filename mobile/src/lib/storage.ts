@@ -26,6 +26,12 @@ export async function clearHouseholdStorage(userId: string, householdId: string)
   await AsyncStorage.multiRemove(Object.values(getStorageKeys(userId, householdId)));
 }
 
+/** Deletes what the server can send again, and keeps the outbox. */
+export async function clearHouseholdCaches(userId: string, householdId: string): Promise<void> {
+  const { replica, queries } = getStorageKeys(userId, householdId);
+  await AsyncStorage.multiRemove([replica, queries]);
+}
+
 export async function clearUserStorage(userId: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getUserPrefix(userId))));

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 
 import { subscribeToApiErrors } from '@/api/http';
@@ -8,7 +7,6 @@ import { HouseholdProvider } from '@/context/HouseholdProvider';
 import { useServices } from '@/context/ServicesContext';
 import { useSession, useSessionStore } from '@/context/SessionContext';
 import { SnackbarProvider } from '@/context/SnackbarContext';
-import { useTheme } from '@/lib/theme';
 import { FirstSyncScreen } from '@/screens/FirstSyncScreen';
 import { HouseholdSetupScreen } from '@/screens/HouseholdSetupScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
@@ -63,7 +61,6 @@ function SessionScope(props: SessionScreensProps) {
 
 /** Shows Sign-in, Household Setup or the household, according to the session. */
 export function RootNavigator() {
-  const { scheme } = useTheme();
   const { handleApiError } = useSessionStore();
   const session = useSession();
   const linkedInviteCode = useLinkedInviteCode();
@@ -83,14 +80,11 @@ export function RootNavigator() {
   );
 
   return (
-    <>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {/* The key discards all in-memory data when the user or the household changes. */}
-      <SessionScope
-        key={`${session?.userId}/${session?.householdId}`}
-        session={session}
-        linkedInviteCode={linkedInviteCode}
-      />
-    </>
+    <SessionScope
+      // The key discards all in-memory data when the user or the household changes.
+      key={`${session?.userId}/${session?.householdId}`}
+      session={session}
+      linkedInviteCode={linkedInviteCode}
+    />
   );
 }

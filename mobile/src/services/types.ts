@@ -21,6 +21,8 @@ export interface FileService {
   appendToFormData: (formData: FormData, fieldName: string, file: LocalFile) => Promise<void>;
   getByteCount: (uri: string) => Promise<number>;
   deleteFile: (uri: string) => void;
+  /** Deletes every temporary file, including those of a run that was killed. */
+  deleteTemporaryFiles: () => Promise<void>;
   /** Offers `text` as a file in the system's share sheet. */
   shareTextFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
 }
@@ -96,5 +98,7 @@ export interface Services {
   /** Resolves to null when the user cancels. */
   requestGoogleIdToken: () => Promise<string | null>;
   secureStorage: SecureStorage;
+  /** Themes the system's dialogs and pickers. `unspecified` follows the phone's setting. */
+  setColorScheme: (scheme: 'dark' | 'light' | 'unspecified') => void;
   shareText: (message: string) => Promise<void>;
 }

@@ -15,6 +15,7 @@ export function createMockServices(): Services {
       appendToFormData: jest.fn(async () => undefined),
       getByteCount: async () => 1000,
       deleteFile: jest.fn(),
+      deleteTemporaryFiles: jest.fn(async () => undefined),
       shareTextFile: jest.fn(async () => undefined),
     },
     images: {
@@ -37,6 +38,7 @@ export function createMockServices(): Services {
       setItem: async (key, value) => void secureValues.set(key, value),
       removeItem: async (key) => void secureValues.delete(key),
     },
+    setColorScheme: jest.fn(),
     shareText: jest.fn(async () => undefined),
   };
 }

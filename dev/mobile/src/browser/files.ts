@@ -31,6 +31,9 @@ export const files: FileService = {
 
   deleteFile: (uri) => URL.revokeObjectURL(uri),
 
+  // The browser revokes object URLs when the page unloads.
+  deleteTemporaryFiles: async () => undefined,
+
   async shareTextFile({ name, mimeType, text }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));

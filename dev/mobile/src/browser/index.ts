@@ -33,6 +33,7 @@ export function createBrowserServices(apiUrl: string): Services {
     },
     requestGoogleIdToken: () => Promise.reject(new Error('Google sign-in requires a phone')),
     secureStorage: AsyncStorage,
+    setColorScheme: () => undefined,
     shareText: async (message) => window.alert(message),
   };
 }

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileService } from '@/services/types';
+
+import { deleteTemporaryFiles, getCacheFile } from './cache';
 
 export const files: FileService = {
   async pickDocument(mimeTypes) {
@@ -32,9 +34,11 @@ export const files: FileService = {
     }
   },
 
+  deleteTemporaryFiles,
+
   async shareTextFile({ name, mimeType, text }) {
-    // The file stays in the cache: on Android the receiving app reads it after shareAsync returns.
-    const file = new File(Paths.cache, name);
+    // It stays until the next start: on Android the receiving app reads it after shareAsync returns.
+    const file = getCacheFile(name);
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Share } from 'react-native';
 
 import type { Services } from '@/services/types';
 
@@ -29,6 +29,7 @@ export function createDeviceServices(apiUrl: string): Services {
     reminders,
     requestGoogleIdToken,
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    setColorScheme: Appearance.setColorScheme,
     shareText,
   };
 }
