@@ -66,7 +66,7 @@ export const LIGHT_COLORS: Colors = {
   success: '#0a7040',
   warning: '#8a5000',
   danger: '#b92540',
-  accentTint: applyOpacity('#5b2eff', 0.09),
+  accentTint: applyOpacity('#5b2eff', 0.08),
   successTint: applyOpacity('#3ec97e', 0.14),
   warningTint: applyOpacity('#f4a942', 0.18),
   dangerTint: applyOpacity('#e25c5c', 0.14),

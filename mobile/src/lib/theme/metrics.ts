@@ -15,5 +15,7 @@ export const HEADER_HEIGHT = 56;
 export const TAB_BAR_HEIGHT = 60;
 export const FOOTER_HEIGHT = 80;
 
-/** The header and tab bar have fixed heights, so their text scales only this far. */
+/** Android's largest text size. iOS goes to 3.6, where one word can be wider than the screen. */
+export const MAX_FONT_SCALE = 2;
+/** For text in a control of fixed size, such as the header and the tab bar. */
 export const CHROME_MAX_FONT_SCALE = 1.3;

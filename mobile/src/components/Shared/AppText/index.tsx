@@ -1,6 +1,12 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { type ColorName, type TextVariant, TYPOGRAPHY, useTheme } from '@/lib/theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+  useTheme,
+} from '@/lib/theme';
 
 import { adaptStyleToDevanagari, containsDevanagari } from './devanagari';
 
@@ -22,6 +28,7 @@ export function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={containsDevanagari(props.children) ? adaptStyleToDevanagari(textStyle) : textStyle}
       {...props}
     />

@@ -1,7 +1,13 @@
 import { type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { MIN_TARGET_SIZE, type TextVariant, TYPOGRAPHY, useTheme } from '@/lib/theme';
+import {
+  MAX_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  type TextVariant,
+  TYPOGRAPHY,
+  useTheme,
+} from '@/lib/theme';
 
 /** Android shows no keyboard for a field that is focused before its sheet or screen has opened. */
 const ANDROID_FOCUS_DELAY_MS = 300;
@@ -38,6 +44,7 @@ export function AppTextInput({
     <TextInput
       ref={inputRef}
       autoFocus={autoFocus && !isFocusDelayed}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accentText}

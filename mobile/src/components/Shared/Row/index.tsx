@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Icon } from '@/components/Shared/Icon';
 import { Touchable } from '@/components/Shared/Touchable';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import type { ColorName } from '@/lib/theme';
 
-import { styles } from './styles';
+import { defaultStyles, largeTextStyles } from './styles';
 
 export interface RowProps {
   title: string;
@@ -42,6 +43,8 @@ export function Row({
   onPress,
   accessibilityLabel,
 }: RowProps) {
+  const isLargeText = useIsLargeText();
+  const styles = isLargeText ? largeTextStyles : defaultStyles;
   const content = (
     <>
       {leading}
@@ -49,7 +52,7 @@ export function Row({
         <AppText
           variant="rowTitle"
           color={titleColor}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? undefined : 2}
           style={isStruckThrough && styles.struckThrough}
         >
           {title}

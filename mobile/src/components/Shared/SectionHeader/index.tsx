@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Inline } from '@/components/Shared/Stack';
 import { TextLink, type TextLinkProps } from '@/components/Shared/TextLink';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { MIN_TARGET_SIZE, SPACING } from '@/lib/theme';
 
 interface SectionHeaderProps {
@@ -15,8 +16,10 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, hint, link }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Inline style={styles.header}>
+    <Inline style={[styles.header, isLargeText && styles.wrappingHeader]}>
       <Inline align="baseline" style={styles.title}>
         <AppText role="heading" variant="section">
           {title}
@@ -35,6 +38,7 @@ export function SectionHeader({ title, detail, hint, link }: SectionHeaderProps)
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TARGET_SIZE, marginTop: SPACING.md },
+  wrappingHeader: { flexWrap: 'wrap', rowGap: 0, paddingVertical: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1, flexWrap: 'wrap', rowGap: 0 },
   hint: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/Shared/AppText';
 import type { Option } from '@/components/Shared/OptionPicker';
 import { Touchable } from '@/components/Shared/Touchable';
 import { playHaptic } from '@/lib/haptics';
+import { CHROME_MAX_FONT_SCALE } from '@/lib/theme';
 
 import { useStyles } from './styles';
 
@@ -41,7 +42,12 @@ export function Segmented<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="control" color={isSelected ? 'text' : 'secondary'} align="center">
+              <AppText
+                variant="control"
+                color={isSelected ? 'text' : 'secondary'}
+                align="center"
+                maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/Shared/AppText';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { createStyles, FOOTER_HEIGHT, RADIUS, SPACING } from '@/lib/theme';
 
 interface SnackbarProps {
@@ -17,13 +18,14 @@ interface SnackbarProps {
 /** Floats above the tab bar, a Footer or the keyboard. */
 export function Snackbar({ message, leading, bottomOffset, children }: SnackbarProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const bottom = useSafeAreaInsets().bottom + FOOTER_HEIGHT + bottomOffset;
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.container, { bottom }]}>
-      <View role="status" style={styles.snackbar}>
+      <View role="status" style={[styles.snackbar, isLargeText && styles.wrappingSnackbar]}>
         {leading}
-        <AppText color="background" style={styles.message}>
+        <AppText color="background" style={isLargeText ? styles.wideMessage : styles.message}>
           {message}
         </AppText>
         {children}
@@ -50,5 +52,7 @@ const useStyles = createStyles(({ colors, cardShadow }) => ({
     backgroundColor: colors.text,
     boxShadow: cardShadow,
   },
+  wrappingSnackbar: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   message: { flex: 1 },
+  wideMessage: { flexGrow: 1, flexBasis: '75%' },
 }));

@@ -1,6 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { SPACING } from '@/lib/theme';
 
 interface StackProps extends ViewProps {
@@ -24,12 +25,14 @@ export function Inline({ gap = 'sm', align = 'center', style, ...props }: StackP
   return <Stack gap={gap} align={align} style={[styles.row, style]} {...props} />;
 }
 
-/** Lays out children horizontally, at equal widths. */
+/** Lays out children horizontally, at equal widths. With large text they are stacked. */
 export function Columns({ children, style, ...props }: StackProps) {
+  const isHorizontal = !useIsLargeText();
+
   return (
-    <Stack style={[styles.row, style]} {...props}>
+    <Stack style={[isHorizontal && styles.row, style]} {...props}>
       {Children.map(children, (child) =>
-        child ? <View style={styles.column}>{child}</View> : null,
+        child ? <View style={isHorizontal && styles.column}>{child}</View> : null,
       )}
     </Stack>
   );
