@@ -1,39 +1,16 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getErrorMessage,
-  getErrorStatus,
-  hasErrorCode,
-  isNetworkError,
-  UserFacingError,
-} from '@/api/errors';
+import { isNetworkError } from '@/api/errors';
 import { OfflineNotice, ScanNotice } from '@/components/Scanner/ScanNotice';
 import { Button } from '@/components/Shared/Button';
 import { useIsOnline } from '@/lib/hooks/useDeviceState';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
+import { describeFailure, isSourceError } from './failures';
 import { ManualEntryButton } from './ManualEntryButton';
 import type { BillSource } from './prepareUpload';
 import { ReadingView } from './ReadingView';
 import { useBillExtraction } from './useBillExtraction';
-
-/** True when sending the same source again would fail in the same way. */
-function isSourceError(error: unknown): boolean {
-  const status = getErrorStatus(error);
-  return error instanceof UserFacingError || status === 413 || status === 422;
-}
-
-function describeFailure(error: unknown, t: TFunction): string {
-  // On Android, a timeout is indistinguishable from any other network error.
-  if (isNetworkError(error)) {
-    return t('scan.errors.noResponse');
-  }
-  if (hasErrorCode(error, 'extractor_busy')) {
-    return t('scan.errors.busy');
-  }
-  return getErrorStatus(error) === 413 ? t('scan.errors.tooLarge') : getErrorMessage(error);
-}
 
 interface BillExtractionProps {
   source: BillSource;
@@ -73,7 +50,7 @@ export function BillExtraction({ source, tripId, onFinish }: BillExtractionProps
       screenTitle={screenTitle}
       illustration="unreadableBill"
       title={t('scan.errors.title')}
-      hint={describeFailure(error, t)}
+      hint={describeFailure(error)}
     >
       <Button
         icon="refresh"

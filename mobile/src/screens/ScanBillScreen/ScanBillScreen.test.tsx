@@ -28,6 +28,11 @@ function startAppWithShare(...files: LocalFile[]) {
   return renderApp({ services });
 }
 
+function mockRefusal(reason: string) {
+  const body = { code: 'unreadable_bill', reason, message: 'The message of the server' };
+  apiMock.onPost('/bills/extract').reply(422, body);
+}
+
 function findReviewBill() {
   return screen.findByRole('heading', { name: 'Review Bill' });
 }
@@ -124,18 +129,36 @@ test('a file that does not decode is refused with its cause', async () => {
   expect(await screen.findByText(/isn't a picture or a PDF/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['locked_pdf', /^This PDF is locked/],
+  ['unknown_reason', 'The message of the server'],
+])('the refusal %s is shown as %s', async (reason, expectedText) => {
+  mockRefusal(reason);
+
+  await startAppWithShare(PDF_FILE);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test("Retry returns to the camera when the server can't read the photo", async () => {
-  apiMock.onPost('/bills/extract').reply(422, { code: 'unreadable_bill', message: 'It is blank.' });
+  mockRefusal('blank_page');
   await renderScanBill();
   await pressButton('Take photo');
-  await screen.findByText('It is blank.');
+  await screen.findByText(/^This page is blank/);
 
   await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 
-test('Retry sends the same photo again after the 30 s timeout', async () => {
+test('the upload has a timeout of 30 s', async () => {
+  await startAppWithShare(PDF_FILE);
+  await findReviewBill();
+
+  expect(apiMock.history.post[0].timeout).toBe(30_000);
+});
+
+test('Retry sends the same photo again after a timeout', async () => {
   apiMock.onPost('/bills/extract').timeout();
   await renderScanBill();
   await pressButton('Take photo');
@@ -145,7 +168,6 @@ test('Retry sends the same photo again after the 30 s timeout', async () => {
   await pressButton('Retry');
   await findReviewBill();
 
-  expect(apiMock.history.post[0].timeout).toBe(30_000);
   expect(getUploadedParts()).toEqual(['pages=resized-photo-1', 'pages=resized-photo-1']);
 });
 
