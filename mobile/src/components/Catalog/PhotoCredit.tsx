@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePhotoCredit } from '@/api/catalog';
 import { Footnote } from '@/components/Shared/Footnote';
@@ -14,8 +14,9 @@ function CreditLink({ imageUrl }: { imageUrl: string }) {
   const showError = useShowError();
   const credit = usePhotoCredit(imageUrl).data;
 
+  // The placeholder keeps the controls below from moving when the credit loads.
   if (!credit) {
-    return null;
+    return <View style={styles.link} />;
   }
   const { author, license, sourceUrl } = credit;
   return (

@@ -19,6 +19,9 @@ function getMessageKey({ kind, source, countedQuantity }: StockEvent) {
   if (kind === 'purchase') {
     return source === 'manual' ? 'added' : 'bought';
   }
+  if (source === 'bill') {
+    return 'replaced';
+  }
   if (kind === 'correction') {
     return 'corrected';
   }

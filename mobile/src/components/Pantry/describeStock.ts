@@ -1,13 +1,8 @@
 import { t } from 'i18next';
 
 import type { PantryItem } from '@/api/generated';
-import {
-  getBestBeforeWarningDays,
-  getDaysLeft,
-  isLow,
-  isPurchaseDue,
-  isRunningOut,
-} from '@/lib/domain/forecast';
+import { getBestBeforeWarningDays, getDaysLeft, isLow, isRunningOut } from '@/lib/domain/forecast';
+import { isPurchaseDue } from '@/lib/domain/purchaseInterval';
 import { formatShortDate } from '@/lib/format/date';
 import type { ColorName } from '@/lib/theme';
 

@@ -10,6 +10,7 @@ import type {
 
 import { getPackUnit, type StockTarget } from './packSize';
 import { getOptionKey, type ProductReference } from './productOptions';
+import { isProbablyFinished } from './purchaseInterval';
 import { convertWithPackSize, roundQuantity } from './quantity';
 
 type ItemById = Record<string, PantryItem>;
@@ -62,11 +63,15 @@ function getMatchedProduct(line: ExtractedLine): ProductReference | null {
   return name === null ? null : { name, itemId, productId, category, imageUrl };
 }
 
-export function createBillLines(bill: ExtractedBill, billDate: string): BillLine[] {
+export function createBillLines(
+  bill: ExtractedBill,
+  billDate: string,
+  itemById: ItemById,
+): BillLine[] {
   return bill.lines.map((line, index) => {
     const { name, quantity, unit, pricePaise, isLowConfidence, cartPurchase } = line;
     const product = getMatchedProduct(line);
-    return {
+    const billLine = {
       ...createBlankLine(String(index)),
       // A restaurant's dish keeps its name, even when it resembles a grocery.
       name: product && bill.type === 'groceries' ? product.name : name,
@@ -79,6 +84,7 @@ export function createBillLines(bill: ExtractedBill, billDate: string): BillLine
       cartPurchase,
       isAlreadyAdded: cartPurchase?.date === billDate,
     };
+    return { ...billLine, isOldStockFinished: shouldReplaceOldStock(billLine, billDate, itemById) };
   });
 }
 
@@ -118,14 +124,23 @@ export function findStockTarget(
 export function findOldStock(
   line: Pick<BillLine, 'product' | 'addToPantry' | 'isAlreadyAdded' | 'cartPurchase'>,
   itemById: ItemById,
-): Pick<PantryItem, 'quantity' | 'unit'> | null {
+): { item: PantryItem; quantity: number } | null {
   const item = getLineItem(line, itemById);
   if (!item || !line.addToPantry) {
     return null;
   }
   const ownQuantity = line.isAlreadyAdded ? (line.cartPurchase?.quantity ?? 0) : 0;
   const quantity = roundQuantity(item.quantity - ownQuantity);
-  return quantity > 0 ? { quantity, unit: item.unit } : null;
+  return quantity > 0 ? { item, quantity } : null;
+}
+
+function shouldReplaceOldStock(line: BillLine, billDate: string, itemById: ItemById): boolean {
+  const item = findOldStock(line, itemById)?.item;
+  if (!item) {
+    return false;
+  }
+  // The cart purchase hides the date of the one before it, but shows that the item was needed.
+  return line.isAlreadyAdded ? item.usualUseQuantity === null : isProbablyFinished(item, billDate);
 }
 
 function findUnitIssue(line: BillLine, target: StockTarget): LineIssue | null {

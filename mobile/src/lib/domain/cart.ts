@@ -1,11 +1,12 @@
+import dayjs from 'dayjs';
 import sum from 'lodash/sum';
 
-import type { CartLine, CreateCartLineRequest, PantryItem, Suggestion } from '@/api/generated';
+import type { CartLine, CreateCartLineRequest, PantryItem } from '@/api/generated';
 
 import { type Amount, type CartEntry, parseCartEntry } from './cartEntry';
 import { isLow } from './forecast';
 import { findItemByName, normalizeName } from './itemSearch';
-import { convertWithPackSize } from './quantity';
+import { convertWithPackSize, roundQuantity } from './quantity';
 import { getUsualPurchaseQuantity } from './stockAmounts';
 
 export type NewCartLine = Omit<CreateCartLineRequest, 'id'>;
@@ -30,10 +31,6 @@ export function buildItemLine(item: PantryItem): NewCartLine {
   };
 }
 
-export function buildSuggestedLine(item: PantryItem, { quantity, unit }: Suggestion): NewCartLine {
-  return { itemId: item.id, name: item.name, quantity, unit, source: 'forecast' };
-}
-
 /** Parses `text` and finds its item. A number in an item's own name, as in 5 Star, is no amount. */
 export function linkCartEntry(text: string, items: PantryItem[]): LinkedCartEntry {
   const entry = findItemByName(items, text) ? { name: text, amount: null } : parseCartEntry(text);
@@ -46,7 +43,10 @@ export function buildEntryLine({ name, amount, item }: LinkedCartEntry): NewCart
 }
 
 /** Returns the open line that `newLine` would duplicate: of the same item, or else the same name. */
-export function findDuplicateLine(lines: CartLine[], newLine: NewCartLine): CartLine | undefined {
+export function findDuplicateLine(
+  lines: CartLine[],
+  newLine: Pick<NewCartLine, 'itemId' | 'name'>,
+): CartLine | undefined {
   const openLines = lines.filter((line) => line.status === 'open');
   return newLine.itemId
     ? openLines.find((line) => line.itemId === newLine.itemId)
@@ -56,6 +56,24 @@ export function findDuplicateLine(lines: CartLine[], newLine: NewCartLine): Cart
 /** Returns null when the units do not convert, in which case the server rejects a purchase. */
 export function convertToItemUnit({ quantity, unit }: Amount, item: PantryItem): number | null {
   return convertWithPackSize(quantity, unit, item.unit, item.packSize);
+}
+
+/** Returns the stock before the bought `line`, if its item has no logged use and no later event. */
+export function findUnloggedStock(
+  line: CartLine,
+  itemById: Record<string, PantryItem>,
+): { item: PantryItem; quantity: number; boughtQuantity: number } | null {
+  const item = line.itemId ? itemById[line.itemId] : undefined;
+  if (
+    !item ||
+    item.usualUseQuantity !== null ||
+    dayjs(item.lastStockEventAt).isAfter(line.boughtAt)
+  ) {
+    return null;
+  }
+  const boughtQuantity = convertToItemUnit(line, item) ?? item.quantity;
+  const quantity = roundQuantity(item.quantity - boughtQuantity);
+  return quantity > 0 ? { item, quantity, boughtQuantity } : null;
 }
 
 function estimateLinePaise(line: CartLine, item: PantryItem | undefined): number | null {

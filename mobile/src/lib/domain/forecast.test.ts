@@ -1,12 +1,6 @@
 import { buildItem } from '@/testing/fixtures';
 
-import {
-  getBestBeforeWarningDays,
-  getDaysLeft,
-  getDaysLeftTone,
-  isLow,
-  isPurchaseDue,
-} from './forecast';
+import { getBestBeforeWarningDays, getDaysLeft, getDaysLeftTone, isLow } from './forecast';
 
 const TODAY = '2027-01-18';
 
@@ -35,23 +29,6 @@ test.each([
   [{ quantity: 4, dailyRate: 1 }, false],
 ])('isLow of %j is %s', (fields, expected) => {
   expect(isLow(buildItem(fields))).toBe(expected);
-});
-
-test.each([
-  ['2027-01-22', false],
-  ['2027-01-21', true],
-  ['2027-01-08', true],
-  ['2027-01-07', false],
-])('isPurchaseDue of a 10-day item that is due on %s is %s', (nextPurchaseDate, expected) => {
-  const item = buildItem({ nextPurchaseDate, purchaseIntervalDays: 10 });
-
-  expect(isPurchaseDue(item, TODAY)).toBe(expected);
-});
-
-test('a daily rate takes precedence over the purchase interval', () => {
-  const item = buildItem({ nextPurchaseDate: TODAY, purchaseIntervalDays: 10, dailyRate: 0.1 });
-
-  expect(isPurchaseDue(item, TODAY)).toBe(false);
 });
 
 test.each([

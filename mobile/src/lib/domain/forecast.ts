@@ -1,6 +1,6 @@
 import type { PantryItem } from '@/api/generated';
 
-const LOW_DAYS = 3;
+export const LOW_DAYS = 3;
 const WARNING_DAYS = 7;
 const MAX_DAYS_LEFT = 36_500;
 export const MS_PER_DAY = 86_400_000;
@@ -29,18 +29,6 @@ export function isRunningOut(item: PantryItem): boolean {
 
 export function isLow(item: PantryItem): boolean {
   return item.quantity <= item.lowThreshold || isRunningOut(item);
-}
-
-/**
- * True when an item without a daily rate is about to be bought again, judging by its purchases.
- * An item that is overdue by more than one interval is assumed to be no longer bought.
- */
-export function isPurchaseDue(item: PantryItem, today: string): boolean {
-  if (item.dailyRate || !item.nextPurchaseDate || !item.purchaseIntervalDays) {
-    return false;
-  }
-  const dayCount = getDaysUntil(item.nextPurchaseDate, today);
-  return dayCount <= LOW_DAYS && dayCount >= -item.purchaseIntervalDays;
 }
 
 /** Returns the days until `bestBeforeDate` when it is close or past, and otherwise null. */

@@ -2,6 +2,8 @@ import partition from 'lodash/partition';
 
 import type { CartLine, RecipeDetail, RecipeIngredient } from '@/api/generated';
 
+import { findDuplicateLine } from './cart';
+
 export interface Ingredient extends RecipeIngredient {
   isInCart: boolean;
 }
@@ -11,12 +13,7 @@ export function isLacking({ status }: RecipeIngredient): boolean {
 }
 
 function hasOpenLine({ purchase }: RecipeIngredient, cartLines: CartLine[]): boolean {
-  return (
-    purchase !== null &&
-    cartLines.some(
-      (line) => line.status === 'open' && line.name.toLowerCase() === purchase.name.toLowerCase(),
-    )
-  );
+  return purchase !== null && findDuplicateLine(cartLines, purchase) !== undefined;
 }
 
 /** Scales the amounts at once, while the server works out the stock for the new `servings`. */

@@ -3,7 +3,8 @@ import sortBy from 'lodash/sortBy';
 
 import { Category, type PantryItem } from '@/api/generated';
 
-import { getDaysLeft, isLow, isPurchaseDue } from './forecast';
+import { getDaysLeft, isLow } from './forecast';
+import { isPurchaseDue } from './purchaseInterval';
 
 export interface PantrySection<Item> {
   category: Category;

@@ -39,7 +39,12 @@ function projectStock(item: PantryItem, nowMs: number): StockPoint | null {
   };
 }
 
-/** `events` are newest first. A use is a slope from the previous point; any other event is a step. */
+/** Old stock that a bill marks as finished was used up gradually, like a stock check's difference. */
+function isGradual({ kind, source }: StockEvent): boolean {
+  return kind === 'use' || (kind === 'correction' && source === 'bill');
+}
+
+/** `events` are newest first. A gradual one is a slope from the previous point; others are steps. */
 export function buildStockSeries(
   item: PantryItem,
   events: StockEvent[],
@@ -49,7 +54,7 @@ export function buildStockSeries(
   for (const event of selectRecentEvents(events, nowMs)) {
     const timeMs = Date.parse(event.at);
     const previousPoint = history.at(-1);
-    if (previousPoint && event.kind !== 'use') {
+    if (previousPoint && !isGradual(event)) {
       history.push({ timeMs, quantity: previousPoint.quantity });
     }
     history.push({ timeMs, quantity: event.quantityAfter });

@@ -5,6 +5,7 @@ test.each([
   [1500, 'g', '1.5 kg'],
   [0, 'l', '0 L'],
   [6, 'pc', '6 pc'],
+  [123_456.125, 'kg', '1,23,456.125 kg'],
 ] as const)('formatQuantity formats %d %s as %s', (quantity, unit, expected) => {
   expect(formatQuantity(quantity, unit)).toBe(expected);
 });

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Unit } from '@/api/generated';
 import { roundQuantity } from '@/lib/domain/quantity';
 
-import { parseScaledInteger } from './decimal';
+import { groupDigits, parseScaledInteger } from './decimal';
 
 const SMALLER_UNITS: Partial<Record<Unit, Unit>> = { kg: 'g', l: 'ml' };
 const LARGER_UNITS: Partial<Record<Unit, Unit>> = { g: 'kg', ml: 'l' };
@@ -18,7 +18,8 @@ export function formatQuantity(quantity: number, unit: Unit): string {
   if (largerUnit && quantity >= 1000) {
     return formatQuantity(quantity / 1000, largerUnit);
   }
-  return `${roundQuantity(quantity)} ${t(`common.units.${unit}`)}`;
+  const numberText = String(roundQuantity(quantity)).replace(/\d+/, groupDigits);
+  return `${numberText} ${t(`common.units.${unit}`)}`;
 }
 
 /** Returns a typed quantity of at most three decimal places, or null when invalid. */

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { CardSegment } from '@/components/Shared/Card';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
-import { TextLink } from '@/components/Shared/TextLink';
 
 import type { CartListEntry, CartSection } from './entries';
 import { LineRow } from './LineRow';
+import { OldStockSection } from './OldStockSection';
 import { SuggestionRow } from './SuggestionRow';
 import type { CartController } from './useCartController';
 
@@ -23,6 +22,7 @@ function CartSectionHeader({
       return (
         <SectionHeader
           title={t('cart.suggestions.title')}
+          detail={controller.suggestionCount}
           link={{ label: t('cart.suggestions.addAll'), onPress: controller.addAllSuggestions }}
         />
       );
@@ -32,7 +32,7 @@ function CartSectionHeader({
       return (
         <SectionHeader
           title={t('cart.bought.title')}
-          detail={controller.boughtCount}
+          detail={controller.boughtLines.length}
           link={{
             label: t('common.clear'),
             accessibilityLabel: t('cart.bought.clear'),
@@ -50,26 +50,17 @@ export function CartListRow({
   entry: CartListEntry;
   controller: CartController;
 }) {
-  const { t } = useTranslation();
-
   if (entry.type === 'header') {
     return <CartSectionHeader section={entry.key} controller={controller} />;
   }
+  if (entry.type === 'oldStock') {
+    return <OldStockSection boughtLines={controller.boughtLines} />;
+  }
   const { people, lineActions } = controller;
   const position = { isFirst: entry.isFirst, isLast: entry.isLast };
-  switch (entry.type) {
-    case 'line':
-      return <LineRow line={entry.line} people={people} actions={lineActions} {...position} />;
-    case 'suggestion':
-      return <SuggestionRow suggestion={entry.suggestion} item={entry.item} {...position} />;
-    case 'moreSuggestions':
-      return (
-        <CardSegment tone="accent" dividerInset={16} {...position}>
-          <TextLink
-            label={t('cart.suggestions.showMore', { hiddenCount: entry.hiddenCount })}
-            onPress={controller.expandSuggestions}
-          />
-        </CardSegment>
-      );
-  }
+  return entry.type === 'line' ? (
+    <LineRow line={entry.line} people={people} actions={lineActions} {...position} />
+  ) : (
+    <SuggestionRow suggestion={entry.suggestion} item={entry.item} {...position} />
+  );
 }

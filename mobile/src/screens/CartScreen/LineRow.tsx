@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { CardPosition } from '@/components/Pantry/cardPositions';
 import { PendingMark } from '@/components/Pantry/PendingMark';
 import { AppText } from '@/components/Shared/AppText';
 import { PersonAvatar } from '@/components/Shared/Avatar';
@@ -14,7 +15,6 @@ import { formatQuantity } from '@/lib/format/quantity';
 import type { People } from '@/lib/hooks/usePeople';
 import type { ReplicaCartLine } from '@/sync/replica';
 
-import type { CardPosition } from './entries';
 import { useStyles } from './styles';
 import type { LineActions } from './useLineActions';
 

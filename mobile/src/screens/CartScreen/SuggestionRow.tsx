@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAddToCart } from '@/components/Cart/useAddToCart';
+import type { CardPosition } from '@/components/Pantry/cardPositions';
 import { AppText } from '@/components/Shared/AppText';
 import { CardSegment } from '@/components/Shared/Card';
 import { Icon } from '@/components/Shared/Icon';
@@ -10,12 +11,11 @@ import { ProductImage } from '@/components/Shared/ProductImage';
 import { Row } from '@/components/Shared/Row';
 import { Touchable } from '@/components/Shared/Touchable';
 import { useShowSnackbar } from '@/context/SnackbarContext';
-import { buildSuggestedLine } from '@/lib/domain/cart';
+import { buildSuggestedLine, type SuggestedItem } from '@/lib/domain/suggestions';
 import { formatQuantity } from '@/lib/format/quantity';
 import { useEnqueueOperations } from '@/sync/hooks';
 
 import { describeSuggestion } from './describeSuggestion';
-import type { CardPosition, SuggestedItem } from './entries';
 import { useStyles } from './styles';
 
 const DIVIDER_INSET = 76;
@@ -68,7 +68,7 @@ export const SuggestionRow = memo(function SuggestionRow({
             <Icon name="close" size={18} color="muted" />
           </Touchable>
         }
-        onPress={() => addToCart([buildSuggestedLine(item, suggestion)])}
+        onPress={() => addToCart([buildSuggestedLine({ item, suggestion })])}
       />
     </CardSegment>
   );

@@ -2,9 +2,8 @@ import { t } from 'i18next';
 
 import type { StockNote } from '@/components/Pantry/describeStock';
 import { getDaysLeft, getDaysLeftTone } from '@/lib/domain/forecast';
+import type { SuggestedItem } from '@/lib/domain/suggestions';
 import { TONES } from '@/lib/theme';
-
-import type { SuggestedItem } from './entries';
 
 export function describeSuggestion({ suggestion, item }: SuggestedItem): StockNote {
   const daysLeft = getDaysLeft(item);

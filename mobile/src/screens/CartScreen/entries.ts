@@ -1,61 +1,40 @@
-import type { PantryItem, Suggestion } from '@/api/generated';
+import { addCardPositions, type CardPosition } from '@/components/Pantry/cardPositions';
+import type { SuggestedItem } from '@/lib/domain/suggestions';
 import type { ReplicaCartLine } from '@/sync/replica';
 
-export type CartSection = 'suggestions' | 'open' | 'bought';
-
-export interface SuggestedItem {
-  suggestion: Suggestion;
-  item: PantryItem;
-}
-
-export interface CardPosition {
-  isFirst: boolean;
-  isLast: boolean;
-}
+export type CartSection = 'open' | 'suggestions' | 'bought';
 
 type CartRow = { key: string } & (
-  | ({ type: 'suggestion' } & SuggestedItem)
-  | { type: 'moreSuggestions'; hiddenCount: number }
-  | { type: 'line'; line: ReplicaCartLine }
+  ({ type: 'suggestion' } & SuggestedItem) | { type: 'line'; line: ReplicaCartLine }
 );
 
-export type CartListEntry = { type: 'header'; key: CartSection } | (CartRow & CardPosition);
+export type CartListEntry =
+  | { type: 'header'; key: CartSection }
+  | { type: 'oldStock'; key: 'oldStock' }
+  | (CartRow & CardPosition);
 
 function buildSection(section: CartSection, rows: CartRow[]): CartListEntry[] {
-  if (rows.length === 0) {
-    return [];
-  }
-  return [
-    { type: 'header', key: section },
-    ...rows.map((row, index) => ({
-      ...row,
-      isFirst: index === 0,
-      isLast: index === rows.length - 1,
-    })),
-  ];
+  return rows.length === 0 ? [] : [{ type: 'header', key: section }, ...addCardPositions(rows)];
 }
 
-export function buildSuggestionSection(
+function buildLineRow(line: ReplicaCartLine): CartRow {
+  return { type: 'line', key: line.id, line };
+}
+
+function buildSuggestionRow(suggestedItem: SuggestedItem): CartRow {
+  return { type: 'suggestion', key: suggestedItem.item.id, ...suggestedItem };
+}
+
+export function buildCartEntries(
+  openLines: ReplicaCartLine[],
   suggestedItems: SuggestedItem[],
-  maxRowCount: number,
+  boughtLines: ReplicaCartLine[],
 ): CartListEntry[] {
-  const rows = suggestedItems.map((suggested): CartRow => ({
-    type: 'suggestion',
-    key: suggested.item.id,
-    ...suggested,
-  }));
-  if (rows.length <= maxRowCount) {
-    return buildSection('suggestions', rows);
-  }
-  const visibleRows = rows.slice(0, maxRowCount - 1);
-  const hiddenCount = rows.length - visibleRows.length;
-  return buildSection('suggestions', [
-    ...visibleRows,
-    { type: 'moreSuggestions', key: 'moreSuggestions', hiddenCount },
-  ]);
-}
-
-export function buildLineSection(section: CartSection, lines: ReplicaCartLine[]): CartListEntry[] {
-  const rows = lines.map((line): CartRow => ({ type: 'line', key: line.id, line }));
-  return buildSection(section, rows);
+  return [
+    ...buildSection('open', openLines.map(buildLineRow)),
+    // Below the open lines, it moves none of them when a tick makes it appear.
+    ...(boughtLines.length > 0 ? [{ type: 'oldStock', key: 'oldStock' } as const] : []),
+    ...buildSection('suggestions', suggestedItems.map(buildSuggestionRow)),
+    ...buildSection('bought', boughtLines.map(buildLineRow)),
+  ];
 }

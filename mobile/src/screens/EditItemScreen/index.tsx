@@ -6,9 +6,9 @@ import { AmountFields } from '@/components/ItemForm/AmountFields';
 import { BestBeforeField } from '@/components/ItemForm/BestBeforeField';
 import { DetailFields } from '@/components/ItemForm/DetailFields';
 import { ItemPicture } from '@/components/ItemForm/ItemPicture';
+import { DeletedItemScreen } from '@/components/Pantry/DeletedItemScreen';
 import { Button } from '@/components/Shared/Button';
 import { DiscardSheet } from '@/components/Shared/DiscardGuard';
-import { EmptyState } from '@/components/Shared/EmptyState';
 import { FormTextField } from '@/components/Shared/Field';
 import { Footnote } from '@/components/Shared/Footnote';
 import { CloseButton, Header } from '@/components/Shared/Header';
@@ -18,11 +18,6 @@ import type { StackScreenProps } from '@/navigation/types';
 import { useReplica } from '@/sync/hooks';
 
 import { useEditItemController } from './useEditItemController';
-
-function EditItemHeader() {
-  const { t } = useTranslation();
-  return <Header title={t('items.edit.title')} leading={<CloseButton />} />;
-}
 
 function EditItemForm({ item }: { item: PantryItem }) {
   const { t } = useTranslation();
@@ -42,7 +37,10 @@ function EditItemForm({ item }: { item: PantryItem }) {
 
   return (
     <FormProvider {...form}>
-      <Screen header={<EditItemHeader />} footer={footer}>
+      <Screen
+        header={<Header title={t('items.edit.title')} leading={<CloseButton />} />}
+        footer={footer}
+      >
         <ScrollBody isForm>
           <ItemPicture product={item} />
           <FormTextField
@@ -64,16 +62,6 @@ function EditItemForm({ item }: { item: PantryItem }) {
 }
 
 export function EditItemScreen({ route }: StackScreenProps<'EditItem'>) {
-  const { t } = useTranslation();
   const item = useReplica((replica) => replica.pantryItems[route.params.itemId]);
-
-  return item ? (
-    <EditItemForm item={item} />
-  ) : (
-    <Screen header={<EditItemHeader />}>
-      <ScrollBody>
-        <EmptyState illustration="noResults" title={t('items.edit.deleted')} />
-      </ScrollBody>
-    </Screen>
-  );
+  return item ? <EditItemForm item={item} /> : <DeletedItemScreen />;
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CardPosition } from '@/components/Pantry/cardPositions';
 import { describeWarning } from '@/components/Pantry/describeStock';
 import { NotedText } from '@/components/Pantry/NotedText';
 import { PendingMark } from '@/components/Pantry/PendingMark';
@@ -17,11 +18,9 @@ import type { ReplicaItem } from '@/sync/replica';
 
 const DIVIDER_INSET = 76;
 
-interface ItemRowProps {
+interface ItemRowProps extends CardPosition {
   item: ReplicaItem;
   today: string;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
 export const ItemRow = memo(function ItemRow({ item, today, isFirst, isLast }: ItemRowProps) {

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { Category } from '@/api/generated';
 import { useAddToCart } from '@/components/Cart/useAddToCart';
+import { addCardPositions, type CardPosition } from '@/components/Pantry/cardPositions';
 import { buildEntryLine } from '@/lib/domain/cart';
 import { searchItems } from '@/lib/domain/itemSearch';
 import {
@@ -21,20 +22,14 @@ const STRIP_DELAY_MS = 1500;
 
 export type PantryEntry =
   | { type: 'header'; key: string; category: Category; itemCount: number }
-  | { type: 'item'; key: string; item: ReplicaItem; isFirst: boolean; isLast: boolean };
+  | ({ type: 'item'; key: string; item: ReplicaItem } & CardPosition);
 
 export type PantryController = ReturnType<typeof usePantryController>;
 
 function buildEntries({ category, items }: PantrySection<ReplicaItem>): PantryEntry[] {
   return [
     { type: 'header', key: category, category, itemCount: items.length },
-    ...items.map((item, index): PantryEntry => ({
-      type: 'item',
-      key: item.id,
-      item,
-      isFirst: index === 0,
-      isLast: index === items.length - 1,
-    })),
+    ...addCardPositions(items.map((item) => ({ type: 'item' as const, key: item.id, item }))),
   ];
 }
 

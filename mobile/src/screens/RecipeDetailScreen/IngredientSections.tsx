@@ -13,7 +13,7 @@ import { Row } from '@/components/Shared/Row';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { Inline } from '@/components/Shared/Stack';
 import { MAX_RECIPE_SERVINGS } from '@/lib/constants/limits';
-import { groupIngredients, type Ingredient } from '@/lib/domain/ingredients';
+import { groupIngredients, type Ingredient, isLacking } from '@/lib/domain/ingredients';
 import { formatCoverage, formatIngredientAmount } from '@/lib/format/nutrition';
 
 interface IngredientSectionsProps {
@@ -24,14 +24,15 @@ interface IngredientSectionsProps {
   onAddToCart: (ingredients: Ingredient[]) => void;
 }
 
-function StockLabel({ ingredient: { status, isInCart } }: { ingredient: Ingredient }) {
+function StockLabel({ ingredient }: { ingredient: Ingredient }) {
   const { t } = useTranslation();
+  const { status, isInCart } = ingredient;
   const label = t(`nutrition.statuses.${status}`);
 
   if (isInCart) {
     return <Badge tone="accent" icon="cart" label={t('nutrition.recipe.inCart')} />;
   }
-  if (status === 'missing' || status === 'insufficient') {
+  if (isLacking(ingredient)) {
     return <Badge tone="warning" label={label} />;
   }
   return (
@@ -66,7 +67,7 @@ export function IngredientSections({
         !ingredient.isInCart && (
           <IconButton
             icon="cart-outline"
-            label={t('nutrition.recipe.addOne', { name: ingredient.name })}
+            label={t('cart.addNamed', { name: ingredient.name })}
             onPress={() => onAddToCart([ingredient])}
           />
         )

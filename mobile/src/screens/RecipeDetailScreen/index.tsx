@@ -29,7 +29,7 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) 
     setServings,
     ingredients,
     ingredientsToBuy,
-    addToCart,
+    addIngredientsToCart,
     shareRecipe,
     isLogging,
     logServing,
@@ -50,7 +50,7 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) 
     <RecipeActions
       missingCount={ingredientsToBuy.length}
       isOutdated={data.servings !== servings}
-      onAddMissing={() => addToCart(ingredientsToBuy)}
+      onAddMissing={() => addIngredientsToCart(ingredientsToBuy)}
       onCook={() => setCookedRecipe(data)}
     />
   );
@@ -76,7 +76,7 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) 
                 coverage={recipe.coverage}
                 servings={servings}
                 onChangeServings={setServings}
-                onAddToCart={addToCart}
+                onAddToCart={addIngredientsToCart}
               />
               <StepSection steps={recipe.steps} />
               <SourceNote ingredients={ingredients} />

@@ -1,25 +1,22 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecipeDetail } from '@/api/generated';
 import { useNutritionDay, useRecipe } from '@/api/nutrition';
+import { useAddToCart } from '@/components/Cart/useAddToCart';
 import { useServices } from '@/context/ServicesContext';
-import { useShowError, useShowSnackbar } from '@/context/SnackbarContext';
+import { useShowError } from '@/context/SnackbarContext';
 import { buildIngredients, type Ingredient, isLacking } from '@/lib/domain/ingredients';
 import { formatIngredientAmount } from '@/lib/format/nutrition';
-import { playHaptic } from '@/lib/haptics';
-import { useEnqueueOperations, useReplica } from '@/sync/hooks';
-import type { OperationDraft } from '@/sync/outbox';
+import { useReplica } from '@/sync/hooks';
 
 import { useMealLogging } from './useMealLogging';
 
 export function useRecipeDetailController(recipeId: string) {
   const { t } = useTranslation();
   const { shareText } = useServices();
-  const showSnackbar = useShowSnackbar();
   const showError = useShowError();
-  const enqueueOperations = useEnqueueOperations();
+  const addToCart = useAddToCart();
   const { logMeal, isLogging } = useMealLogging(recipeId);
   const cartLines = useReplica((replica) => replica.cartLines);
   const goal = useNutritionDay().data?.goal ?? null;
@@ -30,25 +27,9 @@ export function useRecipeDetailController(recipeId: string) {
   const servings = chosenServings ?? recipe?.servings ?? 1;
   const ingredients = recipe ? buildIngredients(recipe, servings, Object.values(cartLines)) : [];
 
-  async function addToCart(selectedIngredients: Ingredient[]): Promise<void> {
-    const lines = selectedIngredients.flatMap(({ purchase }) =>
-      purchase ? [{ ...purchase, id: randomUUID(), source: 'manual' as const }] : [],
-    );
-    const creations = lines.map((payload): OperationDraft => ({
-      type: 'create_cart_line',
-      payload,
-    }));
-    const deletions = lines.map(({ id }): OperationDraft => ({
-      type: 'delete_cart_line',
-      payload: { id },
-    }));
-    if (await enqueueOperations(...creations)) {
-      playHaptic('light');
-      showSnackbar({
-        message: t('nutrition.recipe.addedToCart', { count: lines.length }),
-        action: { label: t('common.undo'), onPress: () => void enqueueOperations(...deletions) },
-      });
-    }
+  function addIngredientsToCart(selectedIngredients: Ingredient[]): Promise<void> {
+    const purchases = selectedIngredients.flatMap(({ purchase }) => purchase ?? []);
+    return addToCart(purchases.map((purchase) => ({ ...purchase, source: 'manual' })));
   }
 
   function shareRecipe({ title, steps }: RecipeDetail): void {
@@ -71,7 +52,7 @@ export function useRecipeDetailController(recipeId: string) {
     ingredientsToBuy: ingredients.filter(
       (ingredient) => isLacking(ingredient) && !ingredient.isInCart,
     ),
-    addToCart,
+    addIngredientsToCart,
     shareRecipe,
     isLogging,
     logServing: () => void logMeal(1, []).catch(showError),

@@ -2,20 +2,21 @@ import { screen, userEvent } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import type { ExtractedLine } from '@/api/generated';
-import { Row } from '@/components/Shared/Row';
 import { apiMock, mockReplica } from '@/testing/apiMock';
 import { buildExtractedLine } from '@/testing/billFixtures';
 import { BUTTER, mockProductSearch } from '@/testing/catalogFixtures';
 import { buildItem } from '@/testing/fixtures';
 import { fillField, pressButton } from '@/testing/interactions';
 import { closeSheetWith, renderReviewBill, saveAndGetExpense } from '@/testing/reviewBill';
+import { trackRowRenders } from '@/testing/rowRenders';
 
-// Records each render of the real Row.
-jest.mock('@/components/Shared/Row', () => ({
-  Row: jest.fn(jest.requireActual('@/components/Shared/Row').Row),
-}));
-
-const DAL_ITEM = buildItem({ id: 'dal', name: 'Dal', quantity: 1.5, unit: 'kg' });
+const DAL_ITEM = buildItem({
+  id: 'dal',
+  name: 'Dal',
+  quantity: 1.5,
+  unit: 'kg',
+  lastStockEventAt: '2027-01-04T12:00:00Z',
+});
 const DAL_MATCH = { itemId: DAL_ITEM.id, itemName: DAL_ITEM.name };
 
 beforeEach(() => {
@@ -110,6 +111,24 @@ test('old stock can be marked finished', async () => {
   expect(await saveAndGetLines()).toMatchObject([{ isOldStockFinished: true }]);
 });
 
+describe('with old stock that was bought a month before the bill', () => {
+  beforeEach(async () => {
+    mockReplica({ pantryItems: [{ ...DAL_ITEM, lastStockEventAt: '2026-12-05T12:00:00Z' }] });
+    await renderSingleLine(DAL_MATCH);
+  });
+
+  test('it is preselected as finished', async () => {
+    expect(await saveAndGetLines()).toMatchObject([{ isOldStockFinished: true }]);
+  });
+
+  test('it can be kept', async () => {
+    await pressButton(/^Old stock finished/);
+    await closeSheetWith('Keep all');
+
+    expect(await saveAndGetLines()).toMatchObject([{ isOldStockFinished: false }]);
+  });
+});
+
 test('Save asks for the pack size of pieces of an item that is kept by weight', async () => {
   await renderSingleLine({ ...DAL_MATCH, quantity: 2, unit: 'pc' });
 
@@ -131,9 +150,10 @@ test('a 422 shows on its row', async () => {
 });
 
 describe('with sixty rows', () => {
-  function getRenderedRowTitles() {
-    const titles = jest.mocked(Row).mock.calls.map(([props]) => props.title);
-    return titles.filter((title) => title.startsWith('Product '));
+  const takeRenderedTitles = trackRowRenders();
+
+  function takeProductTitles() {
+    return takeRenderedTitles().filter((title) => title.startsWith('Product '));
   }
 
   beforeEach(async () => {
@@ -142,23 +162,25 @@ describe('with sixty rows', () => {
   });
 
   test('only the rows near the viewport are rendered', () => {
-    expect(getRenderedRowTitles()).toContain('Product 0');
-    expect(getRenderedRowTitles()).not.toContain('Product 30');
+    const titles = takeProductTitles();
+
+    expect(titles).toContain('Product 0');
+    expect(titles).not.toContain('Product 30');
   });
 
-  test('ticking a row renders only that row, once', async () => {
-    jest.mocked(Row).mockClear();
+  test('ticking a row renders only that row', async () => {
+    takeRenderedTitles();
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Add Product 3 to pantry' }));
 
-    expect(getRenderedRowTitles()).toEqual(['Product 3']);
+    expect(takeProductTitles()).toEqual(['Product 3']);
   });
 
   test('typing the total renders no row', async () => {
-    jest.mocked(Row).mockClear();
+    takeRenderedTitles();
 
     await fillField('Total', '999');
 
-    expect(getRenderedRowTitles()).toEqual([]);
+    expect(takeProductTitles()).toEqual([]);
   });
 });

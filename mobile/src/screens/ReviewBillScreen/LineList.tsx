@@ -5,6 +5,7 @@ import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { BillTotals } from '@/components/Expenses/BillTotals';
+import { addCardPositions } from '@/components/Pantry/cardPositions';
 import { AppText } from '@/components/Shared/AppText';
 import { Card } from '@/components/Shared/Card';
 import { ListBody } from '@/components/Shared/Screen';
@@ -25,14 +26,7 @@ function buildSection(
   header: HeaderProps,
   rows: Pick<LineRowData, 'line' | 'issue'>[],
 ): ListEntry[] {
-  return [
-    { header },
-    ...rows.map((row, index) => ({
-      ...row,
-      isFirst: index === 0,
-      isLast: index === rows.length - 1,
-    })),
-  ];
+  return [{ header }, ...addCardPositions(rows)];
 }
 
 /** Keeps a focused share field, which is in the list's footer, above the keyboard. */
@@ -43,7 +37,7 @@ function KeyboardAwareScroll(props: ScrollViewProps) {
 
 function ListFooter({ controller }: ReviewSectionProps) {
   const { t } = useTranslation();
-  const { lines, totalPaise, canStock } = controller;
+  const { lines, totalPaise } = controller;
 
   return (
     <>
@@ -56,7 +50,6 @@ function ListFooter({ controller }: ReviewSectionProps) {
           </AppText>
         </Card>
       )}
-      {canStock && <OldStockSection controller={controller} />}
       <SplitSection controller={controller} />
     </>
   );
@@ -114,7 +107,12 @@ export function LineList({ controller }: ReviewSectionProps) {
       }
       automaticallyAdjustKeyboardInsets={false}
       renderScrollComponent={KeyboardAwareScroll}
-      ListHeaderComponent={<BillSummary controller={controller} />}
+      ListHeaderComponent={
+        <>
+          <BillSummary controller={controller} />
+          {canStock && <OldStockSection controller={controller} />}
+        </>
+      }
       ListFooterComponent={<ListFooter controller={controller} />}
     />
   );

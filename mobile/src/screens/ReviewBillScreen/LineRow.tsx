@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnknownProductTile } from '@/components/Catalog/UnknownProductTile';
+import type { CardPosition } from '@/components/Pantry/cardPositions';
 import { AppText } from '@/components/Shared/AppText';
 import { CardSegment } from '@/components/Shared/Card';
 import { ProductImage } from '@/components/Shared/ProductImage';
@@ -17,11 +18,9 @@ import { SPACING } from '@/lib/theme';
 /** Where the text starts after a checkbox and an image. */
 const STOCKED_DIVIDER_INSET = 112;
 
-export interface LineRowData {
+export interface LineRowData extends CardPosition {
   line: BillLine;
   issue: LineIssue | null;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
 interface LineRowProps extends LineRowData {
@@ -55,7 +54,6 @@ export const LineRow = memo(function LineRow({
     formatQuantity(line.quantity, line.unit),
     isSplitByItem && line.participantIds.map((id) => getPerson(id).label).join(', '),
     isStocked && line.isAlreadyAdded && t('review.line.alreadyAdded'),
-    isStocked && line.isOldStockFinished && t('review.oldStock.replaces'),
   ]);
 
   return (

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorBody } from '@/api/errors';
-import type { ExtractedBill } from '@/api/generated';
+import type { ExtractedBill, PantryItem } from '@/api/generated';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { type BillLine, createBillLines, createBlankLine } from '@/lib/domain/billLines';
 import { useSheet } from '@/lib/hooks/useSheet';
@@ -18,10 +18,14 @@ function getMessageByLineIndex(error: unknown): Map<number, string> {
 }
 
 /** The rows and their editor. An unchanged line keeps its identity, as do a row's callbacks. */
-export function useBillLines(bill: ExtractedBill | undefined, billDate: string) {
+export function useBillLines(
+  bill: ExtractedBill | undefined,
+  billDate: string,
+  itemById: Record<string, PantryItem>,
+) {
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
-  const [initialLines] = useState(() => (bill ? createBillLines(bill, billDate) : []));
+  const [initialLines] = useState(() => (bill ? createBillLines(bill, billDate, itemById) : []));
   const [lines, setLines] = useState(initialLines);
   // A new formKey resets the editor's form each time it opens.
   const lineSheet = useSheet<{ line: BillLine; formKey: string }>();

@@ -46,7 +46,11 @@ export function useReviewBillController({ bill, tripId }: StackParamList['Review
     control,
     name: ['amountPaise', 'date', 'type', 'split', 'isSplitByItem'],
   });
-  const { hasEditedLines, showLineErrors, saveLine, ...lineState } = useBillLines(bill, date);
+  const { hasEditedLines, showLineErrors, saveLine, ...lineState } = useBillLines(
+    bill,
+    date,
+    itemById,
+  );
   const { lines, openLine } = lineState;
   const discardGuard = useDiscardGuard(form.formState.isDirty || hasEditedLines);
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CartPurchase, PantryItem } from '@/api/generated';
+import { SwitchRow } from '@/components/Pantry/SwitchRow';
 import { Divider } from '@/components/Shared/Card';
 import { findOldStock } from '@/lib/domain/billLines';
 import { formatShortDate } from '@/lib/format/date';
 import { formatQuantity, parseQuantity } from '@/lib/format/quantity';
 
-import { SwitchRow } from '../SwitchRow';
 import type { LineFormValues } from './useLineForm';
 
 interface FormSwitchRowProps {
@@ -66,9 +66,9 @@ export function StockSwitches({ cartPurchase, itemById }: StockSwitchesProps) {
           <Divider />
           <FormSwitchRow
             name="isOldStockFinished"
-            title={t('review.oldStock.title')}
-            subtitle={t('review.oldStock.onRecord', {
-              quantity: formatQuantity(oldStock.quantity, oldStock.unit),
+            title={t('pantry.oldStock.title')}
+            subtitle={t('pantry.oldStock.onRecord', {
+              quantity: formatQuantity(oldStock.quantity, oldStock.item.unit),
             })}
           />
         </>
