@@ -55,8 +55,7 @@ export async function openBillsTab(page: Page, user: TestUser): Promise<void> {
 /** Opens the expense form from the Bills tab, and types its amount and title. */
 export async function fillNewExpense(page: Page, title: string, amountText: string): Promise<void> {
   await page.getByRole('button', { name: 'Add a bill' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Add expense' }).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
   await page.getByLabel('Amount', { exact: true }).fill(amountText);
   await page.getByLabel('Title').fill(title);
 }

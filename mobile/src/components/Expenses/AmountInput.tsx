@@ -17,7 +17,10 @@ import { createStyles, SPACING } from '@/lib/theme';
 const MAX_TEXT_LENGTH = 20;
 const ZERO_PAISE = '.00';
 
-interface AmountInputProps extends Pick<AppTextInputProps, 'autoFocus' | 'ref'> {
+interface AmountInputProps extends Pick<
+  AppTextInputProps,
+  'autoFocus' | 'onSubmitEditing' | 'ref' | 'returnKeyType' | 'submitBehavior'
+> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -100,9 +103,9 @@ export function AmountInput({
   );
 }
 
-interface FormAmountInputProps<Values extends FieldValues, Output> extends Pick<
+interface FormAmountInputProps<Values extends FieldValues, Output> extends Omit<
   AmountInputProps,
-  'label' | 'autoFocus'
+  'error' | 'onChangeText' | 'ref' | 'value'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;

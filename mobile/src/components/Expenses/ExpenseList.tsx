@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList, type PagedListProps } from '@/components/Shared/PagedList';
 import type { ListedExpense } from '@/lib/domain/pendingExpenses';
-import { formatShortDate } from '@/lib/format/date';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
@@ -15,11 +14,10 @@ interface ExpenseListProps extends Pick<
   'header' | 'emptyState' | 'footer'
 > {
   list: ExpenseListState;
-  formatRowDate?: (date: string) => string;
 }
 
 /** The body of a Screen that lists expenses. A row opens Expense Detail. */
-export function ExpenseList({ list, formatRowDate = formatShortDate, ...props }: ExpenseListProps) {
+export function ExpenseList({ list, ...props }: ExpenseListProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { getPerson } = usePeople();
@@ -37,7 +35,7 @@ export function ExpenseList({ list, formatRowDate = formatShortDate, ...props }:
         <ExpenseListRow
           expense={expense}
           payer={getPerson(expense.payerId)}
-          formatRowDate={formatRowDate}
+
           onOpen={openExpense}
         />
       )}

@@ -7,13 +7,19 @@ import { Icon } from '@/components/Shared/Icon';
 import { Row } from '@/components/Shared/Row';
 import type { ListedExpense } from '@/lib/domain/pendingExpenses';
 import type { Person } from '@/lib/domain/people';
+import { formatCompactDate } from '@/lib/format/date';
 import { formatMoney } from '@/lib/format/money';
 
 import { type AmountCaption, CaptionedAmount } from './CaptionedAmount';
 import { ExpenseTypeTile } from './expenseTypes';
 import { getPersonOptions } from './personOptions';
 
-const MAX_PAYER_NAME_LENGTH = 14;
+const MAX_PAYER_NAME_LENGTH = 10;
+
+/** No-break spaces let the text wrap only between two phrases. */
+function joinPhrases(...phrases: string[]): string {
+  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00a0')).join(' · ');
+}
 
 function describeOwnShare(
   expense: ListedExpense,
@@ -37,14 +43,12 @@ function describeOwnShare(
 interface ExpenseListRowProps {
   expense: ListedExpense;
   payer: Person;
-  formatRowDate: (date: string) => string;
   onOpen: (expenseId: string) => void;
 }
 
 export const ExpenseListRow = memo(function ExpenseListRow({
   expense,
   payer,
-  formatRowDate,
   onOpen,
 }: ExpenseListRowProps) {
   const { t } = useTranslation();
@@ -56,7 +60,7 @@ export const ExpenseListRow = memo(function ExpenseListRow({
   return (
     <Row
       title={expense.title}
-      subtitle={`${formatRowDate(expense.date)} · ${status}`}
+      subtitle={joinPhrases(formatCompactDate(expense.date), status)}
       subtitleIcon={expense.isPending && <Icon name="time-outline" size={14} color="warning" />}
       leading={<ExpenseTypeTile type={expense.type} />}
       trailing={

@@ -1,13 +1,18 @@
 import xor from 'lodash/xor';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/Shared/AppText';
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { Icon } from '@/components/Shared/Icon';
+import { Stack } from '@/components/Shared/Stack';
+import { TextLink } from '@/components/Shared/TextLink';
 import { Touchable } from '@/components/Shared/Touchable';
 import type { Person } from '@/lib/domain/people';
 import { playHaptic } from '@/lib/haptics';
 import { createStyles, RADIUS, SPACING } from '@/lib/theme';
+
+const MIN_PERSON_COUNT_FOR_SELECT_ALL = 5;
 
 interface PersonToggleProps {
   person: Person;
@@ -62,7 +67,10 @@ export function PersonToggleGrid({
   onChange,
   getCaption,
 }: PersonToggleGridProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const allIds = people.map((person) => person.id);
+  const areAllSelected = allIds.every((id) => selectedIds.includes(id));
 
   function togglePerson(participantId: string): void {
     playHaptic('selection');
@@ -70,18 +78,26 @@ export function PersonToggleGrid({
   }
 
   return (
-    <View style={styles.grid}>
-      {people.map((person) => (
-        <View key={person.id} style={styles.cell}>
-          <PersonToggle
-            person={person}
-            isSelected={selectedIds.includes(person.id)}
-            caption={getCaption?.(person)}
-            onPress={() => togglePerson(person.id)}
-          />
-        </View>
-      ))}
-    </View>
+    <Stack gap="xs">
+      <View style={styles.grid}>
+        {people.map((person) => (
+          <View key={person.id} style={styles.cell}>
+            <PersonToggle
+              person={person}
+              isSelected={selectedIds.includes(person.id)}
+              caption={getCaption?.(person)}
+              onPress={() => togglePerson(person.id)}
+            />
+          </View>
+        ))}
+      </View>
+      {people.length >= MIN_PERSON_COUNT_FOR_SELECT_ALL && (
+        <TextLink
+          label={t(areAllSelected ? 'expenses.split.selectNone' : 'expenses.split.selectAll')}
+          onPress={() => onChange(areAllSelected ? [] : allIds)}
+        />
+      )}
+    </Stack>
   );
 }
 

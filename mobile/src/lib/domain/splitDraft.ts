@@ -24,6 +24,10 @@ export interface SplitDraft {
   entries: SplitEntry[];
 }
 
+export function getTextKey(mode: SplitMode): 'exactText' | 'percentText' {
+  return mode === 'exact' ? 'exactText' : 'percentText';
+}
+
 export interface SplitPreview {
   /** Valid to save when `problem` is null. */
   shares: Share[];
@@ -34,17 +38,20 @@ export interface SplitPreview {
 
 type SavedSplit = Pick<CreateExpenseRequest, 'splitMode' | 'shares'>;
 
+/** Without digit grouping, the text stays a valid amount while a digit is deleted. */
+function formatExactText(amountPaise: number): string {
+  return formatMoneyInput(amountPaise).replaceAll(',', '');
+}
+
 function createEntry(
   participantId: string,
   mode: SplitMode,
   share: ShareInputRequest | undefined,
 ): SplitEntry {
-  // Without digit grouping, the text stays a valid amount while a digit is deleted.
-  const exactText = formatMoneyInput(share?.amountPaise ?? 0).replaceAll(',', '');
   return {
     participantId,
     isIncluded: share !== undefined,
-    exactText: share && mode === 'exact' ? exactText : '',
+    exactText: share && mode === 'exact' ? formatExactText(share.amountPaise ?? 0) : '',
     percentText: share && mode === 'percent' ? formatBasisPoints(share.basisPoints ?? 0) : '',
   };
 }
@@ -118,4 +125,26 @@ export function previewSplit(amountPaise: number, { mode, entries }: SplitDraft)
     case 'percent':
       return previewPercentSplit(amountPaise, entries);
   }
+}
+
+/**
+ * Divides what an exact or percent `draft` leaves unassigned equally among its blank entries.
+ * Returns null when nothing is left, or no entry is blank.
+ */
+export function fillBlankShares(amountPaise: number, draft: SplitDraft): SplitDraft | null {
+  const { mode, entries } = draft;
+  const textKey = getTextKey(mode);
+  const { remaining } = previewSplit(amountPaise, draft);
+  const blankEntries = entries.filter((entry) => entry[textKey].trim() === '');
+  if (remaining <= 0 || blankEntries.length === 0) {
+    return null;
+  }
+
+  const formatValue = mode === 'exact' ? formatExactText : formatBasisPoints;
+  const texts = splitEqually(remaining, blankEntries.length).map(formatValue);
+  const filledEntries = entries.map((entry) => ({
+    ...entry,
+    [textKey]: texts[blankEntries.indexOf(entry)] ?? entry[textKey],
+  }));
+  return { mode, entries: filledEntries };
 }

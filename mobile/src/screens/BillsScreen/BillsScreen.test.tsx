@@ -119,7 +119,6 @@ test('an expense added offline is listed as pending and counted in the total', a
   act(() => onlineManager.setOnline(false));
 
   await pressButton('Add a bill');
-  await pressButton(/Add expense/);
   await userEvent.type(screen.getByLabelText('Amount'), '180');
   await userEvent.type(screen.getByLabelText('Title'), 'Auto');
   await pressButton('Save');

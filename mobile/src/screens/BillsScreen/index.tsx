@@ -5,17 +5,16 @@ import { BalanceCard } from '@/components/Expenses/BalanceCard';
 import { DeletedExpensesLink } from '@/components/Expenses/DeletedExpensesLink';
 import { ExpenseList } from '@/components/Expenses/ExpenseList';
 import { MonthSwitcher } from '@/components/Expenses/MonthSwitcher';
-import { Button } from '@/components/Shared/Button';
-import { EmptyState } from '@/components/Shared/EmptyState';
 import { Header } from '@/components/Shared/Header';
 import { ProfileButton } from '@/components/Shared/Header/ProfileButton';
 import { IconButton } from '@/components/Shared/IconButton';
 import { Screen } from '@/components/Shared/Screen';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { SyncBanner } from '@/components/Sync/SyncBanner';
-import { formatMonthName } from '@/lib/format/date';
 
+import { EmptyMonth } from './EmptyMonth';
 import { MonthTotal } from './MonthTotal';
+import { PausedBillsBanner } from './PausedBillsBanner';
 import { useBillsController } from './useBillsController';
 
 export function BillsScreen() {
@@ -36,6 +35,7 @@ export function BillsScreen() {
   const listHeader = (
     <>
       <SyncBanner />
+      <PausedBillsBanner />
       <MonthSwitcher month={month} onChange={selectMonth} />
       <MonthTotal list={list} />
       <BalanceCard isHiddenWhenSettled={isMoneyShared || !isListVisible} />
@@ -51,16 +51,6 @@ export function BillsScreen() {
       )}
     </>
   );
-  const emptyState = (
-    <EmptyState
-      illustration="emptyBills"
-      title={t('expenses.month.emptyTitle', { month: formatMonthName(month) })}
-      hint={t(isMoneyShared ? 'expenses.sharedMoney.emptyHint' : 'expenses.month.emptyHint')}
-    >
-      <Button icon="camera-outline" label={t('expenses.add.scan')} onPress={actions.openScanBill} />
-      <Button variant="text" label={t('expenses.add.manual')} onPress={actions.openExpenseForm} />
-    </EmptyState>
-  );
 
   return (
     <Screen
@@ -75,7 +65,7 @@ export function BillsScreen() {
       <ExpenseList
         list={list}
         header={listHeader}
-        emptyState={emptyState}
+        emptyState={<EmptyMonth month={month} onSelectMonth={selectMonth} />}
         footer={<DeletedExpensesLink />}
       />
     </Screen>

@@ -21,7 +21,5 @@ export function useBillsController() {
     isMoneyShared,
     openSearch: () => navigation.navigate('ExpenseSearch'),
     openInsights: () => navigation.navigate('Insights', { month }),
-    openScanBill: () => navigation.navigate('ScanBill'),
-    openExpenseForm: () => navigation.navigate('ExpenseForm'),
   };
 }

@@ -5,6 +5,7 @@ import { DuplicateBillSheet } from '@/components/Expenses/DuplicateBillSheet';
 import { SaveFooter } from '@/components/Expenses/TermsForm/SaveFooter';
 import { DiscardSheet } from '@/components/Shared/DiscardGuard';
 import { CloseButton, Header } from '@/components/Shared/Header';
+import { IconButton } from '@/components/Shared/IconButton';
 import { Screen, ScrollBody } from '@/components/Shared/Screen';
 
 import { ExpenseFields } from './ExpenseFields';
@@ -15,11 +16,18 @@ export function NewExpenseForm(params: NewExpenseParams) {
   const { t } = useTranslation();
   const { form, trip, people, rejected, ...controller } = useNewExpenseController(params);
   const title = trip ? t('expenses.form.tripTitle', { name: trip.name }) : t('expenses.add.manual');
+  const scanButton = !rejected && (
+    <IconButton
+      icon="camera-outline"
+      label={t('expenses.add.scanInstead')}
+      onPress={controller.openScanBill}
+    />
+  );
 
   return (
     <FormProvider {...form}>
       <Screen
-        header={<Header title={title} leading={<CloseButton />} />}
+        header={<Header title={title} leading={<CloseButton />} actions={scanButton} />}
         footer={
           <SaveFooter
             allowedPeople={people}

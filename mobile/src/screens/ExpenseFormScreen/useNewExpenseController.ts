@@ -7,6 +7,7 @@ import { useIsMoneyShared, useLedgerPeople, useTrip } from '@/components/Expense
 import { buildRequestFields } from '@/components/Expenses/TermsForm/terms';
 import { useSaveExpense } from '@/components/Expenses/useSaveExpense';
 import { showServerError } from '@/lib/forms/serverErrors';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { useSyncEngine } from '@/sync/hooks';
 import type { Rejection } from '@/sync/outbox';
 
@@ -29,6 +30,7 @@ function removePantryFields(line: BillLineRequest): BillLineRequest {
 }
 
 export function useNewExpenseController({ tripId, rejectedOperationId }: NewExpenseParams) {
+  const navigation = useStackNavigation();
   const { getState, discardRejection } = useSyncEngine();
   // Read once, because saving removes the rejection while the screen is still visible.
   const [rejected] = useState(() =>
@@ -74,5 +76,6 @@ export function useNewExpenseController({ tripId, rejectedOperationId }: NewExpe
     submitForm,
     isSaving,
     duplicateWarning,
+    openScanBill: () => navigation.replace('ScanBill', { tripId }),
   };
 }

@@ -10,7 +10,6 @@ import { Screen } from '@/components/Shared/Screen';
 import { SearchField } from '@/components/Shared/SearchField';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { MAX_EXPENSE_TITLE_LENGTH } from '@/lib/constants/limits';
-import { formatCompactDate } from '@/lib/format/date';
 import { formatMoney } from '@/lib/format/money';
 import { useDebouncedValue } from '@/lib/hooks/useDebouncedValue';
 
@@ -57,7 +56,7 @@ export function ExpenseSearchScreen() {
     <Screen header={<Header title={t('expenses.search.title')} />}>
       <ExpenseList
         list={list}
-        formatRowDate={formatCompactDate}
+
         header={listHeader}
         emptyState={emptyState}
       />

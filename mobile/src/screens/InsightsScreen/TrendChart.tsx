@@ -81,6 +81,7 @@ interface TrendChartProps {
 
 export function TrendChart({ trend, selectedMonth, previous, onSelectMonth }: TrendChartProps) {
   const styles = useStyles();
+  const hasPrevious = previous.totalPaise > 0;
   const largestPaise = Math.max(previous.totalPaise, ...trend.map((total) => total.totalPaise));
   const getHeight = ({ totalPaise }: MonthTotal) =>
     Math.max((totalPaise / largestPaise) * PLOT_HEIGHT, MIN_BAR_HEIGHT);
@@ -92,14 +93,16 @@ export function TrendChart({ trend, selectedMonth, previous, onSelectMonth }: Tr
 
   return (
     <Stack gap="xs">
-      <Inline style={styles.legend}>
-        <Svg width={18} height={1}>
-          <DashedLine y={0.5} />
-        </Svg>
-        <AppText variant="caption" color="secondary">
-          {formatShortMonthName(previous.month)} {formatMoney(previous.totalPaise)}
-        </AppText>
-      </Inline>
+      {hasPrevious && (
+        <Inline style={styles.legend}>
+          <Svg width={18} height={1}>
+            <DashedLine y={0.5} />
+          </Svg>
+          <AppText variant="caption" color="secondary">
+            {formatShortMonthName(previous.month)} {formatMoney(previous.totalPaise)}
+          </AppText>
+        </Inline>
+      )}
       <View>
         <Columns role="radiogroup" gap="sm">
           {trend.map((total) => (
@@ -112,11 +115,13 @@ export function TrendChart({ trend, selectedMonth, previous, onSelectMonth }: Tr
             />
           ))}
         </Columns>
-        <View aria-hidden style={styles.plot}>
-          <Svg width="100%" height={PLOT_HEIGHT}>
-            <DashedLine y={PLOT_HEIGHT - getHeight(previous) + 0.5} />
-          </Svg>
-        </View>
+        {hasPrevious && (
+          <View aria-hidden style={styles.plot}>
+            <Svg width="100%" height={PLOT_HEIGHT}>
+              <DashedLine y={PLOT_HEIGHT - getHeight(previous) + 0.5} />
+            </Svg>
+          </View>
+        )}
       </View>
     </Stack>
   );

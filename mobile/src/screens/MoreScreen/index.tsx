@@ -48,13 +48,13 @@ export function MoreScreen() {
             />
             <MenuRow
               icon="repeat-outline"
-              title={t('more.recurring')}
+              title={t('recurring.title')}
               subtitle={t('more.recurringHint')}
               onPress={() => navigate('RecurringExpenses')}
             />
             <MenuRow
               icon="download-outline"
-              title={t('more.import')}
+              title={t('splitwise.title')}
               subtitle={t('more.importHint')}
               onPress={() => navigate('SplitwiseImport')}
             />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { PatchedUpdateUserRequestSchema } from '@/api/generated/schemas.gen';
 import { DepartureSheet } from '@/components/Household/DepartureSheet';
+import { UpiIdSheet } from '@/components/Household/UpiIdSheet';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
 import { TextSheet } from '@/components/Shared/TextSheet';
 import { UnsentChangesBanner } from '@/components/Sync/UnsentChangesBanner';
@@ -10,17 +10,11 @@ import { createTextSchema } from '@/lib/forms/schemas';
 
 import type { SettingsController } from './useSettingsController';
 
-const USER_FIELDS = PatchedUpdateUserRequestSchema.properties;
-const UPI_ID_PATTERN = new RegExp(USER_FIELDS.upiId.oneOf[0].pattern);
-const nameSchema = createTextSchema(USER_FIELDS.name.maxLength);
+const nameSchema = createTextSchema(PatchedUpdateUserRequestSchema.properties.name.maxLength);
 
 export function SettingsSheets({ controller }: { controller: SettingsController }) {
   const { t } = useTranslation();
   const { currentPerson, updateProfile, signOutSheet } = controller;
-  const upiIdSchema = z
-    .string()
-    .trim()
-    .refine((text) => text === '' || UPI_ID_PATTERN.test(text), t('settings.upi.invalid'));
 
   return (
     <>
@@ -33,18 +27,7 @@ export function SettingsSheets({ controller }: { controller: SettingsController 
         schema={nameSchema}
         onSave={(name) => updateProfile({ name })}
       />
-      <TextSheet
-        sheet={controller.upiSheet}
-        title={t('settings.upi.title')}
-        label={t('settings.upi.label')}
-        hint={t('settings.upi.hint')}
-        placeholder={t('settings.upi.placeholder')}
-        autoCapitalize="none"
-        inputMode="email"
-        savedText={currentPerson.upiId ?? ''}
-        schema={upiIdSchema}
-        onSave={(upiId) => updateProfile({ upiId })}
-      />
+      <UpiIdSheet sheet={controller.upiSheet} />
       <ConfirmSheet
         isOpen={signOutSheet.isOpen}
         onClose={signOutSheet.close}

@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
-import { exportUserData, type PatchedUpdateUserRequest, updateCurrentUser } from '@/api/generated';
+import { exportUserData } from '@/api/generated';
+import { useUpdateProfile } from '@/components/Household/useUpdateProfile';
 import { usePreferences } from '@/context/PreferencesContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSessionStore } from '@/context/SessionContext';
 import { useShowError, useShowSnackbar } from '@/context/SnackbarContext';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSheet } from '@/lib/hooks/useSheet';
-import { useHouseholdMutation } from '@/sync/hooks';
 
 export function useSettingsController() {
   const { t } = useTranslation();
@@ -17,9 +17,6 @@ export function useSettingsController() {
   const { deleteAccount, signOut } = useSessionStore();
   const { preferences, updatePreferences } = usePreferences();
   const showSnackbar = useShowSnackbar();
-  const profileMutation = useHouseholdMutation((body: PatchedUpdateUserRequest) =>
-    updateCurrentUser({ body }),
-  );
 
   const downloadMutation = useMutation({
     async mutationFn() {
@@ -49,7 +46,7 @@ export function useSettingsController() {
     preferences,
     updatePreferences,
     setIsReminderEnabled,
-    updateProfile: profileMutation.mutateAsync,
+    updateProfile: useUpdateProfile(),
     downloadData: downloadMutation.mutate,
     isDownloading: downloadMutation.isPending,
     signOut,

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BalanceHero } from '@/components/Balances/BalanceHero';
 import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Stack } from '@/components/Shared/Stack';
+import { TextLink } from '@/components/Shared/TextLink';
 import type { Person } from '@/lib/domain/people';
 import { useIsOnline } from '@/lib/hooks/useDeviceState';
 import { SPACING } from '@/lib/theme';
@@ -91,11 +92,21 @@ export function PlanSection({ controller, isTrip }: PlanSectionProps) {
           );
         })}
       </Stack>
+      {controller.people.length > 1 && (
+        <View style={styles.unplannedLink}>
+          <TextLink
+            icon="add"
+            label={t(plan.length > 0 ? 'settle.unplanned.link' : 'settle.unplanned.title')}
+            onPress={controller.openUnplannedPayment}
+          />
+        </View>
+      )}
       {guests.length > 0 && <GuestNote guests={guests} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  guestNote: { paddingTop: SPACING.xl, paddingHorizontal: SPACING.xxxl },
+  unplannedLink: { marginTop: SPACING.sm },
+  guestNote: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.xxxl },
 });

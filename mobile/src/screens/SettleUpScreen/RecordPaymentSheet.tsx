@@ -10,11 +10,13 @@ import { DiscardSheet } from '@/components/Shared/DiscardGuard';
 import { FormErrorBanner } from '@/components/Shared/Field';
 import { Sheet } from '@/components/Shared/Sheet';
 import type { ResolvedPayment } from '@/lib/domain/payments';
+import type { Person } from '@/lib/domain/people';
 import { formatMoney } from '@/lib/format/money';
 import { describePayment } from '@/lib/format/payments';
 import { useIsOnline } from '@/lib/hooks/useDeviceState';
 import { useSheet } from '@/lib/hooks/useSheet';
 
+import { PartyFields } from './PartyFields';
 import { type SettlementDraft, useSettlementForm } from './useSettlementForm';
 
 function describeRemainder(remainingPaise: number, t: TFunction): string {
@@ -25,8 +27,20 @@ function describeRemainder(remainingPaise: number, t: TFunction): string {
   return t(remainingPaise > 0 ? 'settle.record.remaining' : 'settle.record.excess', { amount });
 }
 
+function getTitle({ origin, payment }: SettlementDraft, t: TFunction): string {
+  switch (origin) {
+    case 'plan':
+      return describePayment(payment, 'paid');
+    case 'paymentApp':
+      return t('settle.record.question', { name: payment.payee.shortName });
+    case 'unplanned':
+      return t('settle.unplanned.title');
+  }
+}
+
 interface RecordPaymentSheetProps {
   draft: SettlementDraft;
+  people: Person[];
   isOpen: boolean;
   onClose: () => void;
   onNotPaid: (payment: ResolvedPayment) => void;
@@ -35,13 +49,14 @@ interface RecordPaymentSheetProps {
 
 export function RecordPaymentSheet({
   draft,
+  people,
   isOpen,
   onClose,
   onNotPaid,
   onRecorded,
 }: RecordPaymentSheetProps) {
   const { t } = useTranslation();
-  const { payment, isAfterUpi } = draft;
+  const isAfterPaymentApp = draft.origin === 'paymentApp';
   const isOnline = useIsOnline();
   const discardSheet = useSheet();
   const form = useSettlementForm(draft, () => {
@@ -66,9 +81,6 @@ export function RecordPaymentSheet({
     onClose();
   }
 
-  const title = isAfterUpi
-    ? t('settle.record.question', { name: payment.payee.shortName })
-    : describePayment(payment, 'paid');
   const footer = (
     <>
       {isOnline ? (
@@ -78,36 +90,41 @@ export function RecordPaymentSheet({
       )}
       <Button
         icon="checkmark"
-        label={t(isAfterUpi ? 'settle.record.yes' : 'settle.record.confirm')}
+        label={t(isAfterPaymentApp ? 'settle.record.yes' : 'settle.record.confirm')}
         isDisabled={!isOnline}
         isBusy={form.isSaving}
         onPress={form.recordPayment}
       />
-      {isAfterUpi && (
+      {isAfterPaymentApp && (
         <Button
           variant="neutral"
           label={t('settle.record.notYet')}
           isDisabled={form.isSaving}
-          onPress={() => onNotPaid(payment)}
+          onPress={() => onNotPaid(draft.payment)}
         />
       )}
     </>
   );
 
   return (
-    <Sheet title={title} isOpen={isOpen} onClose={requestClose} footer={footer}>
+    <Sheet title={getTitle(draft, t)} isOpen={isOpen} onClose={requestClose} footer={footer}>
       <FormAmountInput
         control={form.control}
         name="amountPaise"
         label={t('settle.record.amount')}
+        autoFocus={draft.origin === 'unplanned'}
       />
-      <AppText
-        aria-live="polite"
-        color={form.remainingPaise < 0 ? 'warning' : 'secondary'}
-        align="center"
-      >
-        {describeRemainder(form.remainingPaise, t)}
-      </AppText>
+      {draft.origin === 'unplanned' ? (
+        <PartyFields form={form} people={people} />
+      ) : (
+        <AppText
+          aria-live="polite"
+          color={form.remainingPaise < 0 ? 'warning' : 'secondary'}
+          align="center"
+        >
+          {describeRemainder(form.remainingPaise, t)}
+        </AppText>
+      )}
       <ConfirmSheet
         tone="warning"
         icon="copy-outline"

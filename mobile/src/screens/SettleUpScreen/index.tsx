@@ -86,6 +86,7 @@ export function SettleUpScreen({ route }: StackScreenProps<'SettleUp'>) {
         <RecordPaymentSheet
           key={recordSheet.value.id}
           draft={recordSheet.value}
+          people={controller.people}
           isOpen={recordSheet.isOpen}
           onClose={recordSheet.close}
           onNotPaid={controller.returnToUpiSheet}

@@ -1,4 +1,6 @@
 import { randomUUID } from 'expo-crypto';
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
 
@@ -6,26 +8,24 @@ import { useBalancesQuery } from '@/api/balances';
 import { flattenPages } from '@/api/pagination';
 import { useSettlementsQuery } from '@/api/settlements';
 import { useLedgerName } from '@/components/Balances/useLedgerName';
-import { useServices } from '@/context/ServicesContext';
-import { useShowError } from '@/context/SnackbarContext';
-import { type ResolvedPayment, resolvePlan } from '@/lib/domain/payments';
+import { useLedgerPeople } from '@/components/Expenses/ledgerHooks';
+import { useShareText } from '@/components/Household/useShareText';
+import { type ResolvedPayment, resolvePayment, resolvePlan } from '@/lib/domain/payments';
 import { formatMoney } from '@/lib/format/money';
 import { formatReminder, formatStatement } from '@/lib/format/payments';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { useToday } from '@/lib/hooks/useToday';
-import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 import type { SettlementDraft } from './useSettlementForm';
 
 export function useSettleUpController(tripId: string | undefined) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { shareText } = useServices();
-  const showError = useShowError();
+  const shareText = useShareText();
   const today = useToday();
   const { currentPerson, getPerson } = usePeople();
   const ledgerName = useLedgerName(tripId);
+  const ledgerPeople = useLedgerPeople(tripId);
   const balancesQuery = useBalancesQuery(tripId);
   const settlementsQuery = useSettlementsQuery(tripId);
   const upiSheet = useSheet<ResolvedPayment>();
@@ -35,14 +35,19 @@ export function useSettleUpController(tripId: string | undefined) {
   const ownBalance = balances.find(({ participantId }) => participantId === currentPerson.id);
   const plan = resolvePlan(payments, getPerson);
   const parties = plan.flatMap(({ payer, payee }) => [payer, payee]);
+  const people = unionBy(ledgerPeople, parties, 'id');
 
-  function shareMessage(message: string): void {
-    shareText(message).catch(showError);
+  function openRecordSheet(payment: ResolvedPayment, origin: SettlementDraft['origin']): void {
+    upiSheet.close();
+    recordSheet.open({ id: randomUUID(), tripId, payment, origin });
   }
 
-  function openRecordSheet(payment: ResolvedPayment, isAfterUpi: boolean): void {
-    upiSheet.close();
-    recordSheet.open({ id: randomUUID(), tripId, payment, isAfterUpi });
+  function openUnplannedPayment(): void {
+    const [payer, payee] = sortBy(people, (person) => !person.isCurrentUser);
+    if (payer && payee) {
+      const payment = { fromId: payer.id, toId: payee.id, amountPaise: 0 };
+      openRecordSheet(resolvePayment(payment, getPerson), 'unplanned');
+    }
   }
 
   return {
@@ -50,28 +55,25 @@ export function useSettleUpController(tripId: string | undefined) {
     balancesQuery,
     ownBalancePaise: ownBalance?.amountPaise ?? 0,
     plan,
+    /** Who can make or receive a payment. */
+    people,
     guests: uniqBy(parties, 'id').filter((person) => person.status === 'guest'),
     settlementsQuery,
     settlements: flattenPages(settlementsQuery.data?.pages),
     upiSheet,
     recordSheet,
-    markPaid: (payment: ResolvedPayment) => openRecordSheet(payment, false),
-    askWhetherPaid: (payment: ResolvedPayment) => openRecordSheet(payment, true),
+    markPaid: (payment: ResolvedPayment) => openRecordSheet(payment, 'plan'),
+    askWhetherPaid: (payment: ResolvedPayment) => openRecordSheet(payment, 'paymentApp'),
+    openUnplannedPayment,
     returnToUpiSheet(payment: ResolvedPayment): void {
       recordSheet.close();
       upiSheet.open(payment);
     },
-    openSettings(): void {
-      upiSheet.close();
-      navigation.navigate('Settings');
-    },
-    shareStatement: () => shareMessage(formatStatement(plan, ledgerName, today)),
-    shareReminder: (payment: ResolvedPayment) => shareMessage(formatReminder(payment, ledgerName)),
+    shareStatement: () => shareText(formatStatement(plan, ledgerName, today)),
+    shareReminder: (payment: ResolvedPayment) => shareText(formatReminder(payment, ledgerName)),
     shareUpiIdRequest({ payee, amountPaise }: ResolvedPayment): void {
       const amount = formatMoney(amountPaise);
-      shareMessage(
-        t('settle.messages.upiIdRequest', { name: payee.shortName, amount, ledgerName }),
-      );
+      shareText(t('settle.messages.upiIdRequest', { name: payee.shortName, amount, ledgerName }));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,24 +14,37 @@ import { playHaptic } from '@/lib/haptics';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { useHouseholdMutation } from '@/sync/hooks';
 
-const settlementSchema = z.object({ amountPaise: createMoneySchema(MIN_SETTLEMENT_PAISE) });
+const settlementSchema = z
+  .object({
+    amountPaise: createMoneySchema(MIN_SETTLEMENT_PAISE),
+    fromId: z.string(),
+    toId: z.string(),
+  })
+  .refine(({ fromId, toId }) => fromId !== toId, {
+    path: ['toId'],
+    error: () => t('settle.unplanned.samePerson'),
+  });
 
 export interface SettlementDraft {
   id: string;
   tripId: string | undefined;
   payment: ResolvedPayment;
-  /** The user has been to a payment app, which does not report whether they paid. */
-  isAfterUpi: boolean;
+  /** A payment app does not report whether the user paid. An unplanned payment has no amount yet. */
+  origin: 'plan' | 'paymentApp' | 'unplanned';
 }
 
 export function useSettlementForm(
-  { id, tripId, payment }: SettlementDraft,
+  { id, tripId, payment, origin }: SettlementDraft,
   onRecorded: () => void,
 ) {
   const initialPaise = Math.min(payment.amountPaise, MAX_AMOUNT_PAISE);
   const form = useForm({
     resolver: zodResolver(settlementSchema),
-    defaultValues: { amountPaise: formatMoneyInput(initialPaise) },
+    defaultValues: {
+      amountPaise: origin === 'unplanned' ? '' : formatMoneyInput(initialPaise),
+      fromId: payment.payer.id,
+      toId: payment.payee.id,
+    },
   });
   const typedPaise = parseMoney(useWatch({ control: form.control, name: 'amountPaise' }));
   const duplicateSheet = useSheet();
@@ -53,16 +67,9 @@ export function useSettlementForm(
 
   function submitForm({ allowDuplicate }: { allowDuplicate: boolean }): void {
     duplicateSheet.close();
-    void form.handleSubmit(({ amountPaise }) =>
+    void form.handleSubmit((values) =>
       mutation.mutate(
-        {
-          id,
-          tripId,
-          fromId: payment.payer.id,
-          toId: payment.payee.id,
-          amountPaise,
-          allowDuplicate,
-        },
+        { ...values, id, tripId, allowDuplicate },
         { onSuccess: handleSuccess, onError: handleError },
       ),
     )();
@@ -70,7 +77,7 @@ export function useSettlementForm(
 
   return {
     control: form.control,
-    isEdited: typedPaise !== initialPaise,
+    isEdited: (typedPaise ?? 0) !== initialPaise,
     /** Negative when more than the planned amount is typed. */
     remainingPaise: typedPaise === null ? 0 : payment.amountPaise - typedPaise,
     isSaving: mutation.isPending,
@@ -79,3 +86,5 @@ export function useSettlementForm(
     recordDuplicate: () => submitForm({ allowDuplicate: true }),
   };
 }
+
+export type SettlementForm = ReturnType<typeof useSettlementForm>;

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { buildPersonOption } from '@/components/Expenses/PersonField';
 import { AppText } from '@/components/Shared/AppText';
-import { Avatar, PersonAvatar } from '@/components/Shared/Avatar';
+import { Avatar } from '@/components/Shared/Avatar';
 import { Banner } from '@/components/Shared/Banner';
 import { RowCard } from '@/components/Shared/Card';
 import { Icon } from '@/components/Shared/Icon';
@@ -30,13 +31,7 @@ function MappingRow({ mapping: { name, choice }, candidates, onSelect }: Mapping
   const sheet = useSheet();
 
   const options = [
-    ...candidates.map((person) => ({
-      value: person.id,
-      label: person.label,
-      description:
-        person.status === 'member' ? undefined : t(`expenses.personStatus.${person.status}`),
-      leading: <PersonAvatar person={person} size={AVATAR_SIZE} />,
-    })),
+    ...candidates.map((person) => buildPersonOption(person, AVATAR_SIZE)),
     {
       value: GUEST_CHOICE,
       label: t('expenses.personStatus.guest'),

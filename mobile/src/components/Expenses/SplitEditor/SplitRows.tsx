@@ -5,7 +5,14 @@ import { PersonToggleGrid } from '@/components/Expenses/PersonToggle';
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
 import { Row } from '@/components/Shared/Row';
-import { previewSplit, type SplitDraft, type SplitEntry } from '@/lib/domain/splitDraft';
+import { TextLink } from '@/components/Shared/TextLink';
+import {
+  fillBlankShares,
+  getTextKey,
+  previewSplit,
+  type SplitDraft,
+  type SplitEntry,
+} from '@/lib/domain/splitDraft';
 import { formatMoney } from '@/lib/format/money';
 import { usePeople } from '@/lib/hooks/usePeople';
 
@@ -56,7 +63,8 @@ export function SplitRows({ amountPaise, value, onChange }: SplitRowsProps) {
     );
   }
 
-  const textKey = mode === 'exact' ? 'exactText' : 'percentText';
+  const textKey = getTextKey(mode);
+  const filledDraft = fillBlankShares(amountPaise, value);
   return (
     <RowCard>
       {entries.map((entry) => {
@@ -78,6 +86,9 @@ export function SplitRows({ amountPaise, value, onChange }: SplitRowsProps) {
           />
         );
       })}
+      {filledDraft && (
+        <TextLink label={t('expenses.split.fillBlanks')} onPress={() => onChange(filledDraft)} />
+      )}
     </RowCard>
   );
 }

@@ -4,15 +4,13 @@ import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormAmountInput } from '@/components/Expenses/AmountInput';
-import { useExpenseTypeOptions } from '@/components/Expenses/expenseTypes';
 import { PayerField } from '@/components/Expenses/PayerPicker';
-import { FormTextField, SelectField } from '@/components/Shared/Field';
 import { Columns } from '@/components/Shared/Stack';
-import { MAX_EXPENSE_TITLE_LENGTH } from '@/lib/constants/limits';
 import type { Person } from '@/lib/domain/people';
 import { usePeople } from '@/lib/hooks/usePeople';
 
 import type { TermsValues } from './terms';
+import { TitleAndTypeFields } from './TitleAndTypeFields';
 
 interface TermsFieldsProps {
   /** Who can be chosen as the payer, besides the one that the form opened with. */
@@ -25,8 +23,7 @@ interface TermsFieldsProps {
 export function TermsFields({ people, titlePlaceholder, dateField }: TermsFieldsProps) {
   const { t } = useTranslation();
   const { getPerson } = usePeople();
-  const typeOptions = useExpenseTypeOptions();
-  const { control, getValues } = useFormContext<TermsValues>();
+  const { control, getValues, setFocus } = useFormContext<TermsValues>();
   const [initialValues] = useState(() => getValues());
   const payers = unionBy(people, [getPerson(initialValues.payerId)], 'id');
 
@@ -37,29 +34,11 @@ export function TermsFields({ people, titlePlaceholder, dateField }: TermsFields
         name="amountPaise"
         label={t('expenses.fields.amount')}
         autoFocus={initialValues.amountPaise === ''}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('title')}
       />
-      <Columns gap="xl">
-        <FormTextField
-          control={control}
-          name="title"
-          label={t('expenses.fields.title')}
-          placeholder={titlePlaceholder}
-          maxLength={MAX_EXPENSE_TITLE_LENGTH}
-          returnKeyType="done"
-        />
-        <Controller
-          control={control}
-          name="type"
-          render={({ field }) => (
-            <SelectField
-              label={t('expenses.fields.type')}
-              options={typeOptions}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Columns>
+      <TitleAndTypeFields placeholder={titlePlaceholder} />
       <Columns gap="xl">
         {dateField}
         <Controller

@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
+import type { Person } from '@/lib/domain/people';
 
-import type { PaymentProps } from '../PaymentCard';
+interface MissingUpiIdProps {
+  payee: Person;
+  onAdd: () => void;
+  onRequest: () => void;
+}
 
-export function MissingUpiId({ payment, controller }: PaymentProps) {
+export function MissingUpiId({ payee, onAdd, onRequest }: MissingUpiIdProps) {
   const { t } = useTranslation();
-  const { shortName: name, isCurrentUser } = payment.payee;
+  const { shortName: name, isCurrentUser } = payee;
   const subject = isCurrentUser ? 'own' : 'other';
 
   return (
@@ -21,9 +26,7 @@ export function MissingUpiId({ payment, controller }: PaymentProps) {
       <Button
         icon={isCurrentUser ? 'add' : 'share-social-outline'}
         label={t(`settle.missingUpiId.${subject}.action`)}
-        onPress={
-          isCurrentUser ? controller.openSettings : () => controller.shareUpiIdRequest(payment)
-        }
+        onPress={isCurrentUser ? onAdd : onRequest}
       />
     </>
   );

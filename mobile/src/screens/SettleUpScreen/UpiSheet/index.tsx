@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { UpiIdSheet } from '@/components/Household/UpiIdSheet';
 import { Button } from '@/components/Shared/Button';
 import { Footnote } from '@/components/Shared/Footnote';
 import { MoneyFigure } from '@/components/Shared/Hero';
 import { Sheet } from '@/components/Shared/Sheet';
 import type { UpiRequest } from '@/lib/domain/upi';
+import { useSheet } from '@/lib/hooks/useSheet';
 
 import type { PaymentProps } from '../PaymentCard';
 import { MissingUpiId } from './MissingUpiId';
@@ -14,6 +16,7 @@ import { UpiDetails } from './UpiDetails';
 /** How to pay by UPI. A payee sees the same QR code, to show to the payer. */
 export function UpiSheet({ payment, controller }: PaymentProps) {
   const { t } = useTranslation();
+  const upiIdSheet = useSheet();
   const { upiSheet, ledgerName } = controller;
   const { payer, payee, amountPaise, role } = payment;
   const request: UpiRequest | null = payee.upiId
@@ -48,8 +51,13 @@ export function UpiSheet({ payment, controller }: PaymentProps) {
       {request ? (
         <UpiDetails request={request} payee={payee} />
       ) : (
-        <MissingUpiId payment={payment} controller={controller} />
+        <MissingUpiId
+          payee={payee}
+          onAdd={upiIdSheet.open}
+          onRequest={() => controller.shareUpiIdRequest(payment)}
+        />
       )}
+      <UpiIdSheet sheet={upiIdSheet} />
     </Sheet>
   );
 }
