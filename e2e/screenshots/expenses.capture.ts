@@ -30,8 +30,8 @@ test('Bills', async ({ page }) => {
   await openBillsTab(page, await signInDemoOwner());
   await captureAtText(page, /^spent/, 'bills');
 
-  await pressButton(page, 'Add a bill');
-  await captureAtText(page, 'From a photo or a PDF', 'add-sheet');
+  await page.getByRole('button', { name: /^\w+ \d{4}/ }).click();
+  await captureAtText(page, 'Choose a month', 'month-sheet');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Recently deleted');

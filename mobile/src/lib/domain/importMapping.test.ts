@@ -7,16 +7,16 @@ const PARTICIPANTS = [
   { name: 'Meeru', balancePaise: -100, suggestedParticipantId: null },
 ];
 
-function buildMappings(choiceByIndex: Record<number, string>, { isTrip = false } = {}) {
-  return mapNames(PARTICIPANTS, { choiceByIndex, candidateIds: ['rohan', 'meera'], isTrip });
+function buildMappings(choiceByIndex: Record<number, string>, expectedIds = ['rohan', 'meera']) {
+  return mapNames(PARTICIPANTS, { choiceByIndex, candidateIds: ['rohan', 'meera'], expectedIds });
 }
 
 test('a choice replaces the suggestion', () => {
   expect(buildMappings({ 0: 'meera' })[0]?.choice).toBe('meera');
 });
 
-test('an unmatched name is a guest on a trip', () => {
-  expect(buildMappings({}, { isTrip: true })[1]?.choice).toBe(GUEST_CHOICE);
+test('an unmatched name is a guest once everyone who is expected has a name', () => {
+  expect(buildMappings({}, ['rohan'])[1]?.choice).toBe(GUEST_CHOICE);
 });
 
 test('a choice that the destination does not allow is dropped', () => {

@@ -15,27 +15,27 @@ interface MappingOptions {
   choiceByIndex: Record<number, string>;
   /** The participants that the destination allows. */
   candidateIds: string[];
-  isTrip: boolean;
+  /** The participants who are expected in the file, under one name or another. */
+  expectedIds: string[];
 }
 
 /**
- * Applies the user's choices, then the server's suggestions. Any other name is a guest on a trip.
- * In the household it stays unchosen, since it may be a member's nickname.
+ * Applies the user's choices, then the server's suggestions. Any other name stays unchosen while one
+ * of `expectedIds` has no name, since it may be their nickname, and then becomes a guest.
  */
 export function mapNames(
   participants: PreviewParticipant[],
-  { choiceByIndex, candidateIds, isTrip }: MappingOptions,
+  { choiceByIndex, candidateIds, expectedIds }: MappingOptions,
 ): NameMapping[] {
   const allowedChoices = [...candidateIds, GUEST_CHOICE];
-  const defaultChoice = isTrip ? GUEST_CHOICE : undefined;
-
-  return participants.map((participant, index) => {
-    const choice = choiceByIndex[index] ?? participant.suggestedParticipantId;
-    return {
-      ...participant,
-      choice: choice && allowedChoices.includes(choice) ? choice : defaultChoice,
-    };
-  });
+  const choices = participants
+    .map((participant, index) => choiceByIndex[index] ?? participant.suggestedParticipantId)
+    .map((choice) => (choice && allowedChoices.includes(choice) ? choice : undefined));
+  const defaultChoice = expectedIds.every((id) => choices.includes(id)) ? GUEST_CHOICE : undefined;
+  return participants.map((participant, index) => ({
+    ...participant,
+    choice: choices[index] ?? defaultChoice,
+  }));
 }
 
 /** Says why `mappings` cannot be imported, or returns undefined when they can. */

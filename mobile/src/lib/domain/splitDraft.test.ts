@@ -5,7 +5,7 @@ import type { SplitMode } from '@/api/generated';
 import { buildShares } from '@/testing/expenseFixtures';
 
 import vectors from '../../../../server/samaan/expenses/tests/split_vectors.json';
-import { createSplitDraft, previewSplit, type SplitDraft } from './splitDraft';
+import { createSplitDraft, fillBlankShares, previewSplit, type SplitDraft } from './splitDraft';
 
 /** `values` are paise for an exact split, and basis points for a percent split. */
 function buildSavedDraft(splitMode: string, values: (number | null)[]) {
@@ -94,4 +94,20 @@ test('the shares of any valid percent split sum to the amount', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('blank exact shares divide the unassigned paise equally', () => {
+  const draft = fillBlankShares(10_001, buildTypedDraft('exact', ['', '40', '']));
+
+  expect(draft?.entries.map((entry) => entry.exactText)).toEqual(['30.01', '40', '30.00']);
+});
+
+test('blank percent shares divide the unassigned percent equally', () => {
+  const draft = fillBlankShares(10_000, buildTypedDraft('percent', ['', '', '']));
+
+  expect(draft?.entries.map((entry) => entry.percentText)).toEqual(['33.34', '33.33', '33.33']);
+});
+
+test('a fully assigned split has no blank shares to fill', () => {
+  expect(fillBlankShares(10_000, buildTypedDraft('exact', ['100', '']))).toBeNull();
 });

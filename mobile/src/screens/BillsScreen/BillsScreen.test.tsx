@@ -5,7 +5,11 @@ import dayjs from 'dayjs';
 import type { Balance, ExpenseRow } from '@/api/generated';
 import { formatIsoMonth, getDateInTimeZone } from '@/lib/format/date';
 import { apiMock, mockReplica } from '@/testing/apiMock';
-import { buildExpensePage, buildExpenseRow } from '@/testing/expenseFixtures';
+import {
+  buildExpensePage,
+  buildExpenseRow,
+  buildRecurringExpense,
+} from '@/testing/expenseFixtures';
 import { HOUSEHOLD } from '@/testing/fixtures';
 import { pressButton } from '@/testing/interactions';
 import { renderTab } from '@/testing/renderApp';
@@ -125,4 +129,48 @@ test('an expense added offline is listed as pending and counted in the total', a
 
   expect(await screen.findByText(/· Pending$/)).toBeOnTheScreen();
   expect(screen.getByText('₹1,180.00')).toBeOnTheScreen();
+});
+
+test('the month sheet jumps to a month of another year', async () => {
+  mockExpenses();
+  await renderTab('Bills');
+
+  await pressButton(/^\w+ \d{4}/);
+  await pressButton('Previous year');
+  await userEvent.press(screen.getByRole('radio', { name: 'Mar' }));
+
+  const previousYear = dayjs(getDateInTimeZone(new Date(), HOUSEHOLD.timeZone)).year() - 1;
+  expect(await screen.findByText(`March ${previousYear}`)).toBeOnTheScreen();
+});
+
+test('an empty month leads to the month of the latest bill', async () => {
+  apiMock
+    .onGet(/q=|month=2020-03/)
+    .reply(200, buildExpensePage([buildExpenseRow({ date: '2020-03-14' })]));
+  mockExpenses();
+  await renderTab('Bills');
+
+  await pressButton(/See the latest bills/);
+
+  expect(await screen.findByText('Electricity')).toBeOnTheScreen();
+});
+
+test('a household without any bills is offered the Splitwise import', async () => {
+  mockExpenses();
+  await renderTab('Bills');
+
+  await pressButton(/Import from Splitwise/);
+
+  expect(await screen.findByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
+});
+
+test('a recurring bill that a departure paused can be opened from its banner', async () => {
+  const recurring = buildRecurringExpense({ isPaused: true, formerParticipantIds: ['meera'] });
+  apiMock.onGet('/recurring-expenses').reply(200, { results: [recurring] });
+  mockExpenses();
+  await renderTab('Bills');
+
+  await pressButton(/Rent is paused/);
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Rent');
 });

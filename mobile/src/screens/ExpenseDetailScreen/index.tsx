@@ -50,7 +50,7 @@ export function ExpenseDetailScreen({ route }: StackScreenProps<'ExpenseDetail'>
     <IconButton
       icon="trash-outline"
       label={t('expenses.delete.label')}
-      onPress={controller.deleteSheet.open}
+      onPress={controller.deletion.open}
     />
   );
   const editButton = query.data && (
@@ -83,7 +83,7 @@ export function ExpenseDetailScreen({ route }: StackScreenProps<'ExpenseDetail'>
           query.data?.lines.length ? 'expenses.delete.billMessage' : 'expenses.delete.message',
         )}
         confirmLabel={t('expenses.delete.confirm')}
-        {...controller.deleteSheet.props}
+        {...controller.deletion.sheetProps}
       />
     </Screen>
   );

@@ -4,8 +4,8 @@ import { hasErrorCode } from '@/api/errors';
 import { useExpenseQuery } from '@/api/expenses';
 import { deleteExpense } from '@/api/generated';
 import { useCanDelete } from '@/components/Expenses/ledgerHooks';
-import { useDeleteSheet } from '@/components/Expenses/useDeleteSheet';
 import { useRestoreExpense } from '@/components/Expenses/useRestoreExpense';
+import { useConfirmation } from '@/components/Household/useConfirmation';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
@@ -25,16 +25,16 @@ export function useExpenseDetailController(expenseId: string) {
     });
   }
 
-  const deleteSheet = useDeleteSheet({
+  const deletion = useConfirmation({
     sendRequest: () => deleteExpense({ path: { id: expenseId } }),
-    onDeleted: handleDeleted,
+    onSuccess: handleDeleted,
   });
 
   return {
     query,
     isDeleted: hasErrorCode(query.error, 'not_found'),
     isDeletable: query.data !== undefined && canDelete(query.data),
-    deleteSheet,
+    deletion,
     isRestoring: restoringId !== undefined,
     restoreExpense: () => restoreExpense(expenseId),
     openExpenseForm: () => navigation.push('ExpenseForm', { expenseId }),

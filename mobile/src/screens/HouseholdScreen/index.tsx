@@ -12,6 +12,7 @@ import { TextLink } from '@/components/Shared/TextLink';
 import { Switch } from '@/components/Shared/Toggle';
 import { formatMonth } from '@/lib/format/date';
 
+import { GuestSection } from './GuestSection';
 import { HouseholdSheets } from './HouseholdSheets';
 import { InviteSection } from './InviteSection';
 import { useHouseholdController } from './useHouseholdController';
@@ -90,6 +91,7 @@ export function HouseholdScreen() {
             onPress={controller.leaveSheet.open}
           />
         </RowCard>
+        <GuestSection />
       </ScrollBody>
       <HouseholdSheets controller={controller} />
     </Screen>

@@ -19,7 +19,7 @@ export function RecurringExpenseFormScreen({ route }: StackScreenProps<'Recurrin
   const { t } = useTranslation();
   const recurring = route.params?.recurring;
   const isMoneyShared = useIsMoneyShared();
-  const { form, deleteSheet, ...controller } = useRecurringExpenseFormController(recurring);
+  const { form, deletion, ...controller } = useRecurringExpenseFormController(recurring);
 
   const header = (
     <Header
@@ -30,7 +30,7 @@ export function RecurringExpenseFormScreen({ route }: StackScreenProps<'Recurrin
           <IconButton
             icon="trash-outline"
             label={t('recurring.delete.label')}
-            onPress={deleteSheet.open}
+            onPress={deletion.open}
           />
         )
       }
@@ -62,7 +62,7 @@ export function RecurringExpenseFormScreen({ route }: StackScreenProps<'Recurrin
           title={t('recurring.delete.title')}
           message={t('recurring.delete.message')}
           confirmLabel={t('expenses.delete.confirm')}
-          {...deleteSheet.props}
+          {...deletion.sheetProps}
         />
         <DiscardSheet guard={controller.discardGuard} />
       </Screen>

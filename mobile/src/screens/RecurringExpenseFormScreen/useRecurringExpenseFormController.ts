@@ -19,7 +19,7 @@ import {
   buildTermsValues,
   termsSchema,
 } from '@/components/Expenses/TermsForm/terms';
-import { useDeleteSheet } from '@/components/Expenses/useDeleteSheet';
+import { useConfirmation } from '@/components/Household/useConfirmation';
 import { useDiscardGuard } from '@/components/Shared/DiscardGuard';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { showServerError } from '@/lib/forms/serverErrors';
@@ -80,9 +80,9 @@ export function useRecurringExpenseFormController(recurring: RecurringExpense | 
       onError: (error) => showServerError(form, error),
     }),
   );
-  const deleteSheet = useDeleteSheet({
+  const deletion = useConfirmation({
     sendRequest: () => deleteRecurringExpense({ path: { id } }),
-    onDeleted: () => closeForm(t('recurring.deleted')),
+    onSuccess: () => closeForm(t('recurring.deleted')),
   });
 
   return {
@@ -94,6 +94,6 @@ export function useRecurringExpenseFormController(recurring: RecurringExpense | 
     submitForm,
     isSaving: saveMutation.isPending,
     isDeletable: recurring !== undefined && canDelete(recurring),
-    deleteSheet,
+    deletion,
   };
 }

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Settlement } from '@/api/generated';
 import { apiMock, getRequestBodies, mockReplica } from '@/testing/apiMock';
@@ -132,6 +132,32 @@ test('a repeated settlement is recorded once its warning is confirmed', async ()
     { allowDuplicate: false },
     { allowDuplicate: true },
   ]);
+});
+
+async function recordUnplannedPayment(payeeLabel: string) {
+  await pressButton('Record a different payment');
+  await fillField('Amount paid', '500');
+  await pressButton(/^Paid to/);
+  await userEvent.press(await screen.findByRole('radio', { name: payeeLabel }));
+  await pressButton('Record payment');
+}
+
+test('a payment that is not in the plan can be recorded', async () => {
+  await renderSettleUp();
+
+  await recordUnplannedPayment('Meera');
+
+  expect(await getSettlementRequests()).toMatchObject([
+    { fromId: 'ananya', toId: 'meera', amountPaise: 50_000 },
+  ]);
+});
+
+test('a payment to its own payer is refused', async () => {
+  await renderSettleUp();
+
+  await recordUnplannedPayment('You');
+
+  expect(await screen.findByText('Choose someone else')).toBeOnTheScreen();
 });
 
 test('a past payment can be undone', async () => {

@@ -11,7 +11,7 @@ import type { useSettlementUndo } from './useSettlementUndo';
 export function UndoSheet({ undo }: { undo: ReturnType<typeof useSettlementUndo> }) {
   const { t } = useTranslation();
   const { getPerson } = usePeople();
-  const settlement = undo.sheet.value;
+  const settlement = undo.subject;
 
   if (!settlement) {
     return null;
@@ -25,11 +25,7 @@ export function UndoSheet({ undo }: { undo: ReturnType<typeof useSettlementUndo>
         amount: formatMoney(settlement.amountPaise),
       })}
       confirmLabel={t('settle.undo.confirm')}
-      isOpen={undo.sheet.isOpen}
-      isBusy={undo.isPending}
-      error={undo.error}
-      onConfirm={() => undo.confirmUndo(settlement.id)}
-      onClose={undo.sheet.close}
+      {...undo.sheetProps}
     />
   );
 }

@@ -58,9 +58,7 @@ export function SettleUpScreen({ route }: StackScreenProps<'SettleUp'>) {
         <PagedList
           query={settlementsQuery}
           rows={settlements}
-          renderRow={(settlement) => (
-            <SettlementRow settlement={settlement} onUndo={undo.openSheet} />
-          )}
+          renderRow={(settlement) => <SettlementRow settlement={settlement} onUndo={undo.open} />}
           header={
             <>
               <PlanSection controller={controller} isTrip={tripId !== undefined} />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { buildPersonOption } from '@/components/Expenses/PersonField';
 import { AppText } from '@/components/Shared/AppText';
 import { Avatar } from '@/components/Shared/Avatar';
-import { Banner } from '@/components/Shared/Banner';
 import { RowCard } from '@/components/Shared/Card';
+import { Footnote } from '@/components/Shared/Footnote';
 import { Icon } from '@/components/Shared/Icon';
 import { OptionSheet } from '@/components/Shared/OptionSheet';
 import { Row } from '@/components/Shared/Row';
@@ -15,7 +15,6 @@ import { GUEST_CHOICE, type NameMapping } from '@/lib/domain/importMapping';
 import type { Person } from '@/lib/domain/people';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/lib/theme';
-import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 const AVATAR_SIZE = 28;
 
@@ -82,16 +81,12 @@ function MappingRow({ mapping: { name, choice }, candidates, onSelect }: Mapping
 interface MappingSectionProps {
   mappings: NameMapping[];
   candidates: Person[];
-  isTrip: boolean;
   onSelect: (index: number, choice: string) => void;
 }
 
-export function MappingSection({ mappings, candidates, isTrip, onSelect }: MappingSectionProps) {
+export function MappingSection({ mappings, candidates, onSelect }: MappingSectionProps) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const hasNonMember = mappings.some(
-    ({ choice }) => choice === undefined || choice === GUEST_CHOICE,
-  );
+  const hasGuest = mappings.some(({ choice }) => choice === GUEST_CHOICE);
 
   return (
     <>
@@ -107,15 +102,7 @@ export function MappingSection({ mappings, candidates, isTrip, onSelect }: Mappi
             />
           ))}
         </RowCard>
-        {hasNonMember && !isTrip && (
-          <Banner
-            tone="accent"
-            icon="person-add-outline"
-            title={t('splitwise.mapping.inviteTitle')}
-            message={t('splitwise.mapping.inviteMessage')}
-            onPress={() => navigation.navigate('Household')}
-          />
-        )}
+        {hasGuest && <Footnote text={t('splitwise.mapping.guestNote')} />}
       </Stack>
     </>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getOwnBalanceKey } from '@/components/Balances/BalanceHero';
+import { describeBalance } from '@/components/Balances/describeBalance';
 import { AppText } from '@/components/Shared/AppText';
 import { Avatar, PersonAvatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
@@ -10,27 +10,14 @@ import type { NameMapping } from '@/lib/domain/importMapping';
 import type { Person } from '@/lib/domain/people';
 import { formatMoney } from '@/lib/format/money';
 
-function getOtherBalanceKey(amountPaise: number) {
-  if (amountPaise === 0) {
-    return 'splitwise.balances.isSettled';
-  }
-  return amountPaise > 0 ? 'splitwise.balances.isOwed' : 'splitwise.balances.owes';
-}
-
 /** `person` is undefined for a new guest, and for a name that is not mapped yet. */
 function BalanceRow({ mapping, person }: { mapping: NameMapping; person: Person | undefined }) {
-  const { t } = useTranslation();
-  const { balancePaise } = mapping;
-  const name = person?.shortName ?? mapping.name;
+  const { balancePaise, name } = mapping;
   const ownColor = balancePaise < 0 ? 'danger' : 'success';
 
   return (
     <Row
-      title={
-        person?.isCurrentUser
-          ? t(getOwnBalanceKey(balancePaise))
-          : t(getOtherBalanceKey(balancePaise), { name })
-      }
+      title={describeBalance(balancePaise, person ?? { isCurrentUser: false, shortName: name })}
       leading={
         person ? <PersonAvatar person={person} /> : <Avatar isOutlined name={name} colorIndex={0} />
       }

@@ -66,7 +66,7 @@ export function ReviewStep({ file, preview, initialTripId, onChooseFile }: Revie
       <MappingSection
         mappings={review.mappings}
         candidates={review.candidates}
-        isTrip={review.tripId !== undefined}
+
         onSelect={review.selectChoice}
       />
       <OpeningBalances mappings={review.mappings} candidates={review.candidates} />

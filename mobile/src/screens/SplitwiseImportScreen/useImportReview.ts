@@ -16,7 +16,7 @@ export function useImportReview(
   initialTripId: string | undefined,
 ) {
   const { files } = useServices();
-  const { people } = usePeople();
+  const { people, members } = usePeople();
   const [tripId, selectTripId] = useState(initialTripId);
   const [choiceByIndex, setChoiceByIndex] = useState<Record<number, string>>({});
   const trip = useTrip(tripId);
@@ -28,7 +28,7 @@ export function useImportReview(
   const mappings = mapNames(preview.participants, {
     choiceByIndex,
     candidateIds: candidates.map((person) => person.id),
-    isTrip: tripId !== undefined,
+    expectedIds: tripId ? [] : members.map((member) => member.id),
   });
 
   const mutation = useHouseholdMutation(async () => {

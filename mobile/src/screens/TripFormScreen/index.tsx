@@ -22,7 +22,7 @@ import { useTripFormController } from './useTripFormController';
 export function TripFormScreen({ route }: StackScreenProps<'TripForm'>) {
   const { t } = useTranslation();
   const controller = useTripFormController(route.params?.tripId);
-  const { form, isEditing, hasExpenses, personCount, deleteSheet } = controller;
+  const { form, isEditing, hasExpenses, personCount, deletion } = controller;
 
   const title = t(isEditing ? 'trips.form.editTitle' : 'trips.form.newTitle');
   const footer = (
@@ -74,7 +74,7 @@ export function TripFormScreen({ route }: StackScreenProps<'TripForm'>) {
               variant="destructive"
               icon="trash-outline"
               label={t('trips.delete.label')}
-              onPress={deleteSheet.open}
+              onPress={deletion.open}
             />
           )}
           {hasExpenses && <Footnote text={t('trips.errors.hasExpenses')} />}
@@ -85,7 +85,7 @@ export function TripFormScreen({ route }: StackScreenProps<'TripForm'>) {
         title={t('trips.delete.title')}
         message={t('trips.delete.message')}
         confirmLabel={t('trips.delete.confirm')}
-        {...deleteSheet.props}
+        {...deletion.sheetProps}
       />
       <DiscardSheet guard={controller.discardGuard} />
     </Screen>

@@ -9,7 +9,7 @@ import { hasErrorCode, UserFacingError } from '@/api/errors';
 import { createTrip, deleteTrip, updateTrip, type UpdateTripRequest } from '@/api/generated';
 import { useTripSummariesQuery } from '@/api/trips';
 import { useTrip } from '@/components/Expenses/ledgerHooks';
-import { useDeleteSheet } from '@/components/Expenses/useDeleteSheet';
+import { useConfirmation } from '@/components/Household/useConfirmation';
 import { useDiscardGuard } from '@/components/Shared/DiscardGuard';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { showServerError } from '@/lib/forms/serverErrors';
@@ -74,14 +74,14 @@ export function useTripFormController(editedTripId: string | undefined) {
     }),
   );
 
-  const deleteSheet = useDeleteSheet({
+  const deletion = useConfirmation({
     sendRequest: () =>
       deleteTrip({ path: { id } }).catch((error: unknown) => {
         throw hasErrorCode(error, 'trip_has_expenses')
           ? new UserFacingError(t('trips.errors.hasExpenses'))
           : error;
       }),
-    onDeleted() {
+    onSuccess() {
       discardGuard.allowLeaving();
       navigation.popTo('Tabs', { screen: 'Trips' });
       showSnackbar({ message: t('trips.delete.done') });
@@ -99,7 +99,7 @@ export function useTripFormController(editedTripId: string | undefined) {
     hasExpenses: Boolean(summary?.expenseCount),
     isSaving: saveMutation.isPending,
     saveTrip,
-    deleteSheet,
+    deletion,
     discardGuard,
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { TripSummary } from '@/api/generated';
-import { getOwnBalanceKey } from '@/components/Balances/BalanceHero';
+import { describeOwnBalance } from '@/components/Balances/describeBalance';
 import { AppText } from '@/components/Shared/AppText';
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { Badge } from '@/components/Shared/Badge';
@@ -67,7 +67,7 @@ function TripAmount({ summary: { myBalancePaise, totalPaise } }: { summary: Trip
   return (
     <View>
       <AppText variant="caption" color="secondary">
-        {t(hasBalance ? getOwnBalanceKey(myBalancePaise) : 'trips.totalSpent')}
+        {hasBalance ? describeOwnBalance(myBalancePaise) : t('trips.totalSpent')}
       </AppText>
       <AppText
         variant="amount"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBalancesQuery } from '@/api/balances';
+import { describeOwnBalance } from '@/components/Balances/describeBalance';
 import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
@@ -32,16 +33,14 @@ function OwnBalance({ amountPaise, isLedgerSettled }: OwnBalanceProps) {
       <View accessible>
         <AppText color="secondary">{t('expenses.balances.yourBalance')}</AppText>
         <AppText variant="heading">
-          {t(isLedgerSettled ? 'expenses.balances.allSettled' : 'expenses.balances.youAreSettled')}
+          {isLedgerSettled ? t('expenses.balances.allSettled') : describeOwnBalance(amountPaise)}
         </AppText>
       </View>
     );
   }
   return (
     <View accessible>
-      <AppText color="secondary">
-        {t(amountPaise > 0 ? 'expenses.balances.youAreOwed' : 'expenses.balances.youOwe')}
-      </AppText>
+      <AppText color="secondary">{describeOwnBalance(amountPaise)}</AppText>
       <AppText variant="heading" color={amountPaise > 0 ? 'success' : 'danger'}>
         {formatMoney(Math.abs(amountPaise))}
       </AppText>

@@ -2,7 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { pressButton } from '@/testing/interactions';
+import { apiMock, mockReplica } from '@/testing/apiMock';
+import { PARTICIPANTS } from '@/testing/fixtures';
+import { fillField, pressButton } from '@/testing/interactions';
 import { mockPaymentPlan } from '@/testing/ledgerFixtures';
 import { renderScreen } from '@/testing/renderApp';
 
@@ -72,4 +74,19 @@ test('a payee without a UPI ID can be asked for one', async () => {
   expect(shareText).toHaveBeenCalledWith(
     "Hi Meera, what's your UPI ID? I owe you ₹450.00 for Flat 402.",
   );
+});
+
+test('a payee who adds their UPI ID gets the QR code in the same sheet', async () => {
+  const [ananya, ...others] = PARTICIPANTS;
+  apiMock.onPatch('/me').reply(200);
+  mockPaymentPlan([{ fromId: 'rohan', toId: 'ananya', amountPaise: 45_000 }]);
+  await renderScreen('SettleUp');
+  await pressButton('Show your QR code to Rohan');
+
+  await pressButton('Add your UPI ID');
+  await fillField('UPI ID', 'ananya@example');
+  mockReplica({ cursor: 2, participants: [{ ...ananya, upiId: 'ananya@example' }, ...others] });
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('UPI QR code for this payment')).toBeOnTheScreen();
 });

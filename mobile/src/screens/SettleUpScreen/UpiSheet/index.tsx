@@ -6,6 +6,7 @@ import { Footnote } from '@/components/Shared/Footnote';
 import { MoneyFigure } from '@/components/Shared/Hero';
 import { Sheet } from '@/components/Shared/Sheet';
 import type { UpiRequest } from '@/lib/domain/upi';
+import { usePeople } from '@/lib/hooks/usePeople';
 import { useSheet } from '@/lib/hooks/useSheet';
 
 import type { PaymentProps } from '../PaymentCard';
@@ -18,7 +19,9 @@ export function UpiSheet({ payment, controller }: PaymentProps) {
   const { t } = useTranslation();
   const upiIdSheet = useSheet();
   const { upiSheet, ledgerName } = controller;
-  const { payer, payee, amountPaise, role } = payment;
+  const { payer, amountPaise, role } = payment;
+  // The payee can add a UPI ID while the sheet is open.
+  const payee = usePeople().getPerson(payment.payee.id);
   const request: UpiRequest | null = payee.upiId
     ? { upiId: payee.upiId, payeeName: payee.name, amountPaise, note: ledgerName }
     : null;
