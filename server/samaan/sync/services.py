@@ -31,10 +31,9 @@ def get_operation_id(operation: Any) -> str:
 
 def get_last_operation_time(actor: Membership) -> OperationTime | None:
     records = OperationRecord.objects.filter(participant_id=actor.participant_id, error_json="")
-    record = records.order_by("id").last()
-    if record is None or record.client_time is None or record.server_time is None:
-        return None
-    return OperationTime(record.client_time, record.server_time)
+    times = records.order_by("id").values_list("client_time", "server_time").last()
+    client_time, server_time = times or (None, None)
+    return OperationTime(client_time, server_time) if client_time and server_time else None
 
 
 def build_result(record: OperationRecord) -> dict[str, Any]:

@@ -7,6 +7,7 @@ from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 
 from samaan.core.errors import NotFoundError
+from samaan.core.queries import get_or_none
 from samaan.expenses.models import Expense, Share
 from samaan.expenses.models.base import Ledger
 
@@ -27,7 +28,7 @@ EXPENSE_ROW_COLUMNS = (
 
 
 def get_expense(household_id: UUID, expense_id: UUID, *, include_deleted: bool = False) -> Expense:
-    expense = Expense.objects.filter(household_id=household_id, id=expense_id).first()
+    expense = get_or_none(Expense.objects.filter(household_id=household_id, id=expense_id))
     if expense is None or (expense.deleted_at and not include_deleted):
         raise NotFoundError("This expense no longer exists.")
     return expense

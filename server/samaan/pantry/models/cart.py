@@ -43,3 +43,7 @@ class CartLine(GroceryRow):
                 name="one_open_line_per_item",
             )
         ]
+
+    @property
+    def is_open(self) -> bool:
+        return self.status == CartLineStatus.OPEN and not self.is_deleted

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from samaan.core.errors import NotFoundError
+from samaan.core.queries import get_or_none
 from samaan.households.models import Household
 from samaan.pantry.choices import CartLineStatus
 from samaan.pantry.models import CartLine, PantryItem
@@ -22,7 +23,8 @@ def follow_merges(line: CartLine) -> CartLine:
 
 
 def get_surviving_line(household: Household, line_id: UUID) -> CartLine:
-    line = CartLine.objects.select_related("item").filter(household=household, pk=line_id).first()
+    lines = CartLine.objects.select_related("item")
+    line = get_or_none(lines.filter(household=household, pk=line_id))
     if line is None:
         raise NotFoundError("This isn't in your cart.", code="line_not_found")
     return follow_merges(line)
@@ -31,4 +33,5 @@ def get_surviving_line(household: Household, line_id: UUID) -> CartLine:
 def find_duplicate_line(item: PantryItem, added_at: datetime) -> CartLine | None:
     """Return the line of `item` that was bought after `added_at`, or else its open line."""
     lines = CartLine.objects.filter(IS_OPEN | Q(bought_at__gt=added_at), item=item)
-    return lines.order_by("bought_at").first()
+    line_id = lines.order_by("bought_at").values_list("id", flat=True).first()
+    return CartLine.objects.get(pk=line_id) if line_id else None

@@ -44,14 +44,21 @@ def write_line_fields(
         line.bought_at = change.occurred_at
 
 
-def save_line(change: HouseholdChange, line: CartLine, event: StockEvent | None = None) -> None:
+def save_line(
+    change: HouseholdChange,
+    line: CartLine,
+    event: StockEvent | None = None,
+    *,
+    was_open: bool = False,
+) -> None:
     """Store `line`, its changed purchase `event`, and their effect on the line's item."""
     line.change_sequence = change.sequence
     line.save()
     if line.item is None:
         return
-    is_open = line.status == CartLineStatus.OPEN and not line.is_deleted
-    line.item.has_open_line = is_open or get_open_lines(line.item).exists()
+    # An item has at most one open line.
+    if was_open or line.is_open:
+        line.item.has_open_line = line.is_open
     if event is None:
         save_items(change, [line.item])
     else:
@@ -142,20 +149,21 @@ def update_cart_line(
         if all(getattr(line, name) == value for name, value in values.items()):
             return
         raise NotFoundError(f"{line.name} was removed from the cart.", code="line_deleted")
-    was_bought = line.status == CartLineStatus.BOUGHT
+    was_open = line.is_open
     write_line_fields(change, actor, line, values)
     if "name" in values:
         assign_appearance(line)
-    if was_bought and line.status == CartLineStatus.OPEN:
+    if line.is_open and not was_open:
         merge_reopened_line(change, line)
-    save_line(change, line, reconcile_purchase(change, actor, line))
+    save_line(change, line, reconcile_purchase(change, actor, line), was_open=was_open)
 
 
 def delete_cart_line(change: HouseholdChange, actor: Membership, *, id: UUID) -> None:
     """Leave a tombstone. Clearing a bought line keeps its purchase."""
     line = get_surviving_line(change.household, id)
+    was_open = line.is_open
     line.is_deleted = True
-    save_line(change, line)
+    save_line(change, line, was_open=was_open)
 
 
 def stock_cart_line(change: HouseholdChange, actor: Membership, *, id: UUID, item_id: UUID) -> None:

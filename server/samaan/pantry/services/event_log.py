@@ -74,9 +74,8 @@ def rewind_item(item: PantryItem, events: Sequence[StockEvent]) -> list[StockEve
     start_at = min(event.at for event in events)
     stored_events = item.stock_events.filter(is_voided=False)
     earlier_events = stored_events.filter(at__lt=start_at)
-    checkpoint = earlier_events.order_by("at", "sort_index").last()
-    item.stock_state = checkpoint.state_after if checkpoint else {}
-    item.last_stock_event_at = checkpoint.at if checkpoint else None
+    checkpoint = earlier_events.order_by("at", "sort_index").values_list("at", "state_after").last()
+    item.last_stock_event_at, item.stock_state = checkpoint or (None, {})
     if item.last_counted_at is not None and item.last_counted_at >= start_at:
         earlier_counts = earlier_events.filter(counted_quantity__isnull=False)
         item.last_counted_at = earlier_counts.aggregate(last_at=Max("at"))["last_at"]
