@@ -20,16 +20,15 @@ class BackgroundPublishChannelLayer(RedisPubSubChannelLayer):  # type: ignore[mi
 
     def __init__(self, **config: Any) -> None:
         super().__init__(**config)
-        self.publisher = RedisPubSubChannelLayer(**config)
         self.publisher_loop = asyncio.new_event_loop()
         Thread(target=self.publisher_loop.run_forever, name="publisher", daemon=True).start()
 
-    async def group_send(self, group: str, message: dict[str, Any]) -> None:
+    def enqueue_group_message(self, group: str, message: dict[str, Any]) -> None:
         asyncio.run_coroutine_threadsafe(self.publish_message(group, message), self.publisher_loop)
 
     async def publish_message(self, group: str, message: dict[str, Any]) -> None:
         try:
             async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-                await self.publisher.group_send(group, message)
+                await self.group_send(group, message)
         except (RedisError, OSError) as error:
             logger.warning("Message %s was not published: %s", message["type"], error)

@@ -18,6 +18,11 @@ from samaan.households.errors import NoHouseholdError
 from samaan.households.models import Household, Membership
 from samaan.households.publication import publish_cursor
 
+# The ORM has no UPDATE with RETURNING, and would need a second statement in every write.
+LOCK_STATEMENT = """
+    UPDATE households_household SET change_sequence = change_sequence + 1 WHERE id = %s RETURNING *
+"""
+
 
 @dataclass(frozen=True)
 class HouseholdChange:
@@ -44,7 +49,7 @@ def recheck_request_membership(locked_household: Household) -> None:
         return
     # Authentication read the membership and the sequence in one query, and a removal increments
     # the sequence, so an uncontended write needs no second query.
-    if membership.household.change_sequence == locked_household.change_sequence:
+    if membership.household.change_sequence + 1 == locked_household.change_sequence:
         return
     if not locked_household.memberships.filter(user_id=membership.user_id).exists():
         raise NoHouseholdError
@@ -57,16 +62,15 @@ def begin_change(household_id: UUID) -> Iterator[HouseholdChange]:
     Entry points (views, tasks, commands) call this once and pass the change to services.
     """
     with transaction.atomic():
-        try:
-            household = Household.objects.select_for_update(no_key=True).get(pk=household_id)
-        except Household.DoesNotExist:
-            raise NoHouseholdError from None
+        household = next(iter(Household.objects.raw(LOCK_STATEMENT, [household_id])), None)
+        if household is None:
+            raise NoHouseholdError
         recheck_request_membership(household)
-        household.change_sequence += 1
         yield HouseholdChange(household=household, occurred_at=timezone.now())
-        Household.objects.filter(pk=household_id).update(
-            change_sequence=household.change_sequence, ledger_version=household.ledger_version
-        )
+        if household.ledger_version == household.change_sequence:
+            Household.objects.filter(pk=household_id).update(
+                ledger_version=household.ledger_version
+            )
         transaction.on_commit(
             lambda: publish_cursor(household_id, household.change_sequence), robust=True
         )
