@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db.models import Model
 
 from samaan.core.errors import ConflictError
+from samaan.core.queries import get_or_none
 from samaan.households.changes import HouseholdChange
 
 HouseholdRow = TypeVar("HouseholdRow", bound=Model)
@@ -20,7 +21,7 @@ def find_created_row(
     change: HouseholdChange, model: type[HouseholdRow], row_id: UUID
 ) -> HouseholdRow | None:
     """Return the row that an earlier attempt created; raise a 409 if it is another household's."""
-    row = model._default_manager.filter(pk=row_id).first()
+    row = get_or_none(model._default_manager.filter(pk=row_id))
     if row and row.serializable_value("household") != change.household.id:
         raise DuplicateIdError
     return row
