@@ -1349,17 +1349,18 @@ paths:
       operationId: listStockEvents
       parameters:
       - in: query
-        name: cursor
-        schema:
-          type: string
-          format: uuid
-        description: '`next` of the previous page.'
-      - in: query
         name: itemId
         schema:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 100000
+          minimum: 1
+          default: 1
       tags:
       - stock-events
       security:
@@ -2586,14 +2587,14 @@ components:
     ExpensePage:
       type: object
       properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/ExpenseRow'
         next:
           type: string
           format: uri
           nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseRow'
         count:
           type: integer
           description: Of every page.
@@ -2997,14 +2998,14 @@ components:
     ItemHistoryPage:
       type: object
       properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
         results:
           type: array
           items:
             $ref: '#/components/schemas/StockEvent'
-        next:
-          type: string
-          format: uuid
-          nullable: true
       required:
       - next
       - results
@@ -3868,14 +3869,14 @@ components:
     SettlementPage:
       type: object
       properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/Settlement'
         next:
           type: string
           format: uri
           nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Settlement'
       required:
       - next
       - results

@@ -3,6 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useSyncState } from '@/sync/hooks';
 
 import { listItemPrices, listStockEvents, type PantryItem, type Unit } from './generated';
+import { flattenPages, PAGINATION_OPTIONS } from './pagination';
 import { LEDGER_QUERY_KEY, PANTRY_QUERY_KEY } from './queryKeys';
 
 /** The item's unit on the server. It is undefined while the item's creation is in the outbox. */
@@ -15,10 +16,9 @@ export function useStockEventsQuery({ id: itemId, unit }: PantryItem) {
   return useInfiniteQuery({
     queryKey: [PANTRY_QUERY_KEY, 'stockEvents', itemId, unit],
     queryFn: async ({ pageParam, signal }) =>
-      (await listStockEvents({ query: { itemId, cursor: pageParam }, signal })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (lastPage) => lastPage.next,
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+      (await listStockEvents({ query: { itemId, page: pageParam }, signal })).data,
+    ...PAGINATION_OPTIONS,
+    select: ({ pages }) => flattenPages(pages),
     // Events are in the server's unit, which differs from `unit` while an edit is pending.
     enabled: unit === useConfirmedUnit(itemId),
   });

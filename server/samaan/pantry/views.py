@@ -5,11 +5,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from samaan.catalog.serializers import BarcodeQuerySerializer
+from samaan.core.pagination import get_page
 from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.households.changes import begin_change
 from samaan.households.permissions import get_membership
-from samaan.pantry.selectors.history import get_history_page
+from samaan.pantry.selectors.history import select_item_history
 from samaan.pantry.selectors.items import look_up_barcode
 from samaan.pantry.selectors.replica import get_line_row
 from samaan.pantry.serializers.cart import CreateCartLineSerializer
@@ -33,7 +34,8 @@ class StockEventListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = validate_query(ItemHistoryQuerySerializer, request)
-        page = get_history_page(get_membership(request).household, **query)
+        events = select_item_history(get_membership(request).household, query["item_id"])
+        page = get_page(request, events, query["page"])
         return Response(serialize_object(ItemHistoryPageSerializer, page))
 
     @extend_schema(

@@ -8,9 +8,9 @@ import { renderScreen } from '@/testing/renderApp';
 beforeEach(() => {
   mockReplica({ pantryItems: [buildItem()] });
   const firstPage = { results: [buildStockEvent({ at: new Date().toISOString() })], next: 'older' };
-  apiMock.onGet('/stock-events?itemId=eggs').reply(200, firstPage);
+  apiMock.onGet('/stock-events?itemId=eggs&page=1').reply(200, firstPage);
   const olderEvent = buildStockEvent({ id: 'older', participantId: 'meera' });
-  apiMock.onGet(/cursor=older/).reply(200, { results: [olderEvent], next: null });
+  apiMock.onGet(/page=2/).reply(200, { results: [olderEvent], next: null });
 });
 
 test('an event shows when it happened', async () => {

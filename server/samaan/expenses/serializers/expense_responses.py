@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from samaan.catalog.choices import Unit
 from samaan.core.choices import ExpenseType
+from samaan.core.pagination import PageSerializer
 from samaan.expenses.choices import ExpenseAction, ExpenseField, ExpenseOrigin, SplitMode
 
 
@@ -71,8 +72,7 @@ class ExpenseRowSerializer(SavedExpenseSerializer):
     my_share_paise = serializers.IntegerField()
 
 
-class ExpensePageSerializer(serializers.Serializer[Any]):
+class ExpensePageSerializer(PageSerializer):
     results = ExpenseRowSerializer(many=True)
-    next = serializers.URLField(allow_null=True)
     count = serializers.IntegerField(help_text="Of every page.")
     total_paise = serializers.IntegerField(help_text="Of every page.")

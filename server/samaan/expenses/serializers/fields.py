@@ -6,10 +6,10 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from samaan.core.pagination import PageQuerySerializer
 from samaan.expenses.limits import MAX_DATE, MIN_DATE
 
 DATE_RANGE_MESSAGE = f"Choose a date from {MIN_DATE.year} to {MAX_DATE.year}."
-MAX_PAGE_NUMBER = 100_000
 
 
 class BoundedDateField(serializers.DateField):
@@ -32,5 +32,5 @@ class LedgerQuerySerializer(serializers.Serializer[Any]):
     trip_id = serializers.UUIDField(required=False, help_text="Omit for the household's ledger.")
 
 
-class LedgerPageQuerySerializer(LedgerQuerySerializer):
-    page = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_NUMBER, default=1)
+class LedgerPageQuerySerializer(LedgerQuerySerializer, PageQuerySerializer):
+    pass

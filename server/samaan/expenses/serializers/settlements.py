@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from samaan.core.pagination import PageSerializer
 from samaan.expenses.limits import MAX_AMOUNT_PAISE
 
 AMOUNT_RANGE_MESSAGE = "Enter an amount from ₹0.01 to ₹10,00,000."
@@ -32,9 +33,8 @@ class SettlementSerializer(serializers.Serializer[Any]):
     recorded_by_id = serializers.UUIDField()
 
 
-class SettlementPageSerializer(serializers.Serializer[Any]):
+class SettlementPageSerializer(PageSerializer):
     results = SettlementSerializer(many=True)
-    next = serializers.URLField(allow_null=True)
 
 
 class BalanceSerializer(serializers.Serializer[Any]):

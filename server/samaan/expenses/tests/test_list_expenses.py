@@ -34,7 +34,7 @@ def test_row_has_the_callers_share(member_client, third_member_client, expense):
 
 
 def test_next_links_to_the_remaining_rows(monkeypatch, owner_client, owner):
-    monkeypatch.setattr("samaan.expenses.views.pagination.PAGE_SIZE", 2)
+    monkeypatch.setattr("samaan.core.pagination.PAGE_SIZE", 2)
     for title in ["First", "Second", "Third"]:
         add_expense(owner_client, owner, [owner], title=title)
     first_page = owner_client.get("/expenses?month=2027-01").json()

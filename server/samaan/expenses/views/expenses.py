@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.pagination import get_page
 from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.expenses.models import Expense
@@ -27,7 +28,6 @@ from samaan.expenses.serializers.expenses import (
 from samaan.expenses.serializers.fields import LedgerPageQuerySerializer
 from samaan.expenses.services.expense_edits import delete_expense, restore_expense, update_expense
 from samaan.expenses.services.expenses import create_expense
-from samaan.expenses.views.pagination import get_page
 from samaan.households.changes import begin_change
 from samaan.households.permissions import get_membership
 

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from samaan.core.pagination import get_page
 from samaan.core.serialization import serialize_object
 from samaan.core.validation import validate_body, validate_query
 from samaan.expenses.selectors.balances import get_balances, get_payment_plan, select_settlements
@@ -18,7 +19,6 @@ from samaan.expenses.serializers.settlements import (
     SettlementSerializer,
 )
 from samaan.expenses.services.settlements import create_settlement, undo_settlement
-from samaan.expenses.views.pagination import get_page
 from samaan.households.changes import begin_change
 from samaan.households.permissions import get_membership
 

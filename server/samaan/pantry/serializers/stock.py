@@ -7,6 +7,7 @@ from rest_framework import serializers
 from samaan.catalog.choices import Unit
 from samaan.catalog.fields import QuantityField
 from samaan.catalog.units import MAX_QUANTITY
+from samaan.core.pagination import PageQuerySerializer, PageSerializer
 from samaan.pantry.choices import StockEventKind, StockEventSource
 from samaan.pantry.models import StockEvent
 from samaan.pantry.serializers.items import RowIdSerializer
@@ -71,11 +72,9 @@ class StockEventSerializer(serializers.Serializer[StockEvent]):
     at = serializers.DateTimeField()
 
 
-class ItemHistoryQuerySerializer(serializers.Serializer[Any]):
+class ItemHistoryQuerySerializer(PageQuerySerializer):
     item_id = serializers.UUIDField()
-    cursor = serializers.UUIDField(required=False, help_text="`next` of the previous page.")
 
 
-class ItemHistoryPageSerializer(serializers.Serializer[Any]):
+class ItemHistoryPageSerializer(PageSerializer):
     results = StockEventSerializer(many=True)
-    next = serializers.UUIDField(allow_null=True)

@@ -5,8 +5,8 @@ from samaan.pantry.services.stock import record_uses, void_stock_event
 from samaan.pantry.tests.factories import add_stock_event, call_service, create_pantry_item
 
 
-def fetch_history(client, item, **query):
-    return client.get("/stock-events", {"itemId": item.id} | query)
+def fetch_history(client, item):
+    return client.get("/stock-events", {"itemId": item.id})
 
 
 def test_history_lists_who_and_the_quantity_after_newest_first(owner, member, owner_client):
@@ -36,7 +36,7 @@ def test_pages_cover_events_of_one_instant_once_each(owner, owner_client):
     call_service(record_uses, owner, uses)
 
     first_page = fetch_history(owner_client, item).json()
-    last_page = fetch_history(owner_client, item, cursor=first_page["next"]).json()
+    last_page = owner_client.get(first_page["next"]).json()
 
     events = first_page["results"] + last_page["results"]
     assert [event["quantityAfter"] for event in events] == list(range(121))

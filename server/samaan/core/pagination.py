@@ -1,10 +1,23 @@
+"""The `page` parameter and the `{results, next}` body of every list that grows without bound."""
+
 from typing import Any
 
 from django.db.models import QuerySet
+from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.utils.urls import replace_query_param
 
 PAGE_SIZE = 100
+MAX_PAGE_NUMBER = 100_000
+
+
+class PageQuerySerializer(serializers.Serializer[Any]):
+    page = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_NUMBER, default=1)
+
+
+class PageSerializer(serializers.Serializer[Any]):
+    # A subclass declares `results`.
+    next = serializers.URLField(allow_null=True)
 
 
 def get_page(request: Request, rows: QuerySet[Any, Any], page_number: int) -> dict[str, Any]:
