@@ -1,8 +1,17 @@
 import concurrently from 'concurrently';
 
+import { requireFreePort } from './ports.mjs';
 import { DEV_ENVIRONMENT, runPython, SERVER_DIRECTORY } from './python.mjs';
 
-export const API_PORT = Number(process.env.API_PORT ?? 8000);
+export function requireApiPort() {
+  return requireFreePort('API_PORT', '8000');
+}
+
+export function checkRedis() {
+  if (process.env.REDIS_URL) {
+    runPython(['-m', 'samaan_dev.redis_check']);
+  }
+}
 
 export function prepareDatabase(action = 'create') {
   runPython(['-m', 'samaan_dev.database', action]);
@@ -10,11 +19,11 @@ export function prepareDatabase(action = 'create') {
 }
 
 /** Starts the API, and Celery when REDIS_URL is set. When one exits, the other is stopped. */
-export function startServerProcesses() {
+export function startServerProcesses(apiPort) {
   const commands = [
     {
       name: 'api',
-      command: `.venv/bin/python -m uvicorn config.asgi:application --host 0.0.0.0 --port ${API_PORT} --lifespan off --no-access-log`,
+      command: `.venv/bin/python -m uvicorn config.asgi:application --host 0.0.0.0 --port ${apiPort} --lifespan off --no-access-log`,
     },
   ];
   if (process.env.REDIS_URL) {

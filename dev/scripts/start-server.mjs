@@ -1,4 +1,11 @@
-import { prepareDatabase, startServerProcesses } from './server-processes.mjs';
+import {
+  checkRedis,
+  prepareDatabase,
+  requireApiPort,
+  startServerProcesses,
+} from './server-processes.mjs';
 
+const apiPort = await requireApiPort();
+checkRedis();
 prepareDatabase(process.argv.includes('--recreate-database') ? 'recreate' : 'create');
-startServerProcesses().result.catch(() => process.exit(1));
+startServerProcesses(apiPort).result.catch(() => process.exit(1));

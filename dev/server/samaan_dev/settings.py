@@ -27,12 +27,15 @@ EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 ID_TOKEN_VERIFIER = "samaan_dev.verifier.verify_dev_id_token"
 
 if extractor_mode := env.str("DEV_BILL_EXTRACTOR", default=""):
-    BILL_EXTRACTOR = {
+    extractor_by_mode = {
         "fixture": "samaan_dev.extractor.extract_fixture",
         "delay": "samaan_dev.extractor.extract_with_delay",
         "timeout": "samaan_dev.extractor.extract_with_timeout",
         "fail": "samaan_dev.extractor.extract_with_failure",
-    }[extractor_mode]
+    }
+    if extractor_mode not in extractor_by_mode:
+        raise SystemExit(f"DEV_BILL_EXTRACTOR must be one of {', '.join(extractor_by_mode)}.")
+    BILL_EXTRACTOR = extractor_by_mode[extractor_mode]
 
 LOGGING = {
     "version": 1,
