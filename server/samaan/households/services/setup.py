@@ -24,6 +24,8 @@ def add_member(change: HouseholdChange, user: User) -> Membership:
     )
     if membership.household_id != change.household.id:
         raise ConflictError("You are already in a household.", code="already_in_household")
+    # Balances and recurring expenses depend on who is a member.
+    change.mark_ledger_changed()
     return membership
 
 

@@ -50,6 +50,15 @@ def test_rejoining_reuses_the_participant(member, member_client, household):
     assert (participant.id, participant.status) == (member.participant_id, ParticipantStatus.MEMBER)
 
 
+def test_rejoining_advances_the_ledger_version(member_client, household):
+    member_client.post("/households/leave")
+
+    member_client.post("/households/join", {"inviteCode": household.invite_code})
+
+    household.refresh_from_db()
+    assert household.ledger_version == household.change_sequence
+
+
 def test_transfer_makes_the_member_the_owner(owner_client, member, member_client):
     owner_client.put("/households/owner", {"userId": member.user_id})
 
