@@ -17,12 +17,12 @@ test('Cart', async ({ page }) => {
   await typeCartEntry(page, '0 kg aloo');
   await captureScreen(page, 'cart/invalid-entry');
 
-  await page.mouse.wheel(0, 2000);
-  await captureScreen(page, 'cart/lines');
-
   await pressButton(page, /^Tomato/);
   await captureScreen(page, 'cart/edit-line');
   await pressButton(page, 'Close');
+
+  await pressButton(page, /^\d+ suggestions$/);
+  await captureScreen(page, 'cart/suggestions');
 
   await pressButton(page, 'Order on…');
   await captureScreen(page, 'cart/order');
@@ -50,4 +50,9 @@ test('an empty cart, then extreme lines offline', async ({ page, context }) => {
 
   await page.getByRole('checkbox', { name: 'Bought Milk' }).click();
   await captureScreen(page, 'cart/pack-size');
+
+  await page.getByLabel('Size of one piece').fill('500');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Old stock finished/);
+  await captureScreen(page, 'cart/old-stock');
 });

@@ -26,6 +26,18 @@ test('Scan Barcode', async ({ page, context }) => {
   await captureScreen(page, 'items/barcode-offline');
 });
 
+test('Scan Barcode while looking up, after a failure and without a camera', async ({ page }) => {
+  await openAddMenuEntry(page, 'Scan Barcode');
+  await captureRequestStates(page, /\/pantry\/lookup/, 'items/barcode', () =>
+    page.getByRole('radio', { name: /catalog product/ }).click(),
+  );
+
+  await page.goto('/?camera=denied');
+  await openAddMenuEntry(page, 'Scan Barcode');
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'items/barcode-denied');
+});
+
 test('Add Item for an unknown barcode', async ({ page }) => {
   await openAddMenuEntry(page, 'Scan Barcode');
   await page.getByRole('radio', { name: /own label/ }).click();

@@ -1,18 +1,12 @@
-import { expect, type Page, type Route, test } from '@playwright/test';
+import { expect, type Route, test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { getToday } from '../support/expenses';
-import { pressButton } from '../support/interactions';
+import { pressButton, scrollToHeading } from '../support/interactions';
 import { addItem, applyOperation, openItem, recordUse } from '../support/pantry';
 import { createMembers, openApp, signInDemoOwner } from '../support/users';
 
 const LONG_NAME = 'Aashirvaad Sugar Release Control Atta 10';
-
-async function scrollToHeading(page: Page, name: string) {
-  await page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
-}
 
 test('Pantry', async ({ page }) => {
   await openApp(page, await signInDemoOwner());
@@ -39,7 +33,7 @@ test('Item Detail', async ({ page }) => {
   await openItem(page, 'Basmati rice');
   await page.getByRole('img', { name: /^Chart/ }).waitFor();
   await captureScreen(page, 'item-detail/forecast');
-  await scrollToHeading(page, 'History');
+  await scrollToHeading(page, 'Price history');
   await captureScreen(page, 'item-detail/prices');
 
   await pressButton(page, 'Delete item');
@@ -74,6 +68,19 @@ test('Item Detail while loading and after a failure', async ({ page }) => {
   await captureScreen(page, 'item-detail/error');
 });
 
+test('Item Detail of an item that another member deletes', async ({ page }) => {
+  const [user, member] = await createMembers('Ananya Rao', 'Rohan Mehta');
+  const itemId = await addItem(user);
+  await openApp(page, user);
+  await openItem(page, 'Eggs');
+  await page.getByText(/^Prices appear/).waitFor();
+  await captureScreen(page, 'item-detail/new');
+
+  await applyOperation(member, { type: 'delete_item', payload: { id: itemId } });
+  await page.getByText('This item has been deleted').waitFor();
+  await captureScreen(page, 'item-detail/deleted');
+});
+
 test('an empty pantry, then extreme items and an unscheduled stock check', async ({ page }) => {
   const [user] = await createMembers('Ananya Rao');
   await openApp(page, user);
@@ -91,6 +98,12 @@ test('an empty pantry, then extreme items and an unscheduled stock check', async
   await pressButton(page, new RegExp(`^${LONG_NAME}`));
   await page.getByRole('img', { name: /^Chart/ }).waitFor();
   await captureScreen(page, 'item-detail/extreme');
+  await pressButton(page, 'Edit item');
+  await page.getByLabel('Quantity').fill('100000');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'items/edit-invalid');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Stock check');

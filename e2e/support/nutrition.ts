@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import { applyOperations, type Unit } from '../../mobile/src/api/generated';
+import type { Unit } from '../../mobile/src/api/generated';
+import { addItem } from './pantry';
 import { openApp, type TestUser } from './users';
 
 export async function openNutrition(page: Page, user: TestUser): Promise<void> {
@@ -12,17 +11,12 @@ export async function openNutrition(page: Page, user: TestUser): Promise<void> {
 }
 
 export async function stockPantry(
-  { client }: TestUser,
+  user: TestUser,
   items: [name: string, quantity: number, unit: Unit][],
 ): Promise<void> {
-  const sentAt = new Date().toISOString();
-  const operations = items.map(([name, quantity, unit]) => ({
-    id: randomUUID(),
-    type: 'create_item' as const,
-    occurredAt: sentAt,
-    payload: { id: randomUUID(), name, quantity, unit, category: 'other' as const },
-  }));
-  await applyOperations({ client, body: { since: 0, sentAt, operations } });
+  for (const [name, quantity, unit] of items) {
+    await addItem(user, { name, quantity, unit, category: 'other' });
+  }
 }
 
 export async function openRecipe(page: Page, title: string): Promise<void> {

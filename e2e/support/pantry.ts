@@ -11,12 +11,18 @@ import {
   type OperationRequest,
   type SyncChanges,
 } from '../../mobile/src/api/generated';
+import { getDateInTimeZone } from '../../mobile/src/lib/format/date';
 import { openApp, type TestUser } from './users';
 
 const MS_PER_DAY = 86_400_000;
 
-export function getDateAfterDays(dayCount: number): Date {
+function getInstantAfterDays(dayCount: number): Date {
   return new Date(Date.now() + dayCount * MS_PER_DAY);
+}
+
+/** Returns the ISO date that is `dayCount` days after the household's today. */
+export function getDateAfterDays(dayCount: number): string {
+  return getDateInTimeZone(getInstantAfterDays(dayCount), 'Asia/Kolkata');
 }
 
 export async function applyOperation(
@@ -24,7 +30,7 @@ export async function applyOperation(
   draft: Pick<OperationRequest, 'type' | 'payload'>,
   ageDays = 0,
 ): Promise<void> {
-  const occurredAt = getDateAfterDays(-ageDays).toISOString();
+  const occurredAt = getInstantAfterDays(-ageDays).toISOString();
   const operation = { ...draft, id: randomUUID(), occurredAt } as OperationRequest;
   const body = { since: 0, sentAt: new Date().toISOString(), operations: [operation] };
   const { data } = await applyOperations({ client, body });

@@ -54,5 +54,6 @@ export async function waitForReviewBill(page: Page): Promise<void> {
 
 export async function saveBill(page: Page): Promise<void> {
   await pressButton(page, /^Save ₹/);
+  await expect(page.getByRole('heading', { name: 'Review Bill' })).toBeHidden();
   await expect(page.getByText('Expense saved')).toBeVisible();
 }

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { getChanges } from '../../mobile/src/api/generated';
 import { openNutrition, openRecipe, stockPantry } from '../support/nutrition';
+import { getServerRows } from '../support/pantry';
 import { createMembers } from '../support/users';
 
 test('acceptance check 11: a search by protein shows protein per serving and opens details', async ({
@@ -48,8 +48,8 @@ test('cooking a pantry recipe takes its amounts from branded items', async ({ pa
   await page.getByRole('button', { name: 'Confirm' }).click();
 
   await expect(page.getByText('Pantry updated, 1 serving logged')).toBeVisible();
-  const { data } = await getChanges({ client: user.client });
-  expect(Object.fromEntries(data.pantryItems.map((item) => [item.name, item.quantity]))).toEqual({
+  const { pantryItems } = await getServerRows(user);
+  expect(Object.fromEntries(pantryItems.map((item) => [item.name, item.quantity]))).toEqual({
     'Aashirvaad Atta': 4.76,
     'Amul Ghee': 490,
   });
@@ -64,6 +64,6 @@ test("missing ingredients reach the household's cart in one tap", async ({ page 
   await page.getByRole('button', { name: 'Add 1 missing to cart' }).click();
 
   await expect
-    .poll(async () => (await getChanges({ client: user.client })).data.cartLines)
+    .poll(async () => (await getServerRows(user)).cartLines)
     .toMatchObject([{ name: 'Ghee', status: 'open' }]);
 });

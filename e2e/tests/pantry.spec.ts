@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { formatWeekdayDate, getDateInTimeZone } from '../../mobile/src/lib/format/date';
+import { formatWeekdayDate } from '../../mobile/src/lib/format/date';
 import { pressButton } from '../support/interactions';
 import { addItem, getDateAfterDays, getServerRows, openItem, recordUse } from '../support/pantry';
 import { createMembers, openApp } from '../support/users';
@@ -15,7 +15,7 @@ test('acceptance check 5: 10 pc at 1 pc a day run out in 10 days, and the badge 
   for (const ageDays of [4, 3, 2, 1]) {
     await recordUse(user, itemId, 1, ageDays);
   }
-  const runOutDate = getDateInTimeZone(getDateAfterDays(10), 'Asia/Kolkata');
+  const runOutDate = getDateAfterDays(10);
   await openApp(page, user);
 
   await openItem(page, 'Eggs');

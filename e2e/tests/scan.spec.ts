@@ -13,6 +13,7 @@ import {
   submitBillText,
   waitForReviewBill,
 } from '../support/scanning';
+import { listNewJpegFiles, listTablesWithJpeg } from '../support/serverStorage';
 import { createMembers, openApp, type TestUser } from '../support/users';
 
 const PHOTO_PRICES = [/₹168\.00$/, /₹289\.00$/, /₹285\.00$/, /₹60\.00$/, /₹98\.00$/];
@@ -58,6 +59,16 @@ test('acceptance check 3: saving stocks five items and records the total', async
   expect(expenses.results).toMatchObject([{ amountPaise: 90_000 }]);
   expect(categories).toEqual(['dairy', 'personal_care', 'produce', 'staples', 'staples']);
   await expect(page.getByRole('heading', { name: 'Staples' })).toBeVisible();
+});
+
+test('acceptance check 3: no image is stored on the server', async ({ page }) => {
+  const startMs = Date.now();
+  await photographSampleBill(page);
+
+  await saveBill(page);
+
+  expect(listTablesWithJpeg()).toEqual([]);
+  expect(await listNewJpegFiles(startMs)).toEqual([]);
 });
 
 test("acceptance check 3: saving discards the app's copy of the image", async ({ page }) => {

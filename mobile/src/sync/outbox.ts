@@ -17,6 +17,8 @@ type WithoutEnvelope<Operation> = Operation extends unknown
 export type OperationDraft = WithoutEnvelope<OperationRequest> & {
   /** The effect of a `void_stock_event`, which the replica cannot derive: it holds no events. */
   reversal?: { itemId: string; delta: number };
+  /** The image of a `create_item`, which the server would derive from its product. */
+  imageUrl?: string;
 };
 
 /** What an operation is about, kept so that it can be named after its row is deleted. */
@@ -56,7 +58,11 @@ function describeCartLine(replica: Replica, lineId: string): OperationSubject {
 function describeSubject(replica: Replica, draft: OperationDraft): OperationSubject {
   switch (draft.type) {
     case 'create_item':
-      return { name: draft.payload.name, category: draft.payload.category };
+      return {
+        name: draft.payload.name,
+        category: draft.payload.category,
+        imageUrl: draft.imageUrl,
+      };
     case 'update_item':
     case 'delete_item':
       return describeItem(replica, draft.payload.id);
@@ -91,7 +97,10 @@ export function createEntry(replica: Replica, draft: OperationDraft): OutboxEntr
 export function selectBatch(outbox: OutboxEntry[]): OperationRequest[] {
   const batch: OperationRequest[] = [];
   let batchBytes = 0;
-  for (const { subject, reversal, ...operation } of outbox.slice(0, MAX_OPERATIONS_PER_REQUEST)) {
+  for (const { subject, reversal, imageUrl, ...operation } of outbox.slice(
+    0,
+    MAX_OPERATIONS_PER_REQUEST,
+  )) {
     batchBytes += getByteLength(operation);
     if (batchBytes > MAX_BATCH_BYTES && batch.length > 0) {
       break;

@@ -11,13 +11,13 @@ interface Identifiers {
 export function buildCreateOperations(
   { packQuantity, ...fields }: ItemFormOutput,
   identifiers: Identifiers,
-  product: Pick<PantryItem, 'productId' | 'packSize'> | null,
+  product: Pick<PantryItem, 'productId' | 'packSize' | 'imageUrl'> | null,
 ): OperationDraft[] {
   // Without a barcode, the product's pack size may be that of a different pack.
   const isPackSizeKnown = identifiers.barcode !== undefined && product?.packSize?.unit !== 'pc';
   const packSize = isPackSizeKnown ? product?.packSize : null;
   const payload = { ...fields, ...identifiers, productId: product?.productId, packSize };
-  return [{ type: 'create_item', payload }];
+  return [{ type: 'create_item', payload, imageUrl: product?.imageUrl }];
 }
 
 export function buildRestockOperations(

@@ -8,26 +8,41 @@ import { OldStockSection } from './OldStockSection';
 import { SuggestionRow } from './SuggestionRow';
 import type { CartController } from './useCartController';
 
+interface CartRowProps {
+  controller: CartController;
+  onShowSuggestions: () => void;
+}
+
 function CartSectionHeader({
   section,
   controller,
-}: {
-  section: CartSection;
-  controller: CartController;
-}) {
+  onShowSuggestions,
+}: CartRowProps & { section: CartSection }) {
   const { t } = useTranslation();
+  const { suggestionCount } = controller;
+  const suggestionsLink = {
+    icon: 'arrow-down',
+    label: t('cart.suggestions.count', { count: suggestionCount }),
+    onPress: onShowSuggestions,
+  } as const;
 
   switch (section) {
     case 'suggestions':
       return (
         <SectionHeader
           title={t('cart.suggestions.title')}
-          detail={controller.suggestionCount}
+          detail={suggestionCount}
           link={{ label: t('cart.suggestions.addAll'), onPress: controller.addAllSuggestions }}
         />
       );
     case 'open':
-      return <SectionHeader title={t('cart.toBuy')} detail={controller.openLines.length} />;
+      return (
+        <SectionHeader
+          title={t('cart.toBuy')}
+          detail={controller.openLines.length}
+          link={suggestionCount > 0 ? suggestionsLink : undefined}
+        />
+      );
     case 'bought':
       return (
         <SectionHeader
@@ -46,12 +61,16 @@ function CartSectionHeader({
 export function CartListRow({
   entry,
   controller,
-}: {
-  entry: CartListEntry;
-  controller: CartController;
-}) {
+  onShowSuggestions,
+}: CartRowProps & { entry: CartListEntry }) {
   if (entry.type === 'header') {
-    return <CartSectionHeader section={entry.key} controller={controller} />;
+    return (
+      <CartSectionHeader
+        section={entry.key}
+        controller={controller}
+        onShowSuggestions={onShowSuggestions}
+      />
+    );
   }
   if (entry.type === 'oldStock') {
     return <OldStockSection boughtLines={controller.boughtLines} />;

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { CartLine } from '@/api/generated';
 import { AmountFields } from '@/components/ItemForm/AmountFields';
 import { Button } from '@/components/Shared/Button';
-import { DiscardSheet } from '@/components/Shared/DiscardGuard';
+import { DiscardSheet, useSheetDiscardGuard } from '@/components/Shared/DiscardGuard';
 import { FormTextField } from '@/components/Shared/Field';
 import { ProductImage } from '@/components/Shared/ProductImage';
 import { Row } from '@/components/Shared/Row';
 import { Sheet } from '@/components/Shared/Sheet';
 import { Columns, Stack } from '@/components/Shared/Stack';
 import { MAX_ITEM_NAME_LENGTH } from '@/lib/constants/limits';
-import { useSheet } from '@/lib/hooks/useSheet';
 
 import type { LineEdit } from './useLineActions';
 import { useLineForm } from './useLineForm';
@@ -27,17 +26,12 @@ interface LineSheetProps {
 export function LineSheet({ edit, isOpen, onClose, onRemove }: LineSheetProps) {
   const { t } = useTranslation();
   const { form, target, submitForm } = useLineForm(edit, onClose);
-  const discardSheet = useSheet();
+  const discardGuard = useSheetDiscardGuard(form.formState.isDirty, onClose);
   const { line, item, blockedOperation } = edit;
 
   function removeLine(): void {
     onClose();
     onRemove(line);
-  }
-
-  function discardChanges(): void {
-    discardSheet.close();
-    onClose();
   }
 
   const footer = (
@@ -58,7 +52,7 @@ export function LineSheet({ edit, isOpen, onClose, onRemove }: LineSheetProps) {
     <Sheet
       title={t(blockedOperation ? 'cart.line.amountQuestion' : 'cart.line.editTitle')}
       isOpen={isOpen}
-      onClose={form.formState.isDirty ? () => discardSheet.open() : onClose}
+      onClose={discardGuard.requestClose}
       footer={footer}
     >
       <FormProvider {...form}>
@@ -83,9 +77,7 @@ export function LineSheet({ edit, isOpen, onClose, onRemove }: LineSheetProps) {
           <AmountFields target={target} />
         </Stack>
       </FormProvider>
-      <DiscardSheet
-        guard={{ isOpen: discardSheet.isOpen, keepEditing: discardSheet.close, discardChanges }}
-      />
+      <DiscardSheet guard={discardGuard} />
     </Sheet>
   );
 }

@@ -1,4 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -16,6 +18,7 @@ import { useRefreshHousehold } from '@/sync/hooks';
 
 import { CartListRow } from './CartListRow';
 import { CartSummary } from './CartSummary';
+import type { CartListEntry } from './entries';
 import { EntryField } from './EntryField';
 import { LineSheet } from './LineSheet';
 import { OrderSheet } from './OrderSheet';
@@ -25,12 +28,19 @@ import { useCartController } from './useCartController';
 export function CartScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<CartListEntry>>(null);
   const controller = useCartController();
   const refreshHousehold = useRefreshHousehold();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { entries, openLines, lineSheet, orderSheet } = controller;
   const hasFooter = openLines.length > 0 && !isKeyboardVisible;
   useSnackbarOffset(useIsFocused() && hasFooter ? TAB_BAR_HEIGHT : 0);
+
+  function scrollToSuggestions(): void {
+    const index = entries.findIndex(({ key }) => key === 'suggestions');
+    // The top of the list is behind the header.
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.2, animated: true });
+  }
 
   const shareButton = openLines.length > 0 && (
     <IconButton
@@ -75,10 +85,17 @@ export function CartScreen() {
       footer={hasFooter && orderButton}
     >
       <ListBody
+        ref={listRef}
         data={entries}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.type}
-        renderItem={({ item }) => <CartListRow entry={item} controller={controller} />}
+        renderItem={({ item }) => (
+          <CartListRow
+            entry={item}
+            controller={controller}
+            onShowSuggestions={scrollToSuggestions}
+          />
+        )}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyState}
         onRefresh={refreshHousehold}

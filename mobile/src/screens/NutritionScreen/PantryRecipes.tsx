@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import type { RecipeSummary } from '@/api/generated';
+import { useCardWidth } from '@/components/Catalog/useCardWidth';
 import { CoverageText } from '@/components/Nutrition/CoverageText';
 import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
@@ -10,14 +11,16 @@ import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { Touchable } from '@/components/Shared/Touchable';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
-import { RECIPE_CARD_WIDTH, styles } from './styles';
+import { styles } from './styles';
 
+const CARD_WIDTH = 136;
 const MAX_CARD_COUNT = 8;
 
 /** The recipes that the pantry covers best. Nothing is shown until `recipes` has loaded. */
 export function PantryRecipes({ recipes }: { recipes: RecipeSummary[] | undefined }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const width = useCardWidth(CARD_WIDTH);
 
   if (!recipes) {
     return null;
@@ -55,9 +58,9 @@ export function PantryRecipes({ recipes }: { recipes: RecipeSummary[] | undefine
           <Touchable
             key={recipe.id}
             onPress={() => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
-            style={styles.recipeCard}
+            style={{ width }}
           >
-            <ProductImage imageUrl={recipe.imageUrl} size={RECIPE_CARD_WIDTH} />
+            <ProductImage imageUrl={recipe.imageUrl} size={width} />
             <AppText variant="control" numberOfLines={2} style={styles.recipeTitle}>
               {recipe.title}
             </AppText>

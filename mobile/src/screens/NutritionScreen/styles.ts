@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/lib/theme';
 
-export const RECIPE_CARD_WIDTH = 136;
-
 export const styles = StyleSheet.create({
   ring: { alignSelf: 'center', marginTop: SPACING.sm },
   ringCenter: {
@@ -17,6 +15,5 @@ export const styles = StyleSheet.create({
   mealLog: { marginTop: SPACING.sm, paddingVertical: 0, borderRadius: RADIUS.chip },
   carousel: { marginHorizontal: -SPACING.lg },
   carouselContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  recipeCard: { width: RECIPE_CARD_WIDTH },
   recipeTitle: { marginTop: SPACING.sm },
 });

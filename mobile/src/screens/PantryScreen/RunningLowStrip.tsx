@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import type { PantryItem } from '@/api/generated';
 import { useAddToCart } from '@/components/Cart/useAddToCart';
 import { useCartItemIds } from '@/components/Cart/useCartItemIds';
+import { useCardWidth } from '@/components/Catalog/useCardWidth';
 import { describeShortage } from '@/components/Pantry/describeStock';
 import { AppText } from '@/components/Shared/AppText';
 import { Icon } from '@/components/Shared/Icon';
@@ -16,7 +17,9 @@ import { isLow } from '@/lib/domain/forecast';
 import { formatQuantity } from '@/lib/format/quantity';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
-import { PRODUCT_CARD_WIDTH, useStyles } from './styles';
+import { useStyles } from './styles';
+
+const CARD_WIDTH = 104;
 
 interface ProductCardProps {
   item: PantryItem;
@@ -28,6 +31,7 @@ const ProductCard = memo(function ProductCard({ item, isInCart }: ProductCardPro
   const styles = useStyles();
   const navigation = useStackNavigation();
   const addToCart = useAddToCart();
+  const width = useCardWidth(CARD_WIDTH);
   const shortage = describeShortage(item);
 
   function handleCartPress(): void {
@@ -40,8 +44,11 @@ const ProductCard = memo(function ProductCard({ item, isInCart }: ProductCardPro
 
   return (
     <View style={styles.productCard}>
-      <Touchable onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}>
-        <ProductImage imageUrl={item.imageUrl} category={item.category} size={PRODUCT_CARD_WIDTH} />
+      <Touchable
+        onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+        style={{ width }}
+      >
+        <ProductImage imageUrl={item.imageUrl} category={item.category} size={width} />
         <AppText variant="control" numberOfLines={1} style={styles.productName}>
           {item.name}
         </AppText>

@@ -1,7 +1,5 @@
 import { applyOpacity, createStyles, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/lib/theme';
 
-export const PRODUCT_CARD_WIDTH = 104;
-
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 
 export const useStyles = createStyles(({ colors }) => ({
@@ -21,7 +19,6 @@ export const useStyles = createStyles(({ colors }) => ({
   stripContent: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   // The padding contains the cart button, because Android ignores touches outside a parent.
   productCard: {
-    width: PRODUCT_CARD_WIDTH + SPACING.sm,
     paddingTop: SPACING.sm,
     paddingRight: SPACING.sm,
   },

@@ -7,14 +7,13 @@ import type { RecipeDetail } from '@/api/generated';
 import { ServingStepper } from '@/components/Nutrition/Stepper';
 import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
-import { DiscardSheet } from '@/components/Shared/DiscardGuard';
+import { DiscardSheet, useSheetDiscardGuard } from '@/components/Shared/DiscardGuard';
 import { FormErrorBanner } from '@/components/Shared/Field';
 import { ProductImage } from '@/components/Shared/ProductImage';
 import { Row } from '@/components/Shared/Row';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { Sheet } from '@/components/Shared/Sheet';
 import { MAX_MEAL_SERVINGS } from '@/lib/constants/limits';
-import { useSheet } from '@/lib/hooks/useSheet';
 
 import { DeductionRow } from './DeductionRow';
 import { useCookForm } from './useCookForm';
@@ -23,10 +22,10 @@ import { useCookForm } from './useCookForm';
 export function CookSheet({ recipe, onClosed }: { recipe: RecipeDetail; onClosed: () => void }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(true);
-  const discardSheet = useSheet();
   const closeSheet = () => setIsOpen(false);
   const { form, convertible, unconvertible, submitForm } = useCookForm(recipe, closeSheet);
   const { control, formState } = form;
+  const discardGuard = useSheetDiscardGuard(formState.isDirty, closeSheet);
 
   const footer = (
     <>
@@ -45,7 +44,7 @@ export function CookSheet({ recipe, onClosed }: { recipe: RecipeDetail; onClosed
       title={t('nutrition.cook.title')}
       isOpen={isOpen}
       footer={footer}
-      onClose={formState.isDirty ? discardSheet.open : closeSheet}
+      onClose={discardGuard.requestClose}
       onClosed={onClosed}
     >
       <Row
@@ -100,13 +99,7 @@ export function CookSheet({ recipe, onClosed }: { recipe: RecipeDetail; onClosed
           title={t('nutrition.cook.nothingToDeduct')}
         />
       )}
-      <DiscardSheet
-        guard={{
-          isOpen: isOpen && discardSheet.isOpen,
-          keepEditing: discardSheet.close,
-          discardChanges: closeSheet,
-        }}
-      />
+      <DiscardSheet guard={discardGuard} />
     </Sheet>
   );
 }

@@ -133,6 +133,7 @@ test('Save asks for the pack size of pieces of an item that is kept by weight', 
   await renderSingleLine({ ...DAL_MATCH, quantity: 2, unit: 'pc' });
 
   await pressButton(/^Save ₹/);
+  await screen.findByText('Enter how much one piece holds');
   await fillField('Size of one piece', '500');
   await closeSheetWith('Done');
 

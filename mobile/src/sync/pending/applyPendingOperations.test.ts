@@ -41,6 +41,19 @@ test('0.3 kg with 0.1 used three times is exactly 0', () => {
   expect(replica.pantryItems.eggs.quantity).toBe(0);
 });
 
+test('a new item shows the image of its catalog product', () => {
+  const replica = applyDrafts(
+    {},
+    {
+      type: 'create_item',
+      payload: { id: 'ghee', name: 'Ghee', category: 'dairy', quantity: 1, unit: 'l' },
+      imageUrl: '/images/products/ghee.webp',
+    },
+  );
+
+  expect(replica.pantryItems.ghee.imageUrl).toBe('/images/products/ghee.webp');
+});
+
 test('a use never takes the quantity below zero', () => {
   expect(applyDrafts(SIX_EGGS, buildUseOperation(10)).pantryItems.eggs.quantity).toBe(0);
 });

@@ -85,7 +85,7 @@ export function stockCartLine(
   if (draft.pantryItems[itemId]) {
     addStock(draft, itemId, quantity, unit);
   } else {
-    createItem(draft, { id: itemId, name, category, quantity, unit }, occurredAt);
+    createItem(draft, { id: itemId, name, category, quantity, unit }, occurredAt, line.imageUrl);
   }
   draft.cartLines[line.id] = { ...line, itemId, isPending: true };
 }

@@ -26,7 +26,7 @@ function applyCartLineEntry(draft: Replica, entry: CartLineEntry): void {
 function applyEntry(draft: Replica, entry: OutboxEntry): void {
   switch (entry.type) {
     case 'create_item':
-      return createItem(draft, entry.payload, entry.occurredAt);
+      return createItem(draft, entry.payload, entry.occurredAt, entry.imageUrl);
     case 'update_item':
       return updateItem(draft, entry.payload);
     case 'delete_item':

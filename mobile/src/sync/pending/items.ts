@@ -42,11 +42,13 @@ export function createItem(
   draft: Replica,
   { barcode, ...fields }: CreateItemRequest,
   occurredAt: string,
+  imageUrl = '',
 ): void {
   draft.pantryItems[fields.id] ??= {
     ...NEW_ITEM_DEFAULTS,
     ...fields,
     barcodes: barcode ? [barcode] : [],
+    imageUrl,
     isPending: true,
     lastStockEventAt: occurredAt,
     updatedAt: occurredAt,

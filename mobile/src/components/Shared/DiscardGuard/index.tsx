@@ -42,6 +42,21 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   };
 }
 
+/** The guard of a form in a sheet. Pass `requestClose` as the sheet's `onClose`. */
+export function useSheetDiscardGuard(hasUnsavedChanges: boolean, onClose: () => void) {
+  const sheet = useSheet();
+
+  return {
+    isOpen: sheet.isOpen,
+    keepEditing: sheet.close,
+    requestClose: hasUnsavedChanges ? () => sheet.open() : onClose,
+    discardChanges() {
+      sheet.close();
+      onClose();
+    },
+  };
+}
+
 export function DiscardSheet({ guard }: { guard: Omit<DiscardGuard, 'allowLeaving'> }) {
   const { t } = useTranslation();
 

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SPACING } from '@/lib/theme';
@@ -9,6 +10,7 @@ import { type RefreshHandler, useBodyScrollProps } from './useBodyScrollProps';
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface ListBodyProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
   onRefresh?: RefreshHandler;
 }
 

@@ -5,14 +5,13 @@ import { AmountFields } from '@/components/ItemForm/AmountFields';
 import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
-import { DiscardSheet } from '@/components/Shared/DiscardGuard';
+import { DiscardSheet, useSheetDiscardGuard } from '@/components/Shared/DiscardGuard';
 import { FormMoneyField, FormTextField } from '@/components/Shared/Field';
 import { Sheet } from '@/components/Shared/Sheet';
 import { Inline, Stack } from '@/components/Shared/Stack';
 import { MAX_BILL_LINE_NAME_LENGTH } from '@/lib/constants/limits';
 import type { BillLine } from '@/lib/domain/billLines';
 import { formatMoneyInput } from '@/lib/format/money';
-import { useSheet } from '@/lib/hooks/useSheet';
 
 import { useStyles } from '../styles';
 import type { ReviewSectionProps } from '../useReviewBillController';
@@ -45,12 +44,7 @@ export function LineSheet({ line, controller }: ReviewSectionProps & { line: Bil
     line,
     controller,
   );
-  const discardSheet = useSheet();
-
-  function discardChanges(): void {
-    discardSheet.close();
-    lineSheet.close();
-  }
+  const discardGuard = useSheetDiscardGuard(form.formState.isDirty, lineSheet.close);
 
   const footer = (
     <Inline gap="md">
@@ -70,7 +64,7 @@ export function LineSheet({ line, controller }: ReviewSectionProps & { line: Bil
       isFullHeight
       title={isNew ? t('review.sections.addRow') : t('review.line.title')}
       isOpen={lineSheet.isOpen}
-      onClose={form.formState.isDirty ? () => discardSheet.open() : lineSheet.close}
+      onClose={discardGuard.requestClose}
       footer={footer}
     >
       <FormProvider {...form}>
@@ -102,9 +96,7 @@ export function LineSheet({ line, controller }: ReviewSectionProps & { line: Bil
         </Stack>
         {canStock && <StockSwitches cartPurchase={cartPurchase} itemById={controller.itemById} />}
       </FormProvider>
-      <DiscardSheet
-        guard={{ isOpen: discardSheet.isOpen, keepEditing: discardSheet.close, discardChanges }}
-      />
+      <DiscardSheet guard={discardGuard} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import xor from 'lodash/xor';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -73,6 +74,12 @@ export function useLineForm(line: BillLine, controller: ReviewSectionProps['cont
   });
   // The cart purchase belongs to the item that the server matched.
   const cartPurchase = product?.itemId === line.product?.itemId ? line.cartPurchase : null;
+
+  // A missing pack size blocks saving the bill, so its message shows as soon as the sheet opens.
+  const { trigger } = form;
+  useEffect(() => {
+    void trigger('packQuantity');
+  }, [trigger]);
 
   /** A null `option` clears the name, which the server would otherwise match in the same way. */
   function selectProduct(option: ProductOption | null): void {
