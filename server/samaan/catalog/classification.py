@@ -50,14 +50,26 @@ def is_plausible_category(category: str, brand_category: str) -> bool:
     return category != Category.PRODUCE or brand_category == Category.PRODUCE
 
 
+def list_plausible_categories(terms: list[Term]) -> set[str]:
+    """Return the categories that the brand in `terms` may sell in, or all without a brand."""
+    brand_category = next((hint for role, hint in find_hints(terms) if role is Role.BRAND), None)
+    excluded_categories = {
+        get_lexicon().excluded_category_by_token.get(term.token) for term in terms
+    }
+    return {
+        category
+        for category in Category.values
+        if category not in excluded_categories
+        and (brand_category is None or is_plausible_category(category, brand_category))
+    }
+
+
 def find_nearest_products(index: CatalogIndex, terms: list[Term]) -> list[Match[UUID]]:
     matches = index.matcher.match_terms(terms, NEIGHBOUR_COUNT)
-    brand_category = next((hint for role, hint in find_hints(terms) if role is Role.BRAND), None)
-    if brand_category is None:
-        return matches
+    categories = list_plausible_categories(terms)
     adjusted_matches = (
         match
-        if is_plausible_category(index.product_by_id[match.key].category, brand_category)
+        if index.product_by_id[match.key].category in categories
         else Match(match.key, round(match.score * IMPLAUSIBLE_CATEGORY_FACTOR, 3))
         for match in matches
     )

@@ -30,6 +30,7 @@ class Role(StrEnum):
 class Lexicon:
     role_by_token: dict[str, Role]
     category_by_token: dict[str, str]
+    excluded_category_by_token: dict[str, str]
     # Token sequences that act as one token, such as "ice cream" or "mother dairy".
     compounds: frozenset[Phrase]
     spelling_index: SpellingIndex
@@ -114,4 +115,13 @@ def get_lexicon() -> Lexicon:
         if category != "any"
     }
     role_by_token = dict.fromkeys(category_by_token, Role.UNKNOWN) | role_by_token
-    return Lexicon(role_by_token, category_by_token, compounds, SpellingIndex(role_by_token))
+    exclusions = read_phrase_groups("brand_exclusions.toml")
+    return Lexicon(
+        role_by_token=role_by_token,
+        category_by_token=category_by_token,
+        excluded_category_by_token={
+            "".join(phrase): category for phrase, category in exclusions.items()
+        },
+        compounds=compounds,
+        spelling_index=SpellingIndex(role_by_token),
+    )

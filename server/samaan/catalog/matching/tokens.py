@@ -24,7 +24,9 @@ NEGATION_PATTERN = re.compile(
 )
 BRACKETED_TEXT_PATTERN = re.compile(r"\([^()]*\)")
 SEGMENT_SEPARATOR_PATTERN = re.compile(r"[(),|\[\]/]|\s[-–]|[-–]\s")
-REMARK_PATTERN = re.compile(r"\s(?:with|for|in(?! \d)|\+)\s.*")
+REMARK_PATTERN = re.compile(r"\s(?:with|for|in(?! \d))\s.*")
+# A combo is matched as its first product.
+COMBO_SEPARATOR = " + "
 
 
 @cache
@@ -72,7 +74,7 @@ def split_segments(text: str) -> tuple[list[Phrase], Phrase]:
 
     "Ginger (Adrak) Tea - Strong with Tulsi" gives [ginger tea, strong, adrak] and "tulsi".
     """
-    text = fold_text(text)
+    text, _, _ = fold_text(text).partition(COMBO_SEPARATOR)
     bracketed_parts = BRACKETED_TEXT_PATTERN.findall(text)
     text = BRACKETED_TEXT_PATTERN.sub(" ", text)
     remark = "".join(REMARK_PATTERN.findall(text))

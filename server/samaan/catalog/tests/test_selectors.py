@@ -17,6 +17,9 @@ pytestmark = pytest.mark.usefixtures("catalog")
         pytest.param("Cumin (Jeera) Powder", "cumin-powder", id="bracketed synonym"),
         pytest.param("Heritage Table Butter", "butter", id="uncatalogued brand"),
         pytest.param("Vim Dishwash Gel - Lemon, with 2x Power", "vim-dishwash-gel", id="scent"),
+        pytest.param("Premia Dhaniya 200 gm", "coriander-seeds", id="dry goods brand"),
+        pytest.param("Apple - Red + Kiwi - Green", "apple", id="first product of a combo"),
+        pytest.param("Lay's Chile Limon Chips", "lays-potato-chips", id="uncatalogued flavour"),
     ],
 )
 def test_bill_line_matches_its_product(name, expected_slug):
@@ -30,6 +33,19 @@ def test_bill_line_matches_its_product(name, expected_slug):
     ["Delivery charge", "Butter Naan", "Argan Oil", "Tropicana Guava", "Milkshake Powder", ""],
 )
 def test_line_without_a_catalog_product_stays_unmatched(name):
+    [match] = match_products([name])
+
+    assert match.product is None
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        pytest.param("Rexona Shower Fresh", id="first word of shower gel"),
+        pytest.param("Chheda's Peanuts", id="namkeen brand with a staple's name"),
+    ],
+)
+def test_line_that_only_resembles_a_product_stays_unmatched(name):
     [match] = match_products([name])
 
     assert match.product is None
