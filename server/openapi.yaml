@@ -1931,7 +1931,7 @@ components:
           type: string
           format: date-time
         payload:
-          $ref: '#/components/schemas/CreateExpenseRequest'
+          $ref: '#/components/schemas/QueuedExpenseRequest'
       required:
       - id
       - occurredAt
@@ -2384,6 +2384,29 @@ components:
       - vegetarian
       - egg
       - non_vegetarian
+      type: string
+    DiscardExpenseOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 64
+        type:
+          $ref: '#/components/schemas/DiscardExpenseOperationTypeEnum'
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/RowIdRequest'
+      required:
+      - id
+      - occurredAt
+      - payload
+      - type
+    DiscardExpenseOperationTypeEnum:
+      enum:
+      - discard_expense
       type: string
     DismissSuggestionOperationRequest:
       type: object
@@ -3286,6 +3309,7 @@ components:
       - $ref: '#/components/schemas/StockCartLineOperationRequest'
       - $ref: '#/components/schemas/DismissSuggestionOperationRequest'
       - $ref: '#/components/schemas/CreateExpenseOperationRequest'
+      - $ref: '#/components/schemas/DiscardExpenseOperationRequest'
       discriminator:
         propertyName: type
         mapping:
@@ -3300,6 +3324,7 @@ components:
           stock_cart_line: '#/components/schemas/StockCartLineOperationRequest'
           dismiss_suggestion: '#/components/schemas/DismissSuggestionOperationRequest'
           create_expense: '#/components/schemas/CreateExpenseOperationRequest'
+          discard_expense: '#/components/schemas/DiscardExpenseOperationRequest'
     OperationResult:
       type: object
       properties:
@@ -3581,6 +3606,68 @@ components:
       - balancePaise
       - name
       - suggestedParticipantId
+    QueuedExpenseRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/ExpenseType'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        amountPaise:
+          type: integer
+          maximum: 100000000
+          minimum: 100
+        payerId:
+          type: string
+          format: uuid
+        splitMode:
+          $ref: '#/components/schemas/SplitMode'
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+          maxItems: 50
+          minItems: 1
+        date:
+          type: string
+          format: date
+        store:
+          type: string
+          nullable: true
+          maxLength: 120
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BillLineRequest'
+          maxItems: 300
+        id:
+          type: string
+          format: uuid
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+        isScanned:
+          type: boolean
+          default: false
+        allowDuplicate:
+          type: boolean
+          default: false
+        isCorrection:
+          type: boolean
+          default: false
+          description: If the expense `id` exists, edit it instead of ignoring this.
+      required:
+      - amountPaise
+      - date
+      - id
+      - payerId
+      - shares
+      - splitMode
+      - title
+      - type
     RecipeDeduction:
       type: object
       properties:

@@ -12,6 +12,7 @@ import { EditItemScreen } from '@/screens/EditItemScreen';
 import { ExpenseDetailScreen } from '@/screens/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '@/screens/ExpenseFormScreen';
 import { ExpenseSearchScreen } from '@/screens/ExpenseSearchScreen';
+import { FinalStatementScreen } from '@/screens/FinalStatementScreen';
 import { HouseholdScreen } from '@/screens/HouseholdScreen';
 import { InsightsScreen } from '@/screens/InsightsScreen';
 import { ItemDetailScreen } from '@/screens/ItemDetailScreen';
@@ -97,6 +98,7 @@ export function HouseholdNavigator() {
 
         {/* Household and account */}
         <Stack.Screen name="Household" component={HouseholdScreen} />
+        <Stack.Screen name="FinalStatement" component={FinalStatementScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -63,6 +63,7 @@ export type StackParamList = {
 
   // Household and account
   Household: undefined;
+  FinalStatement: { participantId: string };
   Settings: undefined;
   Privacy: undefined;
   Credits: undefined;

@@ -7,7 +7,7 @@ import { LEDGER_QUERY_KEY, PANTRY_QUERY_KEY, SYNC_QUERY_KEY } from '@/api/queryK
 import { getByteLength, getStorageKeys, MAX_STORED_BYTES, type StorageKeys } from '@/lib/storage';
 
 import { getRetryDelayMs } from './backoff';
-import { createEntry, type OperationDraft, selectBatch } from './outbox';
+import { createEntry, insertEntries, type OperationDraft, selectBatch } from './outbox';
 import { applyPendingOperations } from './pending';
 import { mergeChanges, type Replica } from './replica';
 import { requestSync, type SyncResponse } from './syncRequest';
@@ -98,8 +98,11 @@ export class SyncEngine {
     }
   };
 
-  /** Shows `drafts` at once, and resolves when they are in storage. */
-  enqueueOperations = async (drafts: OperationDraft[]): Promise<void> => {
+  /**
+   * Shows `drafts` at once, and resolves when they are in storage. They replace the queued or
+   * rejected operation `replacedId`, which must be one that does not affect the replica.
+   */
+  enqueueOperations = async (drafts: OperationDraft[], replacedId?: string): Promise<void> => {
     const { replica, outbox, rejections } = this.state;
     if (!replica) {
       throw new Error('enqueueOperations was called before the first sync');
@@ -109,7 +112,8 @@ export class SyncEngine {
       throw new UserFacingError(t('sync.outboxFull'));
     }
     this.updateState({
-      outbox: [...outbox, ...entries],
+      outbox: insertEntries(outbox, entries, replacedId),
+      rejections: rejections.filter(({ entry }) => entry.id !== replacedId),
       replica: applyPendingOperations(replica, entries),
     });
     if (onlineManager.isOnline()) {

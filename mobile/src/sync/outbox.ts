@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
 
 import type { Category, ErrorBody, OperationRequest } from '@/api/generated';
 import { MAX_OPERATIONS_PER_REQUEST } from '@/lib/constants/limits';
@@ -79,6 +80,8 @@ function describeSubject(replica: Replica, draft: OperationDraft): OperationSubj
       return describeCartLine(replica, draft.payload.id);
     case 'create_expense':
       return { name: draft.payload.title };
+    case 'discard_expense':
+      return { name: t('expenses.detail.title') };
   }
 }
 
@@ -91,6 +94,20 @@ export function createEntry(replica: Replica, draft: OperationDraft): OutboxEntr
   };
   // Removes undefined fields, so that the preview applies exactly what is stored and sent.
   return JSON.parse(JSON.stringify(entry));
+}
+
+/** Appends `entries`, or gives them the index and time of the entry `replacedId` if it is queued. */
+export function insertEntries(
+  outbox: OutboxEntry[],
+  entries: OutboxEntry[],
+  replacedId: string | undefined,
+): OutboxEntry[] {
+  const replacedEntry = outbox.find((entry) => entry.id === replacedId);
+  if (!replacedEntry) {
+    return [...outbox, ...entries];
+  }
+  const replacements = entries.map((entry) => ({ ...entry, occurredAt: replacedEntry.occurredAt }));
+  return outbox.flatMap((entry) => (entry === replacedEntry ? replacements : entry));
 }
 
 /** Returns the oldest operations that fit in one request, without their local fields. */

@@ -35,8 +35,8 @@ export function mockTrips(trips = [buildTrip()], summaries = [buildTripSummary()
   apiMock.onGet('/trips/summaries').reply(200, summaries);
 }
 
-/** Sets the plan of every ledger to `payments`, and its balances to those that they clear. */
-export function mockPaymentPlan(payments: Payment[]) {
+/** Sets the plan of the ledgers that `url` matches to `payments`, with the balances they clear. */
+export function mockPaymentPlan(payments: Payment[], url: string | RegExp = /^\/balances/) {
   const amountById: Record<string, number> = {};
   for (const { fromId, toId, amountPaise } of payments) {
     amountById[fromId] = (amountById[fromId] ?? 0) - amountPaise;
@@ -49,5 +49,18 @@ export function mockPaymentPlan(payments: Payment[]) {
       amountPaise,
     })),
   };
-  apiMock.onGet(/^\/balances/).reply(200, ledger);
+  apiMock.onGet(url).reply(200, ledger);
+}
+
+/** Meera owes Rohan ₹651.94 at home. On the trip Goa she is owed ₹100 by Ananya, the user. */
+export function mockOpenLedgers() {
+  mockTrips([buildTrip()], [buildTripSummary({ isSettled: false })]);
+  mockPaymentPlan([{ fromId: 'meera', toId: 'rohan', amountPaise: 65_194 }], '/balances');
+  mockPaymentPlan(
+    [
+      { fromId: 'ananya', toId: 'meera', amountPaise: 10_000 },
+      { fromId: GUEST.id, toId: 'rohan', amountPaise: 5000 },
+    ],
+    '/balances?tripId=goa',
+  );
 }

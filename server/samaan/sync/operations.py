@@ -6,8 +6,6 @@ from typing import Any
 
 from rest_framework.serializers import Serializer
 
-from samaan.expenses.serializers.expenses import CreateExpenseSerializer
-from samaan.expenses.services.expenses import create_expense
 from samaan.pantry.serializers.cart import (
     CreateCartLineSerializer,
     DismissSuggestionSerializer,
@@ -29,6 +27,11 @@ from samaan.pantry.services.cart import (
 from samaan.pantry.services.items import create_item, delete_item, update_item
 from samaan.pantry.services.stock import create_stock_event, void_stock_event
 from samaan.pantry.services.suggestions import dismiss_suggestion
+from samaan.sync.queued_expenses import (
+    QueuedExpenseSerializer,
+    discard_expense,
+    save_queued_expense,
+)
 
 
 @dataclass(frozen=True)
@@ -49,5 +52,6 @@ HANDLER_BY_OPERATION_TYPE = {
     "delete_cart_line": OperationHandler(RowIdSerializer, delete_cart_line),
     "stock_cart_line": OperationHandler(StockCartLineSerializer, stock_cart_line),
     "dismiss_suggestion": OperationHandler(DismissSuggestionSerializer, dismiss_suggestion),
-    "create_expense": OperationHandler(CreateExpenseSerializer, create_expense),
+    "create_expense": OperationHandler(QueuedExpenseSerializer, save_queued_expense),
+    "discard_expense": OperationHandler(RowIdSerializer, discard_expense),
 }

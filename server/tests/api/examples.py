@@ -128,6 +128,7 @@ HOUSEHOLD_EXAMPLES = [
     build_operation("stock_cart_line", id=RowId("cart_line"), itemId=NewId("item")),
     build_operation("dismiss_suggestion", **ITEM),
     build_operation("create_expense", **EXPENSE),
+    build_operation("discard_expense", id=RowId("expense")),
     build_example("GET /stock-events", query={**ITEM, "page": 1}),
     build_example("POST /stock-events", json=STOCK_EVENT),
     build_example("POST /cart/lines", json=CART_LINE),

@@ -69,7 +69,7 @@ export const ExpenseListRow = memo(function ExpenseListRow({
           caption={describeOwnShare(expense, payer, t)}
         />
       }
-      onPress={expense.isPending ? undefined : () => onOpen(expense.id)}
+      onPress={() => onOpen(expense.id)}
     />
   );
 });

@@ -5,11 +5,21 @@ import { AppText } from '@/components/Shared/AppText';
 import { Card } from '@/components/Shared/Card';
 import { Icon } from '@/components/Shared/Icon';
 import { Inline, Stack } from '@/components/Shared/Stack';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { createStyles, MIN_TARGET_SIZE, SPACING } from '@/lib/theme';
 
 /** A card of equal columns. Each child is a Fact, or a control that contains one. */
 export function FactCard({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  if (isLargeText) {
+    return (
+      <Card>
+        <Stack>{children}</Stack>
+      </Card>
+    );
+  }
 
   return (
     <Card style={styles.card}>

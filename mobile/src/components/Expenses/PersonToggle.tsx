@@ -10,6 +10,7 @@ import { TextLink } from '@/components/Shared/TextLink';
 import { Touchable } from '@/components/Shared/Touchable';
 import type { Person } from '@/lib/domain/people';
 import { playHaptic } from '@/lib/haptics';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { createStyles, RADIUS, SPACING } from '@/lib/theme';
 
 const MIN_PERSON_COUNT_FOR_SELECT_ALL = 5;
@@ -60,7 +61,7 @@ interface PersonToggleGridProps {
   getCaption?: (person: Person) => string;
 }
 
-/** Chooses any number of `people`, three to a row. */
+/** Chooses any number of `people`. */
 export function PersonToggleGrid({
   people,
   selectedIds,
@@ -69,6 +70,7 @@ export function PersonToggleGrid({
 }: PersonToggleGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const allIds = people.map((person) => person.id);
   const areAllSelected = allIds.every((id) => selectedIds.includes(id));
 
@@ -81,7 +83,7 @@ export function PersonToggleGrid({
     <Stack gap="xs">
       <View style={styles.grid}>
         {people.map((person) => (
-          <View key={person.id} style={styles.cell}>
+          <View key={person.id} style={[styles.cell, isLargeText && styles.wideCell]}>
             <PersonToggle
               person={person}
               isSelected={selectedIds.includes(person.id)}
@@ -104,6 +106,7 @@ export function PersonToggleGrid({
 const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
+  wideCell: { width: '50%' },
   toggle: {
     flexGrow: 1,
     alignItems: 'center',

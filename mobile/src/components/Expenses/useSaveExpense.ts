@@ -2,7 +2,11 @@ import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorStatus, hasErrorCode, isNetworkError } from '@/api/errors';
-import { createExpense, type CreateExpenseRequest } from '@/api/generated';
+import {
+  createExpense,
+  type CreateExpenseRequest,
+  type QueuedExpenseRequest,
+} from '@/api/generated';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { playHaptic } from '@/lib/haptics';
 import { useSheet } from '@/lib/hooks/useSheet';
@@ -38,13 +42,18 @@ async function postExpense(
 
 async function postOrEnqueueExpense(
   syncEngine: SyncEngine,
-  body: CreateExpenseRequest,
+  body: QueuedExpenseRequest,
+  replacedId: string | undefined,
 ): Promise<'saved' | 'queued'> {
-  if (await postExpense(syncEngine, body)) {
+  // POST /expenses ignores a repeated id, so it would lose a correction.
+  if (!body.isCorrection && (await postExpense(syncEngine, body))) {
+    if (replacedId) {
+      await syncEngine.discardRejection(replacedId);
+    }
     await syncEngine.sync();
     return 'saved';
   }
-  await syncEngine.enqueueOperations([{ type: 'create_expense', payload: body }]);
+  await syncEngine.enqueueOperations([{ type: 'create_expense', payload: body }], replacedId);
   return 'queued';
 }
 
@@ -56,22 +65,24 @@ export interface DuplicateWarning {
   saveAnyway: () => void;
 }
 
-interface SaveExpenseHandlers {
+interface SaveExpenseOptions {
+  /** The queued or rejected operation that holds an earlier version of the expense. */
+  replacedId?: string;
   onSaved: (body: CreateExpenseRequest) => void;
   onError: (error: unknown) => void;
 }
 
 /** Saves a new expense, through the outbox when the network fails. Render DuplicateBillSheet too. */
-export function useSaveExpense({ onSaved, onError }: SaveExpenseHandlers) {
+export function useSaveExpense({ replacedId, onSaved, onError }: SaveExpenseOptions) {
   const { t } = useTranslation();
   const syncEngine = useSyncEngine();
   const showSnackbar = useShowSnackbar();
   const duplicateSheet = useSheet<CreateExpenseRequest>();
   const mutation = useMutation({
-    mutationFn: (body: CreateExpenseRequest) => postOrEnqueueExpense(syncEngine, body),
+    mutationFn: (body: QueuedExpenseRequest) => postOrEnqueueExpense(syncEngine, body, replacedId),
   });
 
-  function saveExpense(body: CreateExpenseRequest): void {
+  function saveExpense(body: QueuedExpenseRequest): void {
     // Callbacks passed to mutate run only for its last call, so a double tap finishes once.
     mutation.mutate(body, {
       onSuccess(outcome) {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonAvatar } from '@/components/Shared/Avatar';
@@ -14,7 +14,6 @@ import { usePeople } from '@/lib/hooks/usePeople';
 import { type SheetState, useSheet } from '@/lib/hooks/useSheet';
 import { useReplica } from '@/sync/hooks';
 
-import { OpenBalanceRow } from './OpenBalanceRow';
 import { SuccessorSheet } from './SuccessorSheet';
 
 interface DepartureSheetProps {
@@ -26,13 +25,19 @@ interface DepartureSheetProps {
   cancelLabel: string;
   /** `successorId` is the next owner's user id, when the owner leaves other members behind. */
   onDepart: (successorId: string | undefined) => Promise<void>;
+  children?: ReactNode;
 }
 
 /** Confirms leaving the household or deleting the account, and states the consequences. */
-export function DepartureSheet({ sheet, onDepart, ...confirmProps }: DepartureSheetProps) {
+export function DepartureSheet({
+  sheet,
+  onDepart,
+  children,
+  ...confirmProps
+}: DepartureSheetProps) {
   const { t } = useTranslation();
   const householdName = useReplica((replica) => replica.household.name);
-  const { members, currentPerson, isOwner } = usePeople();
+  const { members, isOwner } = usePeople();
   const successorSheet = useSheet();
   const [selectedId, setSelectedId] = useState<string>();
   const departMutation = useMutation({ mutationFn: onDepart });
@@ -60,8 +65,10 @@ export function DepartureSheet({ sheet, onDepart, ...confirmProps }: DepartureSh
         />
       ) : (
         <>
-          <RowCard>
-            {successor && (
+          <UnsentChangesBanner />
+          {children}
+          {successor && (
+            <RowCard>
               <Row
                 title={t('household.becomesOwner', { name: successor.shortName })}
                 subtitle={householdName}
@@ -75,10 +82,8 @@ export function DepartureSheet({ sheet, onDepart, ...confirmProps }: DepartureSh
                   )
                 }
               />
-            )}
-            <OpenBalanceRow person={currentPerson} onNavigate={sheet.close} />
-          </RowCard>
-          <UnsentChangesBanner />
+            </RowCard>
+          )}
         </>
       )}
       <SuccessorSheet

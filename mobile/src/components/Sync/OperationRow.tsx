@@ -22,7 +22,7 @@ export function OperationRow({
       title={name}
       subtitle={`${describeOperation(entry)} · ${formatTime(entry.occurredAt)}`}
       leading={
-        entry.type === 'create_expense' ? (
+        entry.type === 'create_expense' || entry.type === 'discard_expense' ? (
           <IconTile icon="receipt-outline" />
         ) : (
           <ProductImage imageUrl={imageUrl} category={category} size={40} />

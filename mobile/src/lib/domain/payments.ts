@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import type { Payment } from '@/api/generated';
+import type { Balance, Payment } from '@/api/generated';
 
 import type { Person } from './people';
 
@@ -16,7 +16,7 @@ export interface ResolvedPayment {
 const ROLE_ORDER = ['payer', 'payee', 'observer'] as const;
 
 type PaymentRole = (typeof ROLE_ORDER)[number];
-type GetPerson = (participantId: string) => Person;
+export type GetPerson = (participantId: string) => Person;
 
 function getRole(payer: Person, payee: Person): PaymentRole {
   if (payer.isCurrentUser) {
@@ -35,4 +35,8 @@ export function resolvePayment(payment: Payment, getPerson: GetPerson): Resolved
 export function resolvePlan(payments: Payment[], getPerson: GetPerson): ResolvedPayment[] {
   const resolvedPayments = payments.map((payment) => resolvePayment(payment, getPerson));
   return sortBy(resolvedPayments, ({ role }) => ROLE_ORDER.indexOf(role));
+}
+
+export function getBalancePaise(balances: Balance[], participantId: string): number {
+  return balances.find((balance) => balance.participantId === participantId)?.amountPaise ?? 0;
 }

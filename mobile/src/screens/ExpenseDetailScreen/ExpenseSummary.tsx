@@ -1,18 +1,18 @@
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
-import type { Expense } from '@/api/generated';
 import { ExpenseTypeTile } from '@/components/Expenses/expenseTypes';
 import { Fact, FactCard } from '@/components/Expenses/FactCard';
 import { useTrip } from '@/components/Expenses/ledgerHooks';
 import { Hero, MoneyFigure } from '@/components/Shared/Hero';
+import type { ExpenseContent } from '@/lib/domain/pendingExpenses';
 import { formatDate } from '@/lib/format/date';
 import { usePeople } from '@/lib/hooks/usePeople';
 
 /** The header of a 360 dp screen truncates a longer title, so the caption repeats it in full. */
 const MAX_HEADER_TITLE_LENGTH = 18;
 
-export function ExpenseSummary({ expense }: { expense: Expense }) {
+export function ExpenseSummary({ expense }: { expense: ExpenseContent }) {
   const { t } = useTranslation();
   const { getPerson } = usePeople();
   const trip = useTrip(expense.tripId);

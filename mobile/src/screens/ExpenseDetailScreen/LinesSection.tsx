@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Expense } from '@/api/generated';
 import { BillTotals } from '@/components/Expenses/BillTotals';
 import { CaptionedAmount } from '@/components/Expenses/CaptionedAmount';
 import { RowCard } from '@/components/Shared/Card';
@@ -9,6 +8,7 @@ import { ProductImage } from '@/components/Shared/ProductImage';
 import { Row } from '@/components/Shared/Row';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { TextLink } from '@/components/Shared/TextLink';
+import type { ExpenseContent } from '@/lib/domain/pendingExpenses';
 import { formatQuantity } from '@/lib/format/quantity';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { useReplica } from '@/sync/hooks';
@@ -16,7 +16,7 @@ import { useReplica } from '@/sync/hooks';
 const INITIAL_LINE_COUNT = 10;
 const LINE_COUNT_INCREMENT = 60;
 
-export function LinesSection({ expense: { lines, amountPaise } }: { expense: Expense }) {
+export function LinesSection({ expense: { lines, amountPaise } }: { expense: ExpenseContent }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const pantryItems = useReplica((replica) => replica.pantryItems);

@@ -1,13 +1,14 @@
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
-import type { Expense, Share } from '@/api/generated';
+import type { Share } from '@/api/generated';
 import { type AmountCaption, CaptionedAmount } from '@/components/Expenses/CaptionedAmount';
 import { SharedMoneyNote } from '@/components/Expenses/SharedMoneyNote';
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
 import { Row } from '@/components/Shared/Row';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
+import type { ExpenseContent } from '@/lib/domain/pendingExpenses';
 import { formatBasisPoints } from '@/lib/format/percent';
 import { usePeople } from '@/lib/hooks/usePeople';
 
@@ -38,7 +39,7 @@ function ShareRow({ share, payerId }: { share: Share; payerId: string }) {
   );
 }
 
-export function SharesSection({ expense }: { expense: Expense }) {
+export function SharesSection({ expense }: { expense: ExpenseContent }) {
   const { t } = useTranslation();
   const { isMoneyShared, splitMode, shares, payerId } = expense;
 

@@ -1,90 +1,37 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Shared/Button';
-import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
-import { EmptyState } from '@/components/Shared/EmptyState';
-import { Header } from '@/components/Shared/Header';
-import { IconButton } from '@/components/Shared/IconButton';
-import { QueryBoundary } from '@/components/Shared/QueryBoundary';
-import { Screen, ScrollBody } from '@/components/Shared/Screen';
+import { useShowError, useShowSnackbar } from '@/context/SnackbarContext';
+import { listUnsyncedExpenses, type UnsyncedExpense } from '@/lib/domain/pendingExpenses';
 import type { StackScreenProps } from '@/navigation/types';
-import { useRefreshHousehold } from '@/sync/hooks';
+import { useSyncEngine, useSyncState } from '@/sync/hooks';
 
-import { ExpenseSummary } from './ExpenseSummary';
-import { HistorySection } from './HistorySection';
-import { LinesSection } from './LinesSection';
-import { SharesSection } from './SharesSection';
-import { useExpenseDetailController } from './useExpenseDetailController';
+import { SavedExpenseDetail } from './SavedExpenseDetail';
+import { UnsyncedExpenseDetail } from './UnsyncedExpenseDetail';
 
-export function ExpenseDetailScreen({ route }: StackScreenProps<'ExpenseDetail'>) {
+export function ExpenseDetailScreen({ route, navigation }: StackScreenProps<'ExpenseDetail'>) {
   const { t } = useTranslation();
-  const refreshHousehold = useRefreshHousehold();
-  const { query, isDeleted, isDeletable, ...controller } = useExpenseDetailController(
-    route.params.expenseId,
-  );
-  const title = query.data?.title ?? t('expenses.detail.title');
+  const { expenseId } = route.params;
+  const { enqueueOperations } = useSyncEngine();
+  const showSnackbar = useShowSnackbar();
+  const showError = useShowError();
+  // A discarded expense stays visible during the screen's closing transition.
+  const [discarded, setDiscarded] = useState<UnsyncedExpense>();
+  const unsynced =
+    useSyncState(listUnsyncedExpenses).find(({ expense }) => expense.id === expenseId) ?? discarded;
 
-  if (isDeleted) {
-    return (
-      <Screen header={<Header title={title} />}>
-        <ScrollBody>
-          <EmptyState
-            illustration="noResults"
-            title={t('expenses.detail.deleted')}
-            hint={t('expenses.deleted.permission')}
-          >
-            {isDeletable && (
-              <Button
-                label={t('expenses.deleted.restore')}
-                isBusy={controller.isRestoring}
-                onPress={controller.restoreExpense}
-              />
-            )}
-          </EmptyState>
-        </ScrollBody>
-      </Screen>
-    );
+  function discardExpense(target: UnsyncedExpense): void {
+    setDiscarded(target);
+    navigation.goBack();
+    enqueueOperations(
+      [{ type: 'discard_expense', payload: { id: expenseId } }],
+      target.operationId,
+    ).then(() => showSnackbar({ message: t('expenses.outcomes.discarded') }), showError);
   }
 
-  const deleteButton = isDeletable && (
-    <IconButton
-      icon="trash-outline"
-      label={t('expenses.delete.label')}
-      onPress={controller.deletion.open}
-    />
-  );
-  const editButton = query.data && (
-    <Button
-      variant="neutral"
-      icon="create-outline"
-      label={t('expenses.form.editTitle')}
-      onPress={controller.openExpenseForm}
-    />
-  );
-
-  return (
-    <Screen header={<Header title={title} actions={deleteButton} />} footer={editButton}>
-      <ScrollBody onRefresh={refreshHousehold}>
-        <QueryBoundary query={query}>
-          {(expense) => (
-            <>
-              <ExpenseSummary expense={expense} />
-              <SharesSection expense={expense} />
-              {expense.lines.length > 0 && <LinesSection expense={expense} />}
-              <HistorySection expense={expense} />
-            </>
-          )}
-        </QueryBoundary>
-      </ScrollBody>
-      <ConfirmSheet
-        icon="trash-outline"
-        title={t('expenses.delete.title')}
-        message={t(
-          query.data?.lines.length ? 'expenses.delete.billMessage' : 'expenses.delete.message',
-        )}
-        confirmLabel={t('expenses.delete.confirm')}
-        {...controller.deletion.sheetProps}
-      />
-    </Screen>
+  return unsynced ? (
+    <UnsyncedExpenseDetail unsynced={unsynced} onDiscard={discardExpense} />
+  ) : (
+    <SavedExpenseDetail expenseId={expenseId} />
   );
 }

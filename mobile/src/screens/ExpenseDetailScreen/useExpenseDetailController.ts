@@ -37,6 +37,5 @@ export function useExpenseDetailController(expenseId: string) {
     deletion,
     isRestoring: restoringId !== undefined,
     restoreExpense: () => restoreExpense(expenseId),
-    openExpenseForm: () => navigation.push('ExpenseForm', { expenseId }),
   };
 }

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useExpenseQuery } from '@/api/expenses';
 import type { Expense } from '@/api/generated';
 import { SaveFooter } from '@/components/Expenses/TermsForm/SaveFooter';
+import { OfflineBanner } from '@/components/Household/OfflineBanner';
 import { DiscardSheet } from '@/components/Shared/DiscardGuard';
 import { CloseButton, Header } from '@/components/Shared/Header';
 import { QueryBoundary } from '@/components/Shared/QueryBoundary';
 import { Screen, ScrollBody } from '@/components/Shared/Screen';
+import { useIsOnline } from '@/lib/hooks/useDeviceState';
 
 import { ConflictSheet } from './ConflictSheet';
 import { ExpenseFields } from './ExpenseFields';
@@ -16,6 +18,7 @@ import { useEditExpenseController } from './useEditExpenseController';
 
 function EditExpenseForm({ expense, onReload }: { expense: Expense; onReload: () => void }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { form, original, submitOverVersion, ...controller } = useEditExpenseController(expense);
 
   return (
@@ -30,6 +33,7 @@ function EditExpenseForm({ expense, onReload }: { expense: Expense; onReload: ()
         }
       >
         <ScrollBody isForm>
+          {!isOnline && <OfflineBanner message={t('expenses.form.offline')} />}
           <ExpenseFields people={controller.people} isMoneyShared={original.isMoneyShared} />
         </ScrollBody>
         <ConflictSheet

@@ -12,11 +12,14 @@ import { ExpenseFields } from './ExpenseFields';
 import { RejectionNotice } from './RejectionNotice';
 import { type NewExpenseParams, useNewExpenseController } from './useNewExpenseController';
 
-export function NewExpenseForm(params: NewExpenseParams) {
+export function NewExpenseForm({ tripId, unsynced }: NewExpenseParams) {
   const { t } = useTranslation();
-  const { form, trip, people, rejected, ...controller } = useNewExpenseController(params);
-  const title = trip ? t('expenses.form.tripTitle', { name: trip.name }) : t('expenses.add.manual');
-  const scanButton = !rejected && (
+  const { form, trip, people, ...controller } = useNewExpenseController({ tripId, unsynced });
+  const newTitle = trip
+    ? t('expenses.form.tripTitle', { name: trip.name })
+    : t('expenses.add.manual');
+  const title = unsynced ? t('expenses.form.editTitle') : newTitle;
+  const scanButton = !unsynced && (
     <IconButton
       icon="camera-outline"
       label={t('expenses.add.scanInstead')}
@@ -37,9 +40,10 @@ export function NewExpenseForm(params: NewExpenseParams) {
         }
       >
         <ScrollBody isForm>
-          {rejected && (
+          {unsynced?.rejection && (
             <RejectionNotice
-              {...rejected}
+              expense={unsynced.expense}
+              reason={unsynced.rejection.error?.message}
               addsToPantry={controller.addsToPantry}
               onChangeAddsToPantry={controller.setAddsToPantry}
             />

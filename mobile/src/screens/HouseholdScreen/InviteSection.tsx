@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Shared/Banner';
+import { OfflineBanner } from '@/components/Household/OfflineBanner';
 import { Button } from '@/components/Shared/Button';
 import { Figure, Hero } from '@/components/Shared/Hero';
 import { Columns } from '@/components/Shared/Stack';
@@ -57,12 +57,7 @@ export function InviteSection({ controller }: { controller: HouseholdController 
           )}
         </Columns>
       ) : (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          title={t('common.offline')}
-          message={t('household.invite.offline')}
-        />
+        <OfflineBanner message={t('household.invite.offline')} />
       )}
     </>
   );

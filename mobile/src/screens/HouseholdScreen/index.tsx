@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { PersonAvatar } from '@/components/Shared/Avatar';
-import { Badge } from '@/components/Shared/Badge';
 import { RowCard } from '@/components/Shared/Card';
 import { Header } from '@/components/Shared/Header';
 import { MenuRow } from '@/components/Shared/MenuRow';
-import { Row } from '@/components/Shared/Row';
 import { Screen, ScrollBody } from '@/components/Shared/Screen';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
-import { TextLink } from '@/components/Shared/TextLink';
 import { Switch } from '@/components/Shared/Toggle';
-import { formatMonth } from '@/lib/format/date';
 
 import { GuestSection } from './GuestSection';
 import { HouseholdSheets } from './HouseholdSheets';
 import { InviteSection } from './InviteSection';
+import { MemberSections } from './MemberSections';
 import { useHouseholdController } from './useHouseholdController';
 
 export function HouseholdScreen() {
@@ -28,36 +24,7 @@ export function HouseholdScreen() {
       <ScrollBody onRefresh={controller.refreshHousehold}>
         <InviteSection controller={controller} />
 
-        <SectionHeader title={t('household.members')} detail={members.length} />
-        <RowCard>
-          {members.map((member) => (
-            <Row
-              key={member.id}
-              title={member.name}
-              subtitle={
-                member.isCurrentUser
-                  ? t('common.you')
-                  : t('household.joined', { month: formatMonth(member.createdAt) })
-              }
-              leading={<PersonAvatar person={member} size={40} />}
-              trailing={
-                member.userId === household.ownerId && (
-                  <Badge tone="accent" label={t('household.owner')} />
-                )
-              }
-              trailingControl={
-                isOwner &&
-                !member.isCurrentUser && (
-                  <TextLink
-                    label={t('household.remove.link')}
-                    accessibilityLabel={t('household.remove.linkLabel', { name: member.name })}
-                    onPress={() => controller.removal.open(member)}
-                  />
-                )
-              }
-            />
-          ))}
-        </RowCard>
+        <MemberSections controller={controller} />
 
         <SectionHeader
           title={household.name}
@@ -87,8 +54,8 @@ export function HouseholdScreen() {
           <MenuRow
             icon="log-out-outline"
             title={t('household.leave.row')}
-            subtitle={canTransfer && t('household.leave.ownerHint')}
-            onPress={controller.leaveSheet.open}
+            subtitle={t('household.leave.hint')}
+            onPress={() => controller.openFinalStatement(controller.currentPerson)}
           />
         </RowCard>
         <GuestSection />

@@ -1,49 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  leaveHousehold,
   type PatchedUpdateHouseholdRequest,
   regenerateInvite,
-  removeMember,
   transferOwnership,
   updateHousehold,
 } from '@/api/generated';
-import { useServices } from '@/context/ServicesContext';
-import { useSessionStore } from '@/context/SessionContext';
+import { useConfirmation } from '@/components/Household/useConfirmation';
+import { useShareText } from '@/components/Household/useShareText';
 import { useShowError } from '@/context/SnackbarContext';
 import { buildInviteLink } from '@/lib/domain/inviteCode';
 import type { Person } from '@/lib/domain/people';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSheet } from '@/lib/hooks/useSheet';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { useHouseholdMutation, useRefreshHousehold, useReplica } from '@/sync/hooks';
 
-/** The state of a ConfirmSheet for a request about one member. */
-function useMemberConfirmation(sendRequest: (userId: string) => Promise<unknown>) {
-  const sheet = useSheet<Person>();
-  const mutation = useHouseholdMutation(sendRequest);
-  const userId = sheet.value?.userId;
-
-  return {
-    member: sheet.value,
-    open: sheet.open,
-    sheetProps: {
-      isOpen: sheet.isOpen,
-      isBusy: mutation.isPending,
-      error: mutation.error,
-      onClose: sheet.close,
-      onClosed: mutation.reset,
-      onConfirm: () => userId && mutation.mutate(userId, { onSuccess: sheet.close }),
-    },
-  };
+async function requestTransfer({ id, userId }: Person): Promise<void> {
+  if (userId === null) {
+    throw new Error(`The participant ${id} has no userId, so cannot be the owner`);
+  }
+  await transferOwnership({ body: { userId } });
 }
 
 export function useHouseholdController() {
   const { t } = useTranslation();
-  const { shareText } = useServices();
-  const { setHouseholdId } = useSessionStore();
+  const navigation = useStackNavigation();
+  const shareText = useShareText();
   const showError = useShowError();
   const household = useReplica((replica) => replica.household);
-  const { members, isOwner } = usePeople();
+  const { people, members, currentPerson, isOwner } = usePeople();
   const updateMutation = useHouseholdMutation((body: PatchedUpdateHouseholdRequest) =>
     updateHousehold({ body }),
   );
@@ -57,17 +43,14 @@ export function useHouseholdController() {
         inviteCode,
         link: buildInviteLink(inviteCode),
       }),
-    ).catch(showError);
-  }
-
-  async function leaveCurrentHousehold(successorId: string | undefined): Promise<void> {
-    await leaveHousehold({ body: { successorId } });
-    await setHouseholdId(null);
+    );
   }
 
   return {
     household,
     members,
+    formerMembers: people.filter(({ status, userId }) => status === 'former' && userId !== null),
+    currentPerson,
     isOwner,
     refreshHousehold: useRefreshHousehold(),
     shareInvite,
@@ -77,12 +60,11 @@ export function useHouseholdController() {
     setIsMoneyShared: (isMoneyShared: boolean) =>
       updateMutation.mutate({ isMoneyShared }, { onError: showError }),
     isUpdating: updateMutation.isPending,
-    leaveCurrentHousehold,
+    openFinalStatement: ({ id }: Person) =>
+      navigation.navigate('FinalStatement', { participantId: id }),
     renameSheet: useSheet(),
     successorSheet: useSheet(),
-    leaveSheet: useSheet(),
-    removal: useMemberConfirmation((userId) => removeMember({ path: { userId } })),
-    transfer: useMemberConfirmation((userId) => transferOwnership({ body: { userId } })),
+    transfer: useConfirmation({ sendRequest: requestTransfer }),
   };
 }
 

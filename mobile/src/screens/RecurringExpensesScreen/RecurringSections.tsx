@@ -2,24 +2,17 @@ import groupBy from 'lodash/groupBy';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Frequency, type RecurringExpense, type RecurringOverview } from '@/api/generated';
+import { Frequency, type RecurringOverview } from '@/api/generated';
 import { useIsMoneyShared } from '@/components/Expenses/ledgerHooks';
-import { RowCard } from '@/components/Shared/Card';
+import { RecurringCard } from '@/components/Expenses/RecurringCard';
 import { Hero, MoneyFigure } from '@/components/Shared/Hero';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { formatMoney } from '@/lib/format/money';
 
-import { RecurringRow } from './RecurringRow';
-
 const SECTION_NAMES = [...Object.values(Frequency), 'paused'] as const;
 
-interface RecurringSectionsProps {
-  overview: RecurringOverview;
-  onOpen: (recurring: RecurringExpense) => void;
-}
-
 /** The monthly cost, then one card for each frequency and one for paused bills. */
-export function RecurringSections({ overview, onOpen }: RecurringSectionsProps) {
+export function RecurringSections({ overview }: { overview: RecurringOverview }) {
   const { t } = useTranslation();
   const isMoneyShared = useIsMoneyShared();
   const rowsBySection = groupBy(overview.results, ({ isPaused, frequency }) =>
@@ -44,15 +37,7 @@ export function RecurringSections({ overview, onOpen }: RecurringSectionsProps) 
           rows && (
             <Fragment key={sectionName}>
               <SectionHeader title={t(`recurring.schedules.${sectionName}`)} detail={rows.length} />
-              <RowCard>
-                {rows.map((recurring) => (
-                  <RecurringRow
-                    key={recurring.id}
-                    recurring={recurring}
-                    onPress={() => onOpen(recurring)}
-                  />
-                ))}
-              </RowCard>
+              <RecurringCard recurringExpenses={rows} />
             </Fragment>
           )
         );

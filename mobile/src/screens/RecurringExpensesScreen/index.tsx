@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { RecurringExpense } from '@/api/generated';
 import { useRecurringExpensesQuery } from '@/api/recurringExpenses';
 import { Button } from '@/components/Shared/Button';
 import { EmptyState } from '@/components/Shared/EmptyState';
@@ -8,6 +7,7 @@ import { Header } from '@/components/Shared/Header';
 import { IconButton } from '@/components/Shared/IconButton';
 import { QueryBoundary } from '@/components/Shared/QueryBoundary';
 import { Screen, ScrollBody } from '@/components/Shared/Screen';
+import { SyncBanner } from '@/components/Sync/SyncBanner';
 import type { StackScreenProps } from '@/navigation/types';
 import { useRefreshHousehold } from '@/sync/hooks';
 
@@ -18,9 +18,7 @@ export function RecurringExpensesScreen({ navigation }: StackScreenProps<'Recurr
   const query = useRecurringExpensesQuery();
   const refreshHousehold = useRefreshHousehold();
 
-  function openForm(recurring?: RecurringExpense): void {
-    navigation.navigate('RecurringExpenseForm', { recurring });
-  }
+  const openForm = () => navigation.navigate('RecurringExpenseForm');
 
   const addButton = (
     <IconButton variant="accent" icon="add" label={t('recurring.newTitle')} onPress={openForm} />
@@ -38,13 +36,10 @@ export function RecurringExpensesScreen({ navigation }: StackScreenProps<'Recurr
   return (
     <Screen header={<Header title={t('recurring.title')} actions={addButton} />}>
       <ScrollBody onRefresh={refreshHousehold}>
+        {query.data && <SyncBanner />}
         <QueryBoundary query={query}>
           {(overview) =>
-            overview.results.length === 0 ? (
-              emptyState
-            ) : (
-              <RecurringSections overview={overview} onOpen={openForm} />
-            )
+            overview.results.length === 0 ? emptyState : <RecurringSections overview={overview} />
           }
         </QueryBoundary>
       </ScrollBody>

@@ -4,6 +4,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiMock, mockReplica } from '@/testing/apiMock';
 import { buildItem } from '@/testing/fixtures';
 import { pressButton } from '@/testing/interactions';
+import { mockOpenLedgers } from '@/testing/ledgerFixtures';
 import { renderScreen } from '@/testing/renderApp';
 import { createMockServices } from '@/testing/services';
 
@@ -74,4 +75,13 @@ test('a failed deletion is shown in the sheet', async () => {
   await pressButton('Delete my account');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+test('deleting the account warns of an open balance on a trip', async () => {
+  mockOpenLedgers();
+  await renderScreen('Settings');
+
+  await pressButton('Request account deletion');
+
+  expect(await screen.findByText('You owe ₹100.00')).toBeOnTheScreen();
 });

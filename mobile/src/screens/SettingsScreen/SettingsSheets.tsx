@@ -8,6 +8,7 @@ import { TextSheet } from '@/components/Shared/TextSheet';
 import { UnsentChangesBanner } from '@/components/Sync/UnsentChangesBanner';
 import { createTextSchema } from '@/lib/forms/schemas';
 
+import { OpenBalances } from './OpenBalances';
 import type { SettingsController } from './useSettingsController';
 
 const nameSchema = createTextSchema(PatchedUpdateUserRequestSchema.properties.name.maxLength);
@@ -48,7 +49,9 @@ export function SettingsSheets({ controller }: { controller: SettingsController 
         confirmLabel={t('settings.deletion.confirm')}
         cancelLabel={t('settings.deletion.cancel')}
         onDepart={controller.deleteAccount}
-      />
+      >
+        <OpenBalances onNavigate={controller.deletionSheet.close} />
+      </DepartureSheet>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BalanceHero } from '@/components/Balances/BalanceHero';
+import { OfflineBanner } from '@/components/Household/OfflineBanner';
 import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
 import { EmptyState } from '@/components/Shared/EmptyState';
@@ -20,14 +21,7 @@ function StalePlanBanner({ query }: { query: SettleUpController['balancesQuery']
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-offline-outline"
-        title={t('common.offline')}
-        message={t('settle.offline')}
-      />
-    );
+    return <OfflineBanner message={t('settle.offline')} />;
   }
   return query.isError ? (
     <Banner

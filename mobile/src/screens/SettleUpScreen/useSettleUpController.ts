@@ -10,7 +10,12 @@ import { useSettlementsQuery } from '@/api/settlements';
 import { useLedgerName } from '@/components/Balances/useLedgerName';
 import { useLedgerPeople } from '@/components/Expenses/ledgerHooks';
 import { useShareText } from '@/components/Household/useShareText';
-import { type ResolvedPayment, resolvePayment, resolvePlan } from '@/lib/domain/payments';
+import {
+  getBalancePaise,
+  type ResolvedPayment,
+  resolvePayment,
+  resolvePlan,
+} from '@/lib/domain/payments';
 import { formatMoney } from '@/lib/format/money';
 import { formatReminder, formatStatement } from '@/lib/format/payments';
 import { usePeople } from '@/lib/hooks/usePeople';
@@ -32,7 +37,6 @@ export function useSettleUpController(tripId: string | undefined) {
   const recordSheet = useSheet<SettlementDraft>();
 
   const { balances = [], payments = [] } = balancesQuery.data ?? {};
-  const ownBalance = balances.find(({ participantId }) => participantId === currentPerson.id);
   const plan = resolvePlan(payments, getPerson);
   const parties = plan.flatMap(({ payer, payee }) => [payer, payee]);
   const people = unionBy(ledgerPeople, parties, 'id');
@@ -53,7 +57,7 @@ export function useSettleUpController(tripId: string | undefined) {
   return {
     ledgerName,
     balancesQuery,
-    ownBalancePaise: ownBalance?.amountPaise ?? 0,
+    ownBalancePaise: getBalancePaise(balances, currentPerson.id),
     plan,
     /** Who can make or receive a payment. */
     people,

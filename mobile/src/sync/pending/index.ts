@@ -41,6 +41,7 @@ function applyEntry(draft: Replica, entry: OutboxEntry): void {
       delete draft.suggestions[entry.payload.itemId];
       return;
     case 'create_expense':
+    case 'discard_expense':
       // Expenses are not in the replica. Bills lists the pending ones from the outbox.
       return;
     default:

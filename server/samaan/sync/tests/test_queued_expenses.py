@@ -1,3 +1,4 @@
+from samaan.expenses.models import Expense
 from samaan.pantry.models import PantryItem
 from samaan.pantry.tests.factories import create_pantry_item
 from samaan.sync.tests.client import build_operation, generate_id, post_operations
@@ -65,3 +66,49 @@ def test_editing_and_deleting_an_expense_leave_the_stock_alone(owner, owner_clie
 
     assert (edit.status_code, deletion.status_code) == (200, 204)
     assert PantryItem.objects.get().quantity == 2
+
+
+def post_correction(client, payload):
+    correction = payload | {"amountPaise": 19_000, "isCorrection": True}
+    response = post_operations(client, build_operation("create_expense", **correction))
+    return response.json()["results"][0]
+
+
+def test_correction_creates_an_expense_that_was_never_saved(owner, owner_client):
+    post_correction(owner_client, build_create_expense(owner)["payload"])
+
+    assert Expense.objects.get().amount_paise == 19_000
+
+
+def test_correction_edits_a_saved_expense_without_stocking_again(owner, owner_client):
+    payload = build_create_expense(owner)["payload"]
+    owner_client.post("/expenses", payload)
+
+    post_correction(owner_client, payload)
+
+    assert (Expense.objects.get().amount_paise, PantryItem.objects.get().quantity) == (19_000, 2)
+
+
+def test_correction_does_not_overwrite_another_members_edit(owner, owner_client, member_client):
+    payload = build_create_expense(owner)["payload"]
+    owner_client.post("/expenses", payload)
+    member_client.put(f"/expenses/{payload['id']}", payload | {"title": "Paneer"})
+
+    result = post_correction(owner_client, payload)
+
+    assert result["error"]["code"] == "edit_conflict"
+
+
+def test_discarding_deletes_a_saved_expense(owner, owner_client):
+    payload = build_create_expense(owner)["payload"]
+    owner_client.post("/expenses", payload)
+
+    post_operations(owner_client, build_operation("discard_expense", id=payload["id"]))
+
+    assert owner_client.get("/expenses").json()["count"] == 0
+
+
+def test_discarding_an_expense_that_was_never_saved_is_applied(owner_client):
+    response = post_operations(owner_client, build_operation("discard_expense", id=generate_id()))
+
+    assert response.json()["results"][0]["status"] == "applied"

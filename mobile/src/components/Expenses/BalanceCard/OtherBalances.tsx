@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/Shared/ProgressBar';
 import { Columns, Inline, Stack } from '@/components/Shared/Stack';
 import { TextLink } from '@/components/Shared/TextLink';
 import { formatMoney } from '@/lib/format/money';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useTheme } from '@/lib/theme';
 
@@ -21,6 +22,7 @@ export function OtherBalances({ balances }: { balances: Balance[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getPerson } = usePeople();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const unorderedRows = balances.map(({ participantId, amountPaise }) => ({
     person: getPerson(participantId),
@@ -31,7 +33,8 @@ export function OtherBalances({ balances }: { balances: Balance[] }) {
   const rows = orderBy(unorderedRows, 'magnitudePaise', 'desc');
   const largestPaise = Math.max(...rows.map((row) => row.magnitudePaise));
 
-  if (rows.length <= MAX_COLUMN_COUNT) {
+  // With large text, Columns stacks its children and there is no room for bars.
+  if (rows.length <= MAX_COLUMN_COUNT || isLargeText) {
     return (
       <Columns>
         {rows.map(({ person, magnitudePaise, direction }) => (

@@ -1,11 +1,14 @@
+import clamp from 'lodash/clamp';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/Shared/AppText';
 import { AppTextInput } from '@/components/Shared/AppTextInput';
 import { CHROME_MAX_FONT_SCALE, createStyles, RADIUS, SPACING } from '@/lib/theme';
 
 const MAX_TEXT_LENGTHS = { exact: 16, percent: 7 };
+
+const WIDTHS = { exact: 128, percent: 88 };
 
 interface ShareInputProps {
   mode: 'exact' | 'percent';
@@ -17,10 +20,11 @@ interface ShareInputProps {
 
 export function ShareInput({ mode, label, ...inputProps }: ShareInputProps) {
   const styles = useStyles();
+  const width = WIDTHS[mode] * clamp(useWindowDimensions().fontScale, 1, CHROME_MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={[styles.box, styles[mode], isFocused && styles.focused]}>
+    <View style={[styles.box, { width }, isFocused && styles.focused]}>
       {mode === 'exact' && (
         <AppText aria-hidden color="secondary">
           ₹
@@ -59,8 +63,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.controlBorder,
   },
-  exact: { width: 128 },
-  percent: { width: 88 },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   input: { flex: 1, textAlign: 'right' },
 }));

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import type { RecurringExpense } from '@/api/generated';
-import { CaptionedAmount } from '@/components/Expenses/CaptionedAmount';
-import { ExpenseTypeTile } from '@/components/Expenses/expenseTypes';
-import { getPersonOptions } from '@/components/Expenses/personOptions';
 import { AppText } from '@/components/Shared/AppText';
+import { RowCard } from '@/components/Shared/Card';
 import { Row } from '@/components/Shared/Row';
 import { formatCompactDate } from '@/lib/format/date';
 import { usePeople } from '@/lib/hooks/usePeople';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
 
-interface RecurringRowProps {
-  recurring: RecurringExpense;
-  onPress: () => void;
-}
+import { CaptionedAmount } from './CaptionedAmount';
+import { ExpenseTypeTile } from './expenseTypes';
+import { getPersonOptions } from './personOptions';
 
-export function RecurringRow({ recurring, onPress }: RecurringRowProps) {
+function RecurringRow({ recurring }: { recurring: RecurringExpense }) {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { getPerson } = usePeople();
   const payer = t('recurring.pays', getPersonOptions(getPerson(recurring.payerId)));
   const splitMode = t(`expenses.split.modes.${recurring.splitMode}`);
@@ -38,7 +37,18 @@ export function RecurringRow({ recurring, onPress }: RecurringRowProps) {
           caption={recurring.isPaused ? undefined : { text: nextDate }}
         />
       }
-      onPress={onPress}
+      onPress={() => navigation.navigate('RecurringExpenseForm', { recurring })}
     />
+  );
+}
+
+/** A card of recurring bills, each of which opens its form. */
+export function RecurringCard({ recurringExpenses }: { recurringExpenses: RecurringExpense[] }) {
+  return (
+    <RowCard>
+      {recurringExpenses.map((recurring) => (
+        <RecurringRow key={recurring.id} recurring={recurring} />
+      ))}
+    </RowCard>
   );
 }
