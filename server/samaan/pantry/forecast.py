@@ -39,9 +39,9 @@ def add_consumption(state: StockState, quantity: Decimal, local_date: date) -> S
     elif local_date <= state.last_use_date:
         return replace(state, sample_quantity=state.sample_quantity + quantity)
     else:
-        day_count = (local_date - state.last_use_date).days - state.empty_day_count
+        day_count = (local_date - state.last_use_date).days - state.excluded_day_count
         state = replace(state, previous_rate=get_average_rate(state), sample_day_count=day_count)
-    return replace(state, last_use_date=local_date, sample_quantity=quantity, empty_day_count=0)
+    return replace(state, last_use_date=local_date, sample_quantity=quantity, excluded_day_count=0)
 
 
 def set_quantity(state: StockState, quantity: Decimal, local_date: date) -> StockState:
@@ -50,7 +50,9 @@ def set_quantity(state: StockState, quantity: Decimal, local_date: date) -> Stoc
     elif state.empty_since_date is not None:
         whole_day_count = max(0, (local_date - state.empty_since_date).days - 1)
         state = replace(
-            state, empty_since_date=None, empty_day_count=state.empty_day_count + whole_day_count
+            state,
+            empty_since_date=None,
+            excluded_day_count=state.excluded_day_count + whole_day_count,
         )
     return replace(state, quantity=quantity)
 
@@ -61,6 +63,13 @@ def apply_delta(state: StockState, delta: Decimal, local_date: date, *, is_use: 
     if is_use and quantity < state.quantity:
         state = add_consumption(state, state.quantity - quantity, local_date)
     return set_quantity(state, quantity, local_date)
+
+
+def exclude_days_since_last_use(state: StockState, local_date: date) -> StockState:
+    """Keep days whose consumption was not recorded from lowering the next sample."""
+    if state.last_use_date is None:
+        return state
+    return replace(state, excluded_day_count=max(0, (local_date - state.last_use_date).days - 1))
 
 
 def remember_use_quantity(state: StockState, quantity: Decimal) -> StockState:

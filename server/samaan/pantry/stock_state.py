@@ -22,8 +22,8 @@ class StockState:
     # None on the first use day, which has no previous use day to measure from.
     sample_day_count: int | None = None
     empty_since_date: date | None = None
-    # Whole days without stock since last_use_date.
-    empty_day_count: int = 0
+    # Whole days since last_use_date without stock, or with consumption that was not recorded.
+    excluded_day_count: int = 0
     recent_use_quantities: tuple[Decimal, ...] = ()
 
 
@@ -35,7 +35,7 @@ PARSER_BY_FIELD: dict[str, Callable[[Any], Any]] = {
     "sample_quantity": Decimal,
     "sample_day_count": int,
     "empty_since_date": date.fromisoformat,
-    "empty_day_count": int,
+    "excluded_day_count": int,
     "recent_use_quantities": lambda values: tuple(map(Decimal, values)),
 }
 

@@ -8,6 +8,7 @@ from samaan.pantry.choices import SuggestionReason
 from samaan.pantry.forecast import get_days_left
 
 SUGGESTION_HORIZON_DAYS = 7
+MIN_OVERDUE_LIMIT_DAYS = 14
 
 
 @dataclass(frozen=True)
@@ -16,8 +17,17 @@ class SuggestionInput:
     low_threshold: Decimal
     daily_rate: Decimal | None
     next_purchase_date: date | None
+    purchase_interval_days: int | None
     has_open_line: bool
     is_dismissed: bool
+
+
+def is_purchase_due(item: SuggestionInput, today: date) -> bool:
+    """An item that is overdue by more than its interval is one that is no longer bought."""
+    if item.next_purchase_date is None or item.purchase_interval_days is None:
+        return False
+    overdue_limit_days = max(item.purchase_interval_days, MIN_OVERDUE_LIMIT_DAYS)
+    return -overdue_limit_days <= (item.next_purchase_date - today).days <= SUGGESTION_HORIZON_DAYS
 
 
 def get_suggestion_reason(item: SuggestionInput, today: date) -> SuggestionReason | None:
@@ -28,7 +38,6 @@ def get_suggestion_reason(item: SuggestionInput, today: date) -> SuggestionReaso
         return SuggestionReason.RUNS_OUT
     if item.quantity <= item.low_threshold:
         return SuggestionReason.LOW
-    due_date = item.next_purchase_date
-    if due_date is not None and (due_date - today).days <= SUGGESTION_HORIZON_DAYS:
+    if is_purchase_due(item, today):
         return SuggestionReason.PURCHASE_DUE
     return None

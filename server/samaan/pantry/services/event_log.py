@@ -9,9 +9,10 @@ from django.db.models import Max
 
 from samaan.households.changes import HouseholdChange
 from samaan.households.models import Household
-from samaan.pantry.choices import StockEventKind
+from samaan.pantry.choices import StockEventKind, StockEventSource
 from samaan.pantry.forecast import (
     apply_delta,
+    exclude_days_since_last_use,
     get_daily_rate,
     get_usual_use_quantity,
     remember_use_quantity,
@@ -30,12 +31,15 @@ def get_sort_key(event: StockEvent) -> tuple[datetime, int]:
 def apply_event(household: Household, state: StockState, event: StockEvent) -> StockState:
     """Return the state after `event`, and set the derived columns of `event`."""
     is_use = event.kind == StockEventKind.USE
+    local_date = household.get_local_date(event.at)
     if event.counted_quantity is not None:
         difference = event.counted_quantity - state.quantity
         event.delta = min(difference, Decimal(0)) if is_use else difference
+        if event.source == StockEventSource.BILL and difference < 0:
+            state = exclude_days_since_last_use(state, local_date)
     elif is_use:
         state = remember_use_quantity(state, -event.delta)
-    state = apply_delta(state, event.delta, household.get_local_date(event.at), is_use=is_use)
+    state = apply_delta(state, event.delta, local_date, is_use=is_use)
     event.quantity_after = state.quantity
     event.state_after = encode_state(state)
     return state

@@ -22,6 +22,7 @@ def evaluate_suggestion(household: Household, item: PantryItem) -> SuggestionRea
         low_threshold=item.low_threshold,
         daily_rate=item.daily_rate,
         next_purchase_date=item.next_purchase_date,
+        purchase_interval_days=item.purchase_interval_days,
         has_open_line=item.has_open_line,
         is_dismissed=dismissed_until is not None and dismissed_until > timezone.now(),
     )

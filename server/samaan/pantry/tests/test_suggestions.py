@@ -41,6 +41,20 @@ def test_purchases_alone_suggest_an_item_and_leave_it_learning(owner):
     assert item.daily_rate is None
 
 
+@pytest.mark.parametrize(
+    ("interval_days", "overdue_days", "expected_reason"),
+    [(7, 14, "purchase_due"), (7, 15, ""), (30, 30, "purchase_due"), (30, 31, "")],
+)
+def test_long_overdue_item_is_no_longer_suggested(
+    owner, interval_days, overdue_days, expected_reason
+):
+    item = create_pantry_item(
+        owner, usual_duration_days=interval_days, days_ago=interval_days + overdue_days
+    )
+
+    assert item.suggestion_reason == expected_reason
+
+
 def test_open_line_ends_the_suggestion(owner, low_item):
     add_cart_line(owner, low_item)
 
