@@ -162,13 +162,19 @@ class DayWriter:
             settle_ledger(self.change, self.members[ROHAN])
 
 
+def get_record_date(today: date, age_days: int) -> date:
+    """Keep the unsettled bills in this month, so that Bills shows them on its first days too."""
+    record_date = today - timedelta(days=age_days)
+    return max(record_date, today.replace(day=1)) if age_days < SETTLEMENT_AGE_DAYS else record_date
+
+
 def create_demo_expenses(demo: DemoHousehold) -> None:
     today = demo.household.get_local_date()
     first_day = today.replace(day=1) - relativedelta(months=5)
     members = [demo.ananya, demo.rohan, demo.meera]
     with begin_change(demo.household.id) as change:
         writers = [
-            DayWriter(backdate_to_day(change, today - timedelta(days=age_days)), members, age_days)
+            DayWriter(backdate_to_day(change, get_record_date(today, age_days)), members, age_days)
             for age_days in range((today - first_day).days, -1, -1)
         ]
         writers[0].add_recurring_bills()

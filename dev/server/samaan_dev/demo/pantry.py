@@ -122,7 +122,7 @@ def log_demo_uses(change: HouseholdChange, demo: DemoHousehold) -> None:
                 "item_id": item.id,
                 "kind": "use",
                 "delta": -Decimal(item.daily_use),
-                "at": change.occurred_at - timedelta(days=age, minutes=40),
+                "at": change.occurred_at - timedelta(days=age, seconds=10),
             }
             for item in DEMO_ITEMS
             if item.daily_use
@@ -142,7 +142,7 @@ def fill_demo_cart(change: HouseholdChange, demo: DemoHousehold) -> None:
         (demo.meera, "Vim bar", 2, "manual", "open"),
     ]
     for index, (member, name, quantity, source, status) in enumerate(lines):
-        line_change = backdate_change(change, timedelta(minutes=len(lines) - index))
+        line_change = backdate_change(change, timedelta(seconds=len(lines) - index))
         line = create_cart_line(
             line_change,
             member,
