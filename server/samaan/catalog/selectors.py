@@ -8,15 +8,6 @@ from samaan.catalog.models import ProductBarcode
 from samaan.catalog.photo_store import Photo, get_photos
 from samaan.core.errors import NotFoundError
 
-__all__ = [
-    "Classification",
-    "ProductMatch",
-    "classify_name",
-    "get_product_barcode",
-    "list_photos",
-    "match_products",
-]
-
 
 @dataclass(frozen=True, slots=True)
 class Classification:

@@ -33,10 +33,16 @@ class Lexicon:
     excluded_category_by_token: dict[str, str]
     # Token sequences that act as one token, such as "ice cream" or "mother dairy".
     compounds: frozenset[Phrase]
+    first_word_by_compound_token: dict[str, str]
     spelling_index: SpellingIndex
 
     def get_role(self, token: str) -> Role:
         return self.role_by_token.get(token) or get_default_role(token)
+
+    def is_only_first_word(self, token: str, compound_token: str) -> bool:
+        """The word "shower" is not a truncated "shower gel". Brands are exempt."""
+        first_word = self.first_word_by_compound_token.get(compound_token, "")
+        return first_word.startswith(token) and self.get_role(compound_token) is not Role.BRAND
 
 
 def get_default_role(token: str) -> Role:
@@ -123,5 +129,6 @@ def get_lexicon() -> Lexicon:
             "".join(phrase): category for phrase, category in exclusions.items()
         },
         compounds=compounds,
+        first_word_by_compound_token={"".join(phrase): phrase[0] for phrase in compounds},
         spelling_index=SpellingIndex(role_by_token),
     )

@@ -86,18 +86,9 @@ class QueryParser:
         self.lexicon = lexicon
         self.extra_tokens = set(candidate_tokens).difference(lexicon.role_by_token)
         self.spelling_indexes = (lexicon.spelling_index, SpellingIndex(self.extra_tokens))
-        self.first_word_by_compound_token = {
-            "".join(words): words[0] for words in lexicon.compounds
-        }
 
     def is_known(self, token: str) -> bool:
         return token in self.lexicon.role_by_token or token in self.extra_tokens
-
-    def is_only_first_word(self, token: str, compound_token: str) -> bool:
-        """The word "shower" is not a truncated "shower gel". Brands are exempt."""
-        first_word = self.first_word_by_compound_token.get(compound_token, "")
-        is_brand = self.lexicon.get_role(compound_token) is Role.BRAND
-        return first_word.startswith(token) and not is_brand
 
     def find_readings(self, token: str) -> dict[str, float]:
         # A known word is never corrected, so butter does not become batter or buttermilk.
@@ -107,7 +98,7 @@ class QueryParser:
             correction: similarity
             for spelling_index in self.spelling_indexes
             for correction, similarity in spelling_index.find_corrections(token).items()
-            if not self.is_only_first_word(token, correction)
+            if not self.lexicon.is_only_first_word(token, correction)
         }
 
     def split_joined_token(self, token: str) -> list[str]:
