@@ -5,7 +5,6 @@ from uuid import UUID
 from django.db.models import F, Q, QuerySet
 
 from samaan.core.errors import ConflictError
-from samaan.expenses.choices import ExpenseAction
 from samaan.expenses.descriptions import describe_expense, describe_settlement
 from samaan.expenses.history import replace_participant
 from samaan.expenses.models import Expense, ExpenseHistoryEntry, Settlement, Share
@@ -46,8 +45,9 @@ def transfer_expenses(guest: Participant, member_id: UUID) -> None:
 
 
 def transfer_history(guest: Participant, member_id: UUID) -> None:
+    names_guest = Q(before__icontains=str(guest.id)) | Q(after__icontains=str(guest.id))
     edits = ExpenseHistoryEntry.objects.filter(
-        expense__household_id=guest.household_id, action=ExpenseAction.EDITED
+        names_guest, expense__household_id=guest.household_id
     )
     for edit in edits:
         for snapshot in filter(None, (edit.before, edit.after)):
