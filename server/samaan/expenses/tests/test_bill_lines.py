@@ -33,8 +33,11 @@ def list_prices(client, item_id):
     return [(price["store"], price["unitPricePaise"]) for price in prices]
 
 
-def test_only_a_ticked_line_is_stocked_and_linked_to_its_item(bill):
+def test_only_a_ticked_line_is_stocked(bill):
     assert list_stock() == [("Toor dal", 1)]
+
+
+def test_stocked_line_is_linked_to_its_item(bill):
     assert [line["itemId"] for line in bill["lines"]] == [str(PantryItem.objects.get().id), None]
 
 

@@ -41,8 +41,11 @@ def test_export_includes_trips_oldest_first(owner_client, owner, trip, expense):
     assert [row[4] for row in export_rows(owner_client)[1:]] == ["Goa", ""]
 
 
-def test_month_and_trip_narrow_the_export(owner_client, trip, expense):
+def test_month_narrows_the_export(owner_client, expense):
     assert export_rows(owner_client, month="2026-12")[1:] == []
+
+
+def test_trip_narrows_the_export(owner_client, trip, expense):
     assert export_rows(owner_client, tripId=trip["id"])[1:] == []
 
 

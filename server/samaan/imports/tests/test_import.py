@@ -19,7 +19,7 @@ from samaan.imports.tests.factories import (
 )
 
 
-def test_preview_describes_the_file_and_saves_nothing(owner_client, owner, member):
+def test_preview_describes_the_file(owner_client, owner, member):
     response = post_file(owner_client, "/imports/splitwise/preview", EXPORT_TEXT)
 
     assert response.json() == {
@@ -34,6 +34,11 @@ def test_preview_describes_the_file_and_saves_nothing(owner_client, owner, membe
         "firstDate": "2026-03-04",
         "lastDate": "2026-04-02",
     }
+
+
+def test_preview_saves_nothing(owner_client):
+    post_file(owner_client, "/imports/splitwise/preview", EXPORT_TEXT)
+
     assert not Expense.objects.exists()
 
 
@@ -64,6 +69,13 @@ def test_import_into_a_trip_adds_its_people_to_the_trip(owner_client, owner, imp
     import_text(EXPORT_TEXT, tripId=trip["id"])
 
     assert Participant.objects.filter(trips=trip["id"]).count() == 3
+
+
+def test_import_into_a_trip_moves_only_its_balances(owner_client, owner, import_text):
+    trip = add_trip(owner_client, [owner])
+
+    import_text(EXPORT_TEXT, tripId=trip["id"])
+
     assert list_balances(owner_client, tripId=trip["id"]) == FOOTER_BALANCES
     assert list_balances(owner_client) == [0, 0]
 

@@ -20,10 +20,15 @@ def look_up_barcode(client, barcode):
     return client.get("/pantry/lookup", {"barcode": barcode}).json()
 
 
-def test_upc_and_ean_forms_give_the_same_product_and_pack_size(owner_client, product_barcode):
+def test_upc_and_ean_forms_give_the_same_result(owner_client, product_barcode):
     lookup = look_up_barcode(owner_client, "036000291452")
 
     assert lookup == look_up_barcode(owner_client, CATALOG_BARCODE)
+
+
+def test_catalog_barcode_gives_its_pack(owner_client, product_barcode):
+    lookup = look_up_barcode(owner_client, CATALOG_BARCODE)
+
     assert lookup["product"]["id"] == str(product_barcode.product_id)
     assert lookup["packSize"] == {"quantity": 100, "unit": "g"}
 
