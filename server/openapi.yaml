@@ -3437,6 +3437,10 @@ components:
         purchaseIntervalDays:
           type: integer
           nullable: true
+        lastPurchaseDate:
+          type: string
+          format: date
+          nullable: true
         nextPurchaseDate:
           type: string
           format: date
@@ -3480,6 +3484,7 @@ components:
       - lastCountedAt
       - lastPricePaise
       - lastPriceQuantity
+      - lastPurchaseDate
       - lastStockEventAt
       - lowThreshold
       - name

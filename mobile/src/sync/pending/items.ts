@@ -23,6 +23,7 @@ export const NEW_ITEM_DEFAULTS = {
   lastPriceQuantity: null,
   lastStockEventAt: null,
   lowThreshold: 0,
+  lastPurchaseDate: null,
   nextPurchaseDate: null,
   packSize: null,
   productId: null,

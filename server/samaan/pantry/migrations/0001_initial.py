@@ -130,6 +130,7 @@ class Migration(migrations.Migration):
                     models.DecimalField(decimal_places=3, max_digits=18, null=True),
                 ),
                 ("purchase_interval_days", models.PositiveSmallIntegerField(null=True)),
+                ("last_purchase_date", models.DateField(null=True)),
                 ("next_purchase_date", models.DateField(null=True)),
                 ("has_open_line", models.BooleanField(default=False)),
                 ("is_suggested", models.BooleanField(default=False)),

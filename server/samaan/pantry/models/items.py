@@ -51,6 +51,7 @@ class PantryItem(GroceryRow):
     usual_use_quantity = models.DecimalField(max_digits=18, decimal_places=3, null=True)
     usual_purchase_quantity = models.DecimalField(max_digits=18, decimal_places=3, null=True)
     purchase_interval_days = models.PositiveSmallIntegerField(null=True)
+    last_purchase_date = models.DateField(null=True)
     next_purchase_date = models.DateField(null=True)
 
     has_open_line = models.BooleanField(default=False)

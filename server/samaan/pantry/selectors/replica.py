@@ -34,6 +34,7 @@ ITEM_COLUMNS = [
     "usual_use_quantity",
     "usual_purchase_quantity",
     "purchase_interval_days",
+    "last_purchase_date",
     "next_purchase_date",
     "last_price_paise",
     "last_price_quantity",

@@ -36,6 +36,7 @@ class PantryItemSerializer(GroceryRowSerializer):
     usual_use_quantity = serializers.FloatField(allow_null=True)
     usual_purchase_quantity = serializers.FloatField(allow_null=True)
     purchase_interval_days = serializers.IntegerField(allow_null=True)
+    last_purchase_date = serializers.DateField(allow_null=True)
     next_purchase_date = serializers.DateField(allow_null=True)
     last_price_paise = serializers.IntegerField(
         allow_null=True, help_text="The price of `lastPriceQuantity` on the latest bill."

@@ -18,6 +18,7 @@ MAX_PURCHASE_EVENT_COUNT = 3 * MAX_INTERVAL_COUNT
 
 
 def set_purchase_estimate(item: PantryItem, daily_purchases: list[Purchase]) -> None:
+    item.last_purchase_date = daily_purchases[-1].local_date if daily_purchases else None
     item.usual_purchase_quantity = get_usual_purchase_quantity(daily_purchases)
     interval_days = estimate_interval_days(daily_purchases, item.usual_duration_days)
     if interval_days is None or not daily_purchases:

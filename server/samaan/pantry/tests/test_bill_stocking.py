@@ -106,6 +106,13 @@ def test_bills_saved_together_give_the_interval_between_their_dates(owner):
     assert PantryItem.objects.get().purchase_interval_days == 7
 
 
+def test_last_purchase_date_is_that_of_the_newest_bill(owner, household):
+    for bill_age_days in (7, 14):
+        stock_lines(owner, build_bill_line("Eggs"), bill_age_days=bill_age_days)
+
+    assert (household.get_local_date() - PantryItem.objects.get().last_purchase_date).days == 7
+
+
 def test_bill_dated_in_the_future_counts_as_bought_today(owner):
     for bill_age_days in (7, -30):
         stock_lines(owner, build_bill_line("Eggs", 12), bill_age_days=bill_age_days)
