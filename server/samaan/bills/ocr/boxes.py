@@ -9,6 +9,9 @@ Pixels = cv2.typing.MatLike
 Boxes = NDArray[np.floating]
 Values = NDArray[np.floating]
 
+LONG_BOX_ASPECT_RATIO = 5
+MAX_LEVEL_SLOPE = 0.003
+
 
 def get_width_vectors(boxes: Boxes) -> Values:
     return (boxes[:, 1] - boxes[:, 0] + boxes[:, 2] - boxes[:, 3]) / 2
@@ -27,6 +30,12 @@ def measure_boxes(boxes: Boxes) -> tuple[Values, Values]:
 
 def measure_text_height(boxes: Boxes) -> float:
     return float(np.median(np.minimum(*measure_boxes(boxes))))
+
+
+def measure_long_box_slopes(boxes: Boxes) -> Values:
+    """Return the absolute slopes of the boxes that are long enough to have a reliable one."""
+    widths, heights = measure_boxes(boxes)
+    return abs(get_width_vectors(boxes)[:, 1] / widths)[widths > LONG_BOX_ASPECT_RATIO * heights]
 
 
 def measure_text_angle(boxes: Boxes) -> float:

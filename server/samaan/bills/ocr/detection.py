@@ -13,8 +13,11 @@ from samaan.bills.ocr.boxes import (
     transform_boxes,
 )
 from samaan.bills.ocr.engines import get_detector
+from samaan.bills.ocr.rendered_images import is_pdf_page
 
 FIRST_PASS_PIXELS = 550_000
+# An invoice's small print would always need the second pass, so its first pass is larger.
+PDF_FIRST_PASS_PIXELS = 1_250_000
 SECOND_PASS_MAX_PIXELS = 1_500_000
 # The pixel budgets are for this aspect ratio or less, and grow with a longer image.
 BUDGET_ASPECT_RATIO = 2.2
@@ -23,6 +26,9 @@ MIN_TEXT_HEIGHT = 21
 MAX_TILT_DEGREES = 6
 TARGET_TEXT_HEIGHT = 32
 MAX_SCALE = 2.5
+MIN_UNBLURRED_SCALE = 0.7
+SCALED_BLUR_SIGMA = 0.4
+MAX_BLUR_SIGMA = 4
 # The first pass may miss small text, so the second adds this fraction of the image around it.
 MARGIN_FRACTION = 0.08
 # The detector takes sides that are multiples of its stride.
@@ -48,6 +54,13 @@ def detect_in_tiles(image: Pixels) -> Boxes:
     return np.concatenate(boxes_by_tile).astype(np.float32)
 
 
+def blur_before_scaling(image: Pixels, scale: float) -> Pixels:
+    """warpAffine does not average the pixels that it skips."""
+    if scale >= MIN_UNBLURRED_SCALE:
+        return image
+    return cv2.GaussianBlur(image, (0, 0), min(SCALED_BLUR_SIGMA / scale, MAX_BLUR_SIGMA))
+
+
 def detect_in_region(
     image: Pixels, region: Boxes, angle: float, max_scale: float, max_pixels: int
 ) -> tuple[Boxes, float]:
@@ -60,8 +73,7 @@ def detect_in_region(
     matrix = cv2.getRotationMatrix2D((0, 0), angle, scale)
     matrix[:, 2] -= origin * scale
     width, height = (math.ceil(side * scale / STRIDE) * STRIDE for side in size)
-    # warpAffine does not average the pixels that it skips.
-    source = cv2.GaussianBlur(image, (0, 0), min(0.4 / scale, 4)) if scale < 0.7 else image
+    source = blur_before_scaling(image, scale)
     view = cv2.warpAffine(
         source, matrix, (width, height), flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE
     )
@@ -72,11 +84,13 @@ def detect_text_boxes(image: Pixels) -> Boxes:
     size = np.array(image.shape[::-1], dtype=np.float32)
     unit_square = np.array([[0, 0], [1, 0], [1, 1], [0, 1]], dtype=np.float32)
     bounds = (unit_square * size)[None]
-    boxes, scale = detect_in_region(image, bounds, 0, MAX_SCALE, FIRST_PASS_PIXELS)
+    is_pdf = is_pdf_page(image)
+    first_pass_pixels = PDF_FIRST_PASS_PIXELS if is_pdf else FIRST_PASS_PIXELS
+    boxes, scale = detect_in_region(image, bounds, 0, MAX_SCALE, first_pass_pixels)
     if len(boxes) == 0:
         return boxes
     text_height, angle = measure_text_height(boxes), measure_text_angle(boxes)
-    if text_height * scale >= MIN_TEXT_HEIGHT and abs(angle) <= MAX_TILT_DEGREES:
+    if (is_pdf or text_height * scale >= MIN_TEXT_HEIGHT) and abs(angle) <= MAX_TILT_DEGREES:
         return boxes
     region = np.clip(boxes + MARGIN_FRACTION * size * (2 * unit_square - 1), 0, size)
     max_scale = min(MAX_SCALE, TARGET_TEXT_HEIGHT / text_height)

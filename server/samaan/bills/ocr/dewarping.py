@@ -6,23 +6,29 @@ import cv2
 import numpy as np
 
 from samaan.bills.ocr.boxes import (
+    MAX_LEVEL_SLOPE,
     Boxes,
     Values,
     get_width_vectors,
     measure_boxes,
+    measure_long_box_slopes,
     measure_text_height,
     transform_boxes,
 )
+from samaan.bills.ocr.perspective import straighten_columns
 
 # How far a box's slope is assumed to hold, in text heights along x and y.
 SLOPE_RADIUS = (8, 2.5)
-LONG_BOX_ASPECT_RATIO = 5
-MAX_FLAT_SLOPE = 0.003
+MIN_LEVEL_FRACTION = 0.85
+# A box's slope gains weight as its aspect ratio grows through this range.
+RELIABLE_ASPECT_RATIO_RANGE = (2, 10)
 INTEGRATION_STEP_COUNT = 4
 ALIGNMENT_PASS_COUNT = 3
-# These three are in text heights. A horizontal gap counts as a vertical offset of gap / GAP_RATIO.
+# These three are in text heights. The padded boxes of one row may overlap slightly.
+MIN_GAP = -0.5
 MAX_ROW_OFFSET = 0.6
 COLUMN_RADIUS = 3.5
+# A horizontal gap counts as a vertical offset of gap / GAP_RATIO.
 GAP_RATIO = 30
 
 
@@ -33,17 +39,16 @@ def rotate_upright(boxes: Boxes) -> Boxes:
 
 
 def is_flat(boxes: Boxes) -> bool:
-    """Whether the long boxes are level, as on a screenshot or a rendered page."""
-    widths, heights = measure_boxes(boxes)
-    slopes = (get_width_vectors(boxes)[:, 1] / widths)[widths > LONG_BOX_ASPECT_RATIO * heights]
-    return len(slopes) > 0 and bool(np.percentile(abs(slopes), 85) < MAX_FLAT_SLOPE)
+    slopes = measure_long_box_slopes(boxes)
+    return len(slopes) > 0 and bool((slopes < MAX_LEVEL_SLOPE).mean() > MIN_LEVEL_FRACTION)
 
 
 def estimate_slopes(boxes: Boxes, points: Values) -> Values:
     """Return the mean slope of the boxes near each point. A short box's slope is unreliable."""
     widths, heights = measure_boxes(boxes)
     slopes = get_width_vectors(boxes)[:, 1] / widths
-    reliabilities = np.clip(widths / heights - 2, 0, 8) ** 2
+    min_ratio, max_ratio = RELIABLE_ASPECT_RATIO_RANGE
+    reliabilities = (np.clip(widths / heights, min_ratio, max_ratio) - min_ratio) ** 2
     radius = measure_text_height(boxes) * np.array(SLOPE_RADIUS, dtype=np.float32)
     offsets = (points[:, None] - boxes.mean(axis=1)) / radius
     weights = reliabilities / (1 + (offsets**2).sum(axis=2)) ** 2
@@ -59,10 +64,11 @@ def align_columns(boxes: Boxes, center_ys: Values) -> Values:
     text_height = measure_text_height(boxes)
     lefts, rights = boxes[:, :, 0].min(axis=1), boxes[:, :, 0].max(axis=1)
     gaps = (lefts[:, None] - rights) / text_height
-    is_same_column = (gaps < -0.5) & (gaps.T < -0.5)
+    is_same_column = (gaps < MIN_GAP) & (gaps.T < MIN_GAP)
+    is_left = (gaps >= MIN_GAP) & (lefts[:, None] > lefts)
     for _ in range(ALIGNMENT_PASS_COUNT):
         offsets = (center_ys[:, None] - center_ys) / text_height
-        is_left_in_row = (gaps >= -0.5) & (lefts[:, None] > lefts) & (abs(offsets) < MAX_ROW_OFFSET)
+        is_left_in_row = is_left & (abs(offsets) < MAX_ROW_OFFSET)
         distances = np.where(is_left_in_row, abs(offsets) + gaps / GAP_RATIO, np.inf)
         row_offsets = offsets[np.arange(len(boxes)), distances.argmin(axis=1)]
         has_row = is_left_in_row.any(axis=1)
@@ -85,4 +91,4 @@ def flatten_boxes(boxes: Boxes) -> Boxes:
         points[:, 1] += step_x * estimate_slopes(upright_boxes, points)
         points[:, 0] += step_x / 2
     upright_boxes[:, :, 1] += (align_columns(upright_boxes, points[:, 1]) - centers[:, 1])[:, None]
-    return upright_boxes
+    return straighten_columns(upright_boxes)

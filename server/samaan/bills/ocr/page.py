@@ -7,6 +7,8 @@ from samaan.bills.ocr.boxes import Boxes, measure_boxes
 from samaan.bills.ocr.detection import detect_text_boxes
 from samaan.bills.ocr.dewarping import flatten_boxes
 from samaan.bills.ocr.recognition import RecognizedWord, calibrate_page, recognize_boxes
+from samaan.bills.ocr.rendered_images import is_rendered
+from samaan.bills.ocr.strikethrough import erase_struck_out_text
 from samaan.bills.parser.words import Page, Word
 
 # The detector pads its boxes; the text fills about this much of their height.
@@ -16,7 +18,7 @@ MAX_CONFIDENCE = 0.999
 
 
 def position_words(boxes: Boxes, words_by_box: list[list[RecognizedWord]]) -> Page:
-    centers = flatten_boxes(boxes).mean(axis=1).tolist()
+    centers = boxes.mean(axis=1).tolist()
     widths, heights = measure_boxes(boxes)
     return [
         Word(
@@ -45,4 +47,8 @@ def read_page_image(page_image: Image.Image) -> Page:
             "This picture has too much text to be a bill.", UnreadableReason.TOO_MUCH_TEXT
         )
     boxes, width_factor = calibrate_page(image, boxes)
-    return position_words(boxes, recognize_boxes(image, boxes, width_factor))
+    if is_rendered(image, boxes):
+        image, flat_boxes = erase_struck_out_text(image, boxes), boxes
+    else:
+        flat_boxes = flatten_boxes(boxes)
+    return position_words(flat_boxes, recognize_boxes(image, boxes, width_factor))

@@ -23,7 +23,7 @@ WIDTH_FACTOR_RANGE = (0.6, 1.15)
 # A number with a character below this confidence is read again from a wider crop.
 RETRY_CONFIDENCE = 0.9
 # So is a short text with a mean confidence below this.
-RETRY_LABEL_CONFIDENCE = 0.94
+RETRY_LABEL_CONFIDENCE = 0.85
 MAX_LABEL_WORD_COUNT = 4
 RETRY_WIDENING = 1.4
 # In a denser crop the model skips characters without losing confidence.

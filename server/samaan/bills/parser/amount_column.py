@@ -6,7 +6,7 @@ import re
 from samaan.bills.parser.header import Column, Header
 from samaan.bills.parser.numbers import Number, parse_number
 from samaan.bills.parser.rows import Row
-from samaan.bills.parser.table_words import is_code, is_name_word, is_unit
+from samaan.bills.parser.table_words import is_code, is_name_word, is_unit, is_weight
 from samaan.bills.parser.words import Word, join_text
 
 # A tax code or rate may follow the amount.
@@ -15,6 +15,8 @@ TRAILING_TEXT_PATTERN = re.compile(r".{0,3}|[\d.]+ ?%|free", re.IGNORECASE)
 QUANTITY_START_PATTERN = re.compile(r"[\d.]|[lI][A-Zk]")
 # "l", "1l", "2l" and "5l".
 MISREAD_LITRES = {"1", "11", "21", "51"}
+# How far left of its column's title a figure may end, in text heights.
+MAX_FIGURE_OVERHANG = 2
 
 
 def is_count_in_name(words: list[Word], index: int) -> bool:
@@ -66,7 +68,8 @@ def find_figures_start(words: list[Word], amount: Number, header: Header | None)
         word = words[index]
         is_number = parse_number(word) is not None
         is_after_gap = index == 0 or word.left - words[index - 1].right > word.height
-        if word.right < figures_left - (2 * word.height if is_number and is_after_gap else 0):
+        overhang = MAX_FIGURE_OVERHANG * word.height if is_number and is_after_gap else 0
+        if word.right < figures_left - overhang and not is_weight(word):
             break
         is_past_name_column = index > 0 and -math.inf < figures_left < word.center_x
         is_in_column = is_past_name_column and (is_after_gap or parse_number(words[index - 1]))
@@ -79,6 +82,6 @@ def find_figures_start(words: list[Word], amount: Number, header: Header | None)
         is_cell = (
             header and is_after_gap and (is_in_column or QUANTITY_START_PATTERN.match(word.text))
         )
-        if is_figure or is_cell:
+        if is_figure or is_cell or (header and is_weight(word)):
             start = index
     return start

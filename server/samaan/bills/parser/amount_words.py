@@ -52,7 +52,7 @@ def find_amount_in_words(rows: list[Row]) -> int | None:
         tokens = split_letters(row.text)[:MAX_WORD_COUNT]
         if not {"only", *RUPEE_WORDS} & set(tokens):
             continue
-        if not row.words[0].is_exact and any(token in VALUE_BY_WORD for token in tokens):
+        if not row.is_exact and any(token in VALUE_BY_WORD for token in tokens):
             tokens = [correct_spelling(token, VOCABULARY) for token in tokens]
         # "Exchange within seven days only" is not an amount.
         is_amount = RUPEE_WORDS & set(tokens) or tokens[tokens.index("only") - 1] in VOCABULARY

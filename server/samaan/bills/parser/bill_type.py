@@ -4,8 +4,10 @@ from collections import Counter
 from collections.abc import Sequence
 
 from samaan.bills.contracts import ExtractedLine
+from samaan.bills.parser.arithmetic import TOLERANCE_PAISE
 from samaan.bills.parser.knowledge import compile_phrases, load_data
 from samaan.bills.parser.stores import Store
+from samaan.bills.parser.summary import MAX_ROUNDING_PAISE
 from samaan.catalog.choices import Unit
 from samaan.catalog.pack_size import parse_pack_size
 from samaan.core.choices import ExpenseType
@@ -18,6 +20,8 @@ MEASURED_LINE_SCORE = 2
 # A restaurant adds 5% GST, and perhaps a service charge; a shop's prices include their tax.
 ADDED_TAX_SCORE = 2
 ADDED_TAX_RATIO_RANGE = (1.04, 1.2)
+# No restaurant adds GST at 12%, the rate of packaged food.
+GOODS_TAX_RATIO = 1.12
 MAX_ITEMISED_SCORE = 5
 PATTERN_BY_TYPE_AND_STRENGTH = {
     (ExpenseType(name), strength): compile_phrases(phrases)
@@ -35,9 +39,10 @@ def score_lines(lines: Sequence[ExtractedLine], total_paise: int) -> Counter[Exp
     scores: Counter[ExpenseType] = Counter()
     sum_paise = sum(line.price_paise for line in lines)
     min_ratio, max_ratio = ADDED_TAX_RATIO_RANGE
-    if len(lines) > 1 and sum_paise - 100 < total_paise < max_ratio * sum_paise:
+    if len(lines) > 1 and sum_paise - MAX_ROUNDING_PAISE < total_paise < max_ratio * sum_paise:
         scores.update(dict.fromkeys(TYPES_WITH_GOODS, min(len(lines), MAX_ITEMISED_SCORE)))
-    if min_ratio * sum_paise < total_paise < max_ratio * sum_paise:
+    has_goods_tax = abs(total_paise - GOODS_TAX_RATIO * sum_paise) < TOLERANCE_PAISE
+    if min_ratio * sum_paise < total_paise < max_ratio * sum_paise and not has_goods_tax:
         scores[ExpenseType.FOOD_OUT] += ADDED_TAX_SCORE
     measured_count = sum(line.unit != Unit.PIECE for line in lines)
     scores[ExpenseType.GROCERIES] += MEASURED_LINE_SCORE * measured_count

@@ -23,10 +23,11 @@ DATE_PATTERNS = [
     re.compile(pattern, re.IGNORECASE | re.ASCII)
     for pattern in (
         rf"(?<!\d)(?P<year>20\d\d)[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?){END}",
-        rf"(?<!\d)(?<!\d[-/.]){DAY} ?[-/] ?(?P<month>\d\d?) ?[-/] ?{YEAR}(?![-/]\d+[-/])",
+        rf"(?<!\d)(?<!\d[-/.]){DAY} ?[-/] ?(?P<month>\d\d?) ?[-/] ?{YEAR}(?![-/]\d+[-/]|/20)",
         rf"(?<![\d.]){DAY}[.,](?P<month>\d\d?)[./]{YEAR}",
         # With a full year, a separator may be doubled, lost or read as a digit.
         rf"(?<![\d.]){DAY}[-/.,][-. ]{{0,2}}(?P<month>\d\d)[-/.,17 ]{{0,2}}(?P<year>20\d\d){END}",
+        rf"(?<![\w./-])(?P<day>\d\d)(?P<month>\d\d)/(?P<year>20\d\d){END}(?![-/])",
         rf"(?<!\d){DAY}[-/., ]{{0,3}}{MONTH}[-/.,' ]{{0,3}}{YEAR}(?!\.\d)",
         rf"(?<![a-z]){MONTH}[-/. ]{{0,2}}{DAY}(?:[-/,' ]{{1,3}}|(?=20\d\d)){YEAR}",
     )
@@ -36,19 +37,18 @@ YEARLESS_PATTERNS = [
     re.compile(pattern, re.IGNORECASE | re.ASCII)
     for pattern in (rf"\b{DAY} {MONTH}", rf"\b{MONTH} {DAY}\b")
 ]
-SCORE_BY_LABEL = {
-    compile_phrases(
-        "(invoice|bill|receipt|statement|issue) ?(date|dt), date of (invoice|issue)"
-    ): 3,
-    compile_phrases("dated?, dt, placed, ordered, delivered, paid on"): 2,
-}
-# A time or the bill's number on the same row.
-ROW_EVIDENCE_PATTERN = re.compile(r"\d:\d\d|(bill|invoice|inv) ?no", re.IGNORECASE)
-OTHER_DATE_PATTERN = compile_phrases(
-    r"""due, exp, expiry, valid, before, after, till, upto, period, duration, from, to,
-    [vw]\.?e\.?f, (dis)?connection, previous, last, mfg, pkd, reading, printed"""
+DATE_LABEL_PATTERN = compile_phrases("dated?, dt, placed, ordered, delivered, paid on")
+BILL_DATE_LABEL_PATTERN = compile_phrases(
+    "(invoice|bill|receipt|statement|issue) ?(date|dt), date of (invoice|issue)"
 )
-OTHER_DATE_PENALTY = 5
+OTHER_DATE_LABEL_PATTERN = compile_phrases(
+    r"""due, exp, expiry, valid, before, after, till, upto, period, duration, from, to,
+    [vw]\.?e\.?f, (dis)?connection, previous, last, mfg, pkd, reading, printed,
+    departure, arrival"""
+)
+SCORE_BY_LABEL = {BILL_DATE_LABEL_PATTERN: 3, DATE_LABEL_PATTERN: 2, OTHER_DATE_LABEL_PATTERN: -5}
+# A time or the bill's number on the same row.
+ROW_EVIDENCE_PATTERN = re.compile(r"\d:[0-5]\d|(bill|invoice|inv) ?no", re.IGNORECASE)
 # The label of a date lies within this many characters before it.
 LABEL_LENGTH = 22
 MAX_ROW_LENGTH = 200
@@ -77,21 +77,29 @@ def parse_date(match: re.Match[str], today: date) -> date | None:
     return create_past_date(year, month, day, today) or create_past_date(year, day, month, today)
 
 
-def score_context(match: re.Match[str]) -> int:
-    label = match.string[max(0, match.start() - LABEL_LENGTH) : match.start()]
+def find_label(match: re.Match[str], row: Row, row_above: Row | None) -> str:
+    """Return the text before the date or, in a row of values, the title above it."""
+    text_before = match.string[max(0, match.start() - LABEL_LENGTH) : match.start()]
+    date_cell = next((cell for cell in row.cells if cell.text.startswith(match.group())), None)
+    if row_above is None or date_cell is None or has_date(row_above):
+        return text_before
+    titles = (cell.text for cell in row_above.cells if cell.overlaps_horizontally(date_cell))
+    return next((title for title in titles if DATE_LABEL_PATTERN.search(title)), text_before)
+
+
+def score_context(label: str, row: Row) -> int:
     score = sum(score for pattern, score in SCORE_BY_LABEL.items() if pattern.search(label))
-    score += bool(ROW_EVIDENCE_PATTERN.search(match.string[:MAX_ROW_LENGTH]))
-    return score - OTHER_DATE_PENALTY * bool(OTHER_DATE_PATTERN.search(label))
+    return score + bool(ROW_EVIDENCE_PATTERN.search(row.text[:MAX_ROW_LENGTH]))
 
 
 def list_scored_dates(
     rows: list[Row], patterns: list[re.Pattern[str]], today: date
 ) -> Iterator[tuple[date, int]]:
-    for row in rows:
+    for row, row_above in zip(rows, [None, *rows], strict=False):
         for pattern in patterns:
             for match in pattern.finditer(MISREAD_ZERO_PATTERN.sub("0", row.text)):
                 if parsed_date := parse_date(match, today):
-                    yield parsed_date, score_context(match)
+                    yield parsed_date, score_context(find_label(match, row, row_above), row)
 
 
 def has_date(row: Row) -> bool:

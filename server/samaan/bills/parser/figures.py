@@ -15,6 +15,7 @@ from samaan.bills.parser.numbers import (
     parse_number,
 )
 from samaan.bills.parser.table_rows import MAX_TILL_FIGURE_COUNT
+from samaan.bills.parser.table_words import is_weight
 from samaan.bills.parser.words import Word
 
 QUANTITY_PATTERN = re.compile(r"[\[|]?(\d{1,4}(?:\.\d{1,3})?|\.\d{1,3}|[lI])\.?([a-zA-Z]{0,5})")
@@ -77,7 +78,9 @@ def find_quantity(
         ]
     else:
         positioned = [each for each in quantities if each.word.text in "123456789"]
-    plausible = [each for each in positioned if each.value <= MAX_COUNT or each.suffix.isalpha()]
+    plausible = [each for each in quantities if is_weight(each.word)] or [
+        each for each in positioned if each.value <= MAX_COUNT or each.suffix.isalpha()
+    ]
     # Among many figures, such as tax rates and amounts, some product fits by chance.
     other_factors = factors if len(rates) <= MAX_TILL_FIGURE_COUNT else []
     candidates = [each for each in factors if each in positioned] or other_factors or plausible

@@ -29,7 +29,12 @@ COLUMN_BY_TOKEN = {
 }
 TITLE_TOKENS = list(COLUMN_BY_TOKEN)
 MAIN_COLUMNS = {Column.NAME, Column.QUANTITY, Column.RATE, Column.AMOUNT}
+SUMMARY_LABELS = {Label.GRAND_TOTAL, Label.SUBTOTAL, Label.COUNT}
 MAX_HEADER_ROW_COUNT = 7
+# The share of a row's words that must be titles, in the header's main row and in its others.
+MIN_TITLE_FRACTION = 0.5
+MIN_WRAPPED_TITLE_FRACTION = 0.6
+MIN_TITLE_COUNT_BESIDE_NUMBER = 3
 # These three are in text heights.
 MAX_HEADER_ROW_PITCH = 2
 MAX_AMOUNT_INDENT = 5
@@ -100,15 +105,17 @@ def read_titles(row: Row) -> list[tuple[Column, Word]]:
         for token, word in tokens
         if (column := COLUMN_BY_TOKEN.get(correct_spelling(token, TITLE_TOKENS)))
     ]
-    if row.numbers and len(titles) < 3:
+    if row.numbers and len(titles) < MIN_TITLE_COUNT_BESIDE_NUMBER:
         return []
-    return titles if 2 * len(titles) >= sum(len(token) > 1 for token, _ in tokens) else []
+    token_count = sum(len(token) > 1 for token, _ in tokens)
+    return titles if len(titles) >= MIN_TITLE_FRACTION * token_count else []
 
 
 def is_header_continuation(row: Row, neighbour: Row) -> bool:
     is_near = abs(row.center_y - neighbour.center_y) < MAX_HEADER_ROW_PITCH * neighbour.height
     token_count = sum(len(token) > 2 for token in split_letters(row.text))
-    return is_near and not row.numbers and len(read_titles(row)) > 0.6 * token_count
+    is_mostly_titles = len(read_titles(row)) > MIN_WRAPPED_TITLE_FRACTION * token_count
+    return is_near and not row.numbers and is_mostly_titles
 
 
 def read_header(rows: list[Row], index: int) -> Header:
@@ -133,7 +140,7 @@ def find_header(rows: list[Row]) -> Header | None:
         columns = {column for column, _ in header.titles}
         # "Item Total" and "Total Qty" consist of title words too.
         is_phrase = len(columns) == 2 and len(row.cells) == 1
-        is_label = is_phrase and classify_label(row.text) in {Label.SUBTOTAL, Label.COUNT}
+        is_label = is_phrase and classify_label(row.text) in SUMMARY_LABELS
         has_price = bool(columns & {Column.AMOUNT, Column.RATE})
         if has_price and len(columns & MAIN_COLUMNS) >= 2 and not is_label:
             return header

@@ -1,24 +1,36 @@
 """Finds the item list of a bill without column titles: a screenshot, slip or message."""
 
+import re
 from dataclasses import replace
 from itertools import pairwise
 from statistics import median
 
 from samaan.bills.parser.dates import has_date
+from samaan.bills.parser.header import read_titles
 from samaan.bills.parser.knowledge import compile_phrases
-from samaan.bills.parser.screenshots import remove_side_text
+from samaan.bills.parser.rows import Row
 from samaan.bills.parser.table_rows import TableRow
+from samaan.bills.parser.thumbnails import remove_side_text
+from samaan.bills.parser.words import join_text
 
 # Both distances are in text heights.
 MAX_PRICE_INDENT = 3
 MAX_STACKED_PRICE_PITCH = 2.2
+CART_COUNT_PATTERN = re.compile(r"\d( \+)?")
 LIST_TITLE_PATTERN = compile_phrases(
     r"items? in (this |your )?(order|cart), ^items? (details|ordered)$, ^your (order|items)$"
 )
 PREAMBLE_PATTERN = compile_phrases(
     r"""invoice, receipt, bill, order, memo, estimate, gstin, fssai, cashier, phone, tel, table,
-    token, delivered, arrived, namaste, \d+ items?"""
+    token, delivered, arrived, namaste, \d+ items?, server, waiter, steward, captain, counter,
+    guests?, covers?, pax, customer, carry.?out, for here"""
 )
+
+
+def remove_amount(row: TableRow) -> TableRow:
+    if CART_COUNT_PATTERN.fullmatch(join_text(row.figures)):
+        return replace(row, amount=None)
+    return replace(row, name_words=row.name_words + row.figures, figures=[], amount=None)
 
 
 def keep_aligned_prices(rows: list[TableRow]) -> list[TableRow]:
@@ -35,12 +47,7 @@ def keep_aligned_prices(rows: list[TableRow]) -> list[TableRow]:
         for row in priced_rows
         if column_right - row.figures[-1].right < MAX_PRICE_INDENT * row.row.height
     } | {row for row in money_rows if abs(row.figures[0].left - column_left) < row.row.height}
-    return [
-        replace(row, name_words=row.name_words + row.figures, figures=[], amount=None)
-        if row.amount and row not in aligned_rows
-        else row
-        for row in rows
-    ]
+    return [remove_amount(row) if row.amount and row not in aligned_rows else row for row in rows]
 
 
 def is_stacked_pair(upper: TableRow, lower: TableRow) -> bool:
@@ -64,13 +71,13 @@ def merge_stacked_prices(rows: list[TableRow]) -> list[TableRow]:
     return [row for row in merged_rows if row.name_words or row.figures]
 
 
-def select_prices(rows: list[TableRow]) -> list[TableRow]:
+def select_prices(rows: list[TableRow], page_left: float) -> list[TableRow]:
     rows = keep_aligned_prices([row for row in rows if not has_date(row.row)])
-    # A till indents its wrapped names, which would look like the names' left edge.
-    is_till = all(
-        row.amount.has_decimals and not row.amount.has_currency for row in rows if row.amount
-    )
-    return merge_stacked_prices(rows if is_till else remove_side_text(rows))
+    return merge_stacked_prices(remove_side_text(rows, page_left))
+
+
+def is_preamble(row: Row) -> bool:
+    return has_date(row) or bool(PREAMBLE_PATTERN.search(row.text)) or len(read_titles(row)) > 1
 
 
 def find_list_start(rows: list[TableRow]) -> int:
@@ -83,10 +90,6 @@ def find_list_start(rows: list[TableRow]) -> int:
     priced_indexes = money_indexes if 2 * len(money_indexes) >= len(amounts) else list(amounts)
     first_index = next((index for index in priced_indexes if not has_date(rows[index].row)), 0)
     return max(
-        (
-            index + 1
-            for index, row in enumerate(rows[:first_index])
-            if has_date(row.row) or PREAMBLE_PATTERN.search(row.row.text)
-        ),
+        (index + 1 for index, row in enumerate(rows[:first_index]) if is_preamble(row.row)),
         default=0,
     )

@@ -9,7 +9,7 @@ CODE_PATTERN = re.compile(
     r"""
     \(? \b(?:HSN|SAC|FSN|EAN|SKU) (?:/SAC)? (?:\ code)? [\s:.-]* (?:\d+\b|$|(?=\W)) \ ?\)?
     | \|?\ ? \b(?=[A-Z]*\d)B[0O][A-Z0-9]{8}\b (?=\ ?\(|$) .*  # Amazon's and the seller's ids
-    | \b\d{7,}\b \)?
+    | \(? \b\d{7,}\b [)-]?
     """,
     re.IGNORECASE | re.VERBOSE,
 )
@@ -27,9 +27,9 @@ LEADING_COUNT_PATTERN = re.compile(
     rf"^(\d\d?) (?!(?:star|roses|mantra|minute|{UNIT})\b)(?=[^\W\d]{{3}})", re.IGNORECASE
 )
 # OCR reads the unit of "1 l" as "I" or "1", and that of "150G" as "6", "9" or nothing.
-SIZE_END = r"(?=\]?$| x \d| \d units?| Qty)"
+SIZE_END = r"(?=[\])]?(?:$| x \d| \d units?| Qty))"
 UNIT_BY_MISREADING = {
-    re.compile(rf"(?<=\d) ?[I|]{SIZE_END}|(?<= [125]) ?1{SIZE_END}"): " l",
+    re.compile(rf"(?<=\d) ?[I|]{SIZE_END}|(?<=[ (][125]) ?1{SIZE_END}"): " l",
     re.compile(rf"(?<=\d\d[05])[69]{SIZE_END}|(?<=[A-Z]-\d[05]0)$"): "g",
 }
 

@@ -7,7 +7,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from samaan.bills.parser.words import Word
 
 CURRENCY = r"(?:[₹$€£¥{?]|r[s5][.,:]?|inr|rm|रु\.?)"
-MISREAD_CURRENCY = r"[fzr] | (?:r[a-z]?|s)[.,](?=\d+[.,]\d)"
+MISREAD_CURRENCY = r"[fzr] | t(?=[1-9]\d) | (?:r[a-z]?|s)[.,](?=\d+[.,]\d)"
 NUMBER_PATTERN = re.compile(
     rf"""
     (?: :- | [:=@|\[+*] )?                                # a separator or table border

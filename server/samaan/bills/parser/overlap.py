@@ -44,7 +44,7 @@ def is_comparable(row: Row) -> bool:
 
 def is_same_text(first: Row, second: Row) -> bool:
     edit_count = Levenshtein.distance(get_comparison_key(first), get_comparison_key(second))
-    return edit_count <= (0 if first.words[0].is_exact else 1)
+    return edit_count <= (0 if first.is_exact else 1)
 
 
 def list_similar_pairs(upper: list[Row], lower: list[Row]) -> list[RowPair]:
@@ -72,7 +72,7 @@ def is_overlap(upper: list[Row], lower: list[Row], pairs: list[RowPair]) -> bool
     if len(pairs) < MIN_INEXACT_PAIR_COUNT and not any(map(has_product_text, equal_rows)):
         return False
     rows = list(filter(is_comparable, lower[first.lower_index : last.lower_index + 1]))
-    if first.lower_row.words[0].is_exact:
+    if first.lower_row.is_exact:
         return all(row in equal_rows for row in rows if re.search(r"\d", row.text))
     priced_rows = {row for row in rows if any(number.is_money for number in row.numbers)}
     matched_rows = priced_rows & {pair.lower_row for pair in pairs}

@@ -4,11 +4,11 @@ import re
 from dataclasses import replace
 from itertools import takewhile
 
-from samaan.bills.parser.header import find_header
+from samaan.bills.parser.header import Header, find_header
 from samaan.bills.parser.labels import TOTAL_LABELS
 from samaan.bills.parser.reconciliation import choose_prices
 from samaan.bills.parser.rows import Row
-from samaan.bills.parser.screenshots import split_merged_prices
+from samaan.bills.parser.screenshots import repair_screenshot_rows
 from samaan.bills.parser.summary import read_entries
 from samaan.bills.parser.table import Table, read_table
 
@@ -68,9 +68,8 @@ def is_reconciled(table: Table) -> bool:
     return bool(table.lines and choose_prices(table.lines, read_entries(table.rows_after)))
 
 
-def read_page(rows: list[Row]) -> Table:
+def read_page(rows: list[Row], header: Header | None) -> Table:
     """Read the page by its header, unless only a reading without that header adds up."""
-    header = find_header(rows)
     table = read_table(rows, header)
     if header is None or is_reconciled(table):
         return table
@@ -79,13 +78,30 @@ def read_page(rows: list[Row]) -> Table:
     return alternative if is_complete and is_reconciled(alternative) else table
 
 
+def list_likeliest_prices(table: Table) -> list[int]:
+    return [line.price_options[0] for line in table.lines]
+
+
+def read_continued_page(rows: list[Row], previous_header: Header) -> Table:
+    """Use the previous page's columns, unless this page was photographed at another scale."""
+    table = read_table(rows, replace(previous_header, start_index=0, end_index=0))
+    headerless_table = read_table(rows, None)
+    has_same_prices = list_likeliest_prices(table) == list_likeliest_prices(headerless_table)
+    return table if has_same_prices else headerless_table
+
+
 def read_tables(pages: list[list[Row]]) -> list[Table]:
     """Return one table for each invoice."""
     tables: list[Table] = []
+    previous_header = None
     for page_rows in pages:
         rows = list(takewhile(lambda row: not ANNEXURE_PATTERN.match(row.text), page_rows))
-        rows = split_merged_prices(rows)
-        page = read_page(rows)
+        rows = repair_screenshot_rows(rows)
+        header = find_header(rows)
+        if previous_header and not header and not has_total(tables[-1]):
+            page = read_continued_page(rows, previous_header)
+        else:
+            page, previous_header = read_page(rows, header), header
         if not tables or is_new_invoice(page, tables[-1]):
             tables.append(page)
         else:

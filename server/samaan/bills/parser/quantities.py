@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 from samaan.bills.parser.figures import Figures
+from samaan.bills.parser.knowledge import compile_phrases, load_data
 from samaan.catalog.choices import Unit
 from samaan.catalog.pack_size import UNIT_SIZE_BY_SPELLING, parse_pack_size
 from samaan.catalog.units import MAX_QUANTITY, MIN_QUANTITY, PackSize, round_quantity
@@ -10,6 +11,9 @@ from samaan.catalog.units import MAX_QUANTITY, MIN_QUANTITY, PackSize, round_qua
 ONE_PIECE = PackSize(Decimal(1), Unit.PIECE)
 ONE_KILOGRAM = PackSize(Decimal(1), Unit.KILOGRAM)
 LARGER_UNITS: dict[str, Unit] = {Unit.GRAM: Unit.KILOGRAM, Unit.MILLILITRE: Unit.LITRE}
+SIZE_BY_PHRASE_PATTERN = {
+    compile_phrases([phrase]): size for phrase, size in load_data("units")["size_phrases"].items()
+}
 
 
 def multiply_size(size: PackSize, count: Decimal) -> PackSize:
@@ -21,8 +25,14 @@ def multiply_size(size: PackSize, count: Decimal) -> PackSize:
     return PackSize(round_quantity(quantity), unit)
 
 
+def replace_size_phrases(name: str) -> str:
+    for pattern, size in SIZE_BY_PHRASE_PATTERN.items():
+        name = pattern.sub(size, name)
+    return name
+
+
 def compute_quantity(name: str, count_in_name: int | None, figures: Figures) -> PackSize:
-    pack_size = parse_pack_size(name).pack_size
+    pack_size = parse_pack_size(replace_size_phrases(name)).pack_size
     billed = figures.quantity
     if billed is None or count_in_name:
         count = count_in_name or figures.inferred_count

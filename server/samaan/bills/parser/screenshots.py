@@ -1,19 +1,19 @@
-"""Repairs the rows of an app's order list, where pictures and struck-out prices confuse OCR."""
+"""Removes what an app's screen adds to a bill: the status bar, badges and struck-out prices."""
 
 import re
-from bisect import bisect_left, bisect_right
 from dataclasses import replace
 from statistics import median
 
+from samaan.bills.parser.dates import has_date
 from samaan.bills.parser.numbers import find_merged_price
 from samaan.bills.parser.rows import Row
-from samaan.bills.parser.table_rows import TableRow
 from samaan.bills.parser.words import join_text
 
 MIN_CURRENCY_AMOUNT_COUNT = 2
 MERGED_PRICES_PATTERN = re.compile(r"₹?(\d{6,8})")
-# In text heights.
-ALIGNMENT_TOLERANCE = 0.5
+STATUS_BAR_PATTERN = re.compile(r"\d\d?:[0-5]\d\b")
+BADGE_PATTERN = re.compile(r"(You )?[Ss]aved? ₹?[\d,.]+|(\d\d?%|₹\d+) (?i:off)")
+MAX_BADGE_WORD_COUNT = 3
 
 
 def split_merged_prices(rows: list[Row]) -> list[Row]:
@@ -34,27 +34,15 @@ def split_merged_prices(rows: list[Row]) -> list[Row]:
     return [split_row(row) for row in rows]
 
 
-def remove_side_text(rows: list[TableRow]) -> list[TableRow]:
-    """Drop the text of thumbnails and menus, which lies left of where most names start."""
-    named_rows = [row for row in rows if row.name_words]
-    if len(named_rows) < 3 or named_rows[0].name_words[0].is_exact:
-        return rows
-    tolerance = ALIGNMENT_TOLERANCE * median(row.row.height for row in named_rows)
-    lefts = sorted(word.left for row in named_rows for word in row.name_words)
+def remove_badge(row: Row) -> Row | None:
+    """Cut "Saved ₹12" or "20% OFF" from the end of a row, whose other text may be a pack size."""
+    for start in range(max(0, len(row.words) - MAX_BADGE_WORD_COUNT), len(row.words)):
+        if BADGE_PATTERN.fullmatch(join_text(row.words[start:])):
+            return Row(row.words[:start]) if start else None
+    return row
 
-    def count_aligned(left: float) -> int:
-        return bisect_right(lefts, left + tolerance) - bisect_left(lefts, left - tolerance)
 
-    name_left = max((row.name_words[0].left for row in named_rows), key=count_aligned)
-    side_texts = [
-        join_text(word for word in row.name_words if word.right < name_left) for row in rows
-    ]
-    side_count = sum(map(bool, side_texts))
-    if count_aligned(name_left) < 0.75 * len(named_rows) or 2 * side_count > len(named_rows):
-        return rows
-    return [
-        replace(row, name_words=[word for word in row.name_words if word.right >= name_left])
-        if text and not text[0].isdigit() and not row.label
-        else row
-        for row, text in zip(rows, side_texts, strict=True)
-    ]
+def repair_screenshot_rows(rows: list[Row]) -> list[Row]:
+    has_status_bar = bool(rows) and STATUS_BAR_PATTERN.match(rows[0].text) and not has_date(rows[0])
+    content_rows = rows[1:] if has_status_bar else rows
+    return split_merged_prices([row for row in map(remove_badge, content_rows) if row])

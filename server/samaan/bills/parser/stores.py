@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass
-from itertools import takewhile
+from itertools import pairwise, takewhile
 
 from samaan.bills.limits import MAX_STORE_LENGTH
 from samaan.bills.parser.knowledge import compile_phrases, load_data
@@ -27,14 +27,20 @@ KNOWN_STORES = [
 ]
 LETTERHEAD_ROW_COUNT = 7
 MIN_CONFIDENCE = 0.5
+MIN_LETTER_COUNT = 5
+# The row in the largest type scores 1.
+TRADE_WORD_SCORE = 0.25
+ROW_INDEX_PENALTY = 0.12
 INTRODUCTION_PATTERN = re.compile(
-    r"^(?:welcome to|m/s\.?|(?:seller|store|restaurant) name ?:|sold by ?:)\s*", re.IGNORECASE
+    r"^(?:welcome to|m/s\.?|(?:seller|store|restaurant) name ?:|sold by ?:|paid to)\s*",
+    re.IGNORECASE,
 )
 LEGAL_SUFFIX_PATTERN = re.compile(r"[ ,]+(?:pvt|private|ltd|limited|llp)\b.*", re.IGNORECASE)
 NOT_A_NAME_PATTERN = compile_phrases(
     r"""invoice, receipt, bill, memo, estimate, copy, original, duplicate, order, welcome, thanks?,
     refund, gstin, road, street, floor, date, delivered, items?, address, hi, hello, namaste, sir,
-    madam, ji, arrived, take.?away, dine.?in, state, www, com, \d{4,}"""
+    madam, ji, arrived, take.?away, dine.?in, state, www, com, checkout, successful,
+    \d{4,}"""
 )
 TRADE_PATTERN = compile_phrases(
     """stores?, mart, super ?market, bazaa?r, kirana, traders, provisions?, hotel, restaurant,
@@ -43,7 +49,8 @@ TRADE_PATTERN = compile_phrases(
 
 
 def score_letterhead_row(row: Row, index: int, max_height: float) -> float:
-    return row.height / max_height + 0.25 * bool(TRADE_PATTERN.search(row.text)) - 0.12 * index
+    trade_score = TRADE_WORD_SCORE if TRADE_PATTERN.search(row.text) else 0
+    return row.height / max_height + trade_score - ROW_INDEX_PENALTY * index
 
 
 def capitalize_name(name: str) -> str:
@@ -58,17 +65,31 @@ def read_name(row: Row) -> str | None:
     name = LEGAL_SUFFIX_PATTERN.sub("", INTRODUCTION_PATTERN.sub("", text)).strip(" .,:-|!")
     letter_count = sum(len(token) for token in split_letters(name) if len(token) > 2)
     is_legible = max(word.confidence for word in row.words) >= MIN_CONFIDENCE
-    if not is_legible or letter_count <= max(4, len(name) / 2) or len(name) > MAX_STORE_LENGTH:
+    is_mostly_letters = letter_count >= MIN_LETTER_COUNT and letter_count > len(name) / 2
+    if not is_legible or not is_mostly_letters or len(name) > MAX_STORE_LENGTH:
         return None
     if NOT_A_NAME_PATTERN.search(name) or classify_label(name):
         return None
     return capitalize_name(name) if name.isupper() else name
 
 
+def find_introduced_name(rows: list[Row]) -> str | None:
+    """Return the name in the cell after "Seller Name:" or, if that ends its row, under it."""
+    for row, next_row in pairwise(rows):
+        for index, cell in enumerate(row.cells):
+            if INTRODUCTION_PATTERN.fullmatch(cell.text):
+                cells_below = [each for each in next_row.cells if each.overlaps_horizontally(cell)]
+                name_cells = row.cells[index + 1 :] or cells_below
+                return read_name(name_cells[0]) if name_cells else None
+    return None
+
+
 def find_store(letterhead_rows: list[Row], other_rows: list[Row]) -> Store | None:
     for pattern, store in KNOWN_STORES:
         if any(pattern.search(row.text) for row in letterhead_rows + other_rows):
             return store
+    if introduced_name := find_introduced_name(letterhead_rows):
+        return Store(introduced_name)
     named_rows = [
         (row, name) for row in letterhead_rows[:LETTERHEAD_ROW_COUNT] if (name := read_name(row))
     ]

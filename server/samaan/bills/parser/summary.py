@@ -78,17 +78,30 @@ def read_entry(row: Row) -> Entry | None:
     return None
 
 
-def find_amount_below(label_cell: Row, rows_below: list[Row]) -> Number | None:
+def find_number_under(label_cell: Row, row: Row) -> Number | None:
+    cells = (cell for cell in row.cells if cell.overlaps_horizontally(label_cell))
+    return next(
+        (cell.numbers[0] for cell in cells if len(cell.words) == len(cell.numbers) == 1), None
+    )
+
+
+def find_amount_below(label_cell: Row, label_row: Row, rows_below: list[Row]) -> Number | None:
     for offset, row in enumerate(rows_below):
         if row.center_y - label_cell.center_y > MAX_VERTICAL_OFFSET * label_cell.height:
             break
-        for cell in row.cells:
-            is_under_label = cell.left < label_cell.right and cell.right > label_cell.left
-            is_alone = offset == 0 and len(row.words) == 1
-            is_number = len(cell.words) == len(cell.numbers) == 1
-            if is_number and (is_alone or (is_under_label and cell.numbers[0].is_money)):
-                return cell.numbers[0]
+        if offset == 0 and len(row.words) == len(row.numbers) == 1:
+            return row.numbers[0]
+        number = find_number_under(label_cell, row)
+        is_row_of_values = offset == 0 and len(row.cells) == len(label_row.cells)
+        if number and (number.is_money or is_row_of_values):
+            return number
     return None
+
+
+def is_column_title(label_cell: Row, label_row: Row, rows_below: list[Row]) -> bool:
+    """Whether the label heads a table of several amounts, such as those of earlier months."""
+    table_rows = [row for row in rows_below[:2] if len(row.cells) == len(label_row.cells) > 1]
+    return sum(bool(find_number_under(label_cell, row)) for row in table_rows) > 1
 
 
 def read_stacked_entries(row: Row, rows_below: list[Row]) -> list[Entry]:
@@ -98,7 +111,8 @@ def read_stacked_entries(row: Row, rows_below: list[Row]) -> list[Entry]:
         for cell in row.cells
         if (label := classify_label(cell.text))
         and label in (TOTAL_LABELS if len(row.cells) == 1 else {Label.GRAND_TOTAL})
-        and (number := find_amount_below(cell, rows_below))
+        and not is_column_title(cell, row, rows_below)
+        and (number := find_amount_below(cell, row, rows_below))
     ]
 
 

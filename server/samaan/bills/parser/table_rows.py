@@ -10,7 +10,7 @@ from statistics import fmean
 from samaan.bills.parser.amount_column import find_amount, find_figures_start
 from samaan.bills.parser.header import Column, Header
 from samaan.bills.parser.labels import Label, classify_label
-from samaan.bills.parser.numbers import Number
+from samaan.bills.parser.numbers import Number, convert_to_paise
 from samaan.bills.parser.rows import Row
 from samaan.bills.parser.table_words import has_product_text, is_code, is_name_word, is_unit
 from samaan.bills.parser.words import Word, join_text
@@ -21,7 +21,7 @@ CODE_CELL_PATTERN = re.compile(r"(hsn|sac|fsn|[ics]gst)\S*: ", re.IGNORECASE)
 SERIAL_PATTERN = re.compile(r"\(?\d{1,3}[.)]|[-#>*]")
 # "0.850 kg @ 60.00/kg", beside the row that has the name and amount.
 RATE_ROW_PATTERN = re.compile(
-    r"[\d.]+ ?[a-z]{0,4} [x@*] (₹[\d,.]+|[\d,]+\.\d\d)(/\S+| each)?", re.I
+    r"[\d.]+ ?[a-z]{0,4} [x@*] (₹[\d,.]+|[\d,]+\.\d\d)(/\S+| each)?", re.IGNORECASE
 )
 LEADING_FIGURE_PATTERN = re.compile(r"[\W\d]+|[\dlI.]+[a-zA-Z]{1,3}")
 
@@ -54,6 +54,14 @@ class TableRow:
         """One row of a numbered item's wrapped name may be a label's word, such as "Total"."""
         label = classify_label(self.name)
         return None if self.is_numbered_item and label != Label.FEE else label
+
+    @cached_property
+    def product_paise(self) -> int | None:
+        """Quantity × rate, for a row such as "2 x 20.00"."""
+        if len(self.row.numbers) != 2 or not RATE_ROW_PATTERN.fullmatch(self.row.text):
+            return None
+        quantity, rate = self.row.numbers
+        return convert_to_paise(quantity.value * rate.value)
 
     @cached_property
     def center_y(self) -> float:
@@ -102,6 +110,8 @@ def split_row(row: Row, header: Header | None, text_left: float) -> TableRow:
     if RATE_ROW_PATTERN.fullmatch(row.text):
         return TableRow(row, [], [], row.words, None)
     amount = find_amount(row, header)
+    if amount and RATE_ROW_PATTERN.fullmatch(join_text(row.words[:-1])):
+        return TableRow(row, [], [], row.words, amount)
     end = find_figures_start(row.words, amount, header) if amount else len(row.words)
     words = select_name_cells(row.words[:end], header, text_left)
     start = count_prefix_words(words, header, text_left)

@@ -15,6 +15,8 @@ FIGURE_TOKENS = {*UNIT_SIZE_BY_SPELLING, *UNIT_DATA["among_figures"].split()}.di
     UNIT_DATA["also_nouns"].split()
 )
 CODE_PATTERN = re.compile(r"[\W\d]*\d{4}[\W\d]*|[A-Z]{0,3}\d{6,}\w?|(?=.*\d{3})[\dOBSD]{6,}")
+# Money has two decimal places, and a weight in kilograms three.
+WEIGHT_PATTERN = re.compile(r"\d\d?\.\d{3}")
 
 
 def is_name_word(word: Word) -> bool:
@@ -30,6 +32,10 @@ def is_unit(word: Word) -> bool:
 
 def is_code(word: Word) -> bool:
     return bool(CODE_PATTERN.fullmatch(word.text))
+
+
+def is_weight(word: Word) -> bool:
+    return bool(WEIGHT_PATTERN.fullmatch(word.text))
 
 
 def has_product_text(cell: Row) -> bool:

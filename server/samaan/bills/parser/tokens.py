@@ -25,6 +25,7 @@ BOUNDARY_PATTERN = re.compile(
     | (?<=[a-z]{3}) (?<!inr) (?=\d+\.\d\d$)               # Total570.00
     | (?<=[\dglm]) (?=[x*@]₹?\d+(?:\.\d+)?$)              # 3x8.00, 400gx1
     | (?<=[\dglm][x*@]) (?=\d+(?:\.\d+)?$)
+    | (?<=^ml) (?=x$)
     | (?<=^x) (?=\d{1,3}(?:\.\d+)?$) | (?<=[\dg]) (?=x$)  # x2, 2x
     """,
     re.IGNORECASE | re.VERBOSE,
@@ -42,7 +43,7 @@ def split_word(word: Word) -> Iterator[Word]:
     text = NOISE_PATTERN.sub(" ", MISREAD_RUPEE_SIGN_PATTERN.sub("₹", text))
     text = BOUNDARY_PATTERN.sub(" ", text)
     for match in re.finditer(r"\S+", text):
-        character_width = (word.right - word.left) / len(text)
+        character_width = word.width / len(text)
         left, right = (word.left + index * character_width for index in match.span())
         yield Word(match.group(), left, word.top, right, word.bottom, word.confidence)
 

@@ -169,7 +169,7 @@ def choose_total(entries: list[Entry], line_sum_paise: int, words_paise: int | N
         scores[words_paise] = scores.get(words_paise, 0) + AMOUNT_IN_WORDS_SCORE
     if not scores:
         return None
-    total_paise = max(scores, key=lambda paise: scores[paise])
+    total_paise = max(scores, key=lambda paise: (scores[paise], paise))
     mentions = [entry for entry in entries if entry.number.paise == total_paise]
     if len(mentions) != 1 or total_paise == words_paise:
         return total_paise

@@ -50,4 +50,5 @@ def find_service_amount(rows: list[Row]) -> int:
         (find_product(numbers) if len(numbers) <= MAX_NUMBER_COUNT else 0)
         or choose_prominent_amount([each for each in candidates if each.word in headlines])
         or next((amount.paise for amount in amounts if amount.is_money), 0)
+        or (amounts[0].paise if len(numbers) == len(amounts) == 1 else 0)
     )

@@ -29,6 +29,10 @@ class Word:
         return (self.top + self.bottom) / 2
 
     @property
+    def width(self) -> float:
+        return self.right - self.left
+
+    @property
     def height(self) -> float:
         return self.bottom - self.top
 
