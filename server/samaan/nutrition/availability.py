@@ -12,7 +12,7 @@ from samaan.nutrition.choices import StockStatus
 from samaan.nutrition.recipes import RecipeLine
 
 BASE_UNITS = (Unit.GRAM, Unit.MILLILITRE, Unit.PIECE)
-STATUS_PREFERENCE = (StockStatus.IN_STOCK, StockStatus.INSUFFICIENT, StockStatus.MISSING)
+STATUS_PREFERENCE = (StockStatus.INSUFFICIENT, StockStatus.MISSING)
 
 
 @dataclass(frozen=True, slots=True)
@@ -76,11 +76,13 @@ def check_item(line: RecipeLine, item: StockItem) -> LineAvailability:
 
 def check_line(line: RecipeLine, stock: Stock) -> LineAvailability:
     """Return the line's best item: by status, then by the order of `product_ids`."""
-    candidates = [
-        check_item(line, item)
-        for product_id in line.ingredient.product_ids
-        for item in stock.get(product_id, ())
-    ]
+    candidates = []
+    for product_id in line.ingredient.product_ids:
+        for item in stock.get(product_id, ()):
+            candidate = check_item(line, item)
+            if candidate.status == StockStatus.IN_STOCK:
+                return candidate
+            candidates.append(candidate)
     if candidates:
         return min(candidates, key=lambda candidate: STATUS_PREFERENCE.index(candidate.status))
     is_seasoning = line.ingredient.is_seasoning

@@ -3,6 +3,8 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from django.db.models import Q
+
 from samaan.accounts.models import User
 from samaan.catalog.units import PackSize
 from samaan.core.errors import NotFoundError
@@ -13,6 +15,9 @@ from samaan.nutrition.nutrients import Nutrients, sum_nutrients
 from samaan.nutrition.recipe_files import read_recipes_by_id
 from samaan.nutrition.recipes import Recipe
 from samaan.pantry.selectors.items import get_active_items
+
+# An item's product, and each generic product above it.
+PRODUCT_PATHS = ("product", "product__generic_product", "product__generic_product__generic_product")
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,18 +35,23 @@ def get_recipe(recipe_id: str) -> Recipe:
     return recipe
 
 
-def get_stock(user: User) -> Stock:
-    """Return the pantry of the user's household, which is empty for a user without one."""
+def build_ingredient_filter(recipe: Recipe) -> Q:
+    product_ids = {id for line in recipe.lines for id in line.ingredient.product_ids}
+    condition = Q()
+    for path in PRODUCT_PATHS:
+        condition |= Q((f"{path}__in", product_ids))
+    return condition
+
+
+def get_stock(user: User, recipe: Recipe | None = None) -> Stock:
+    """Return the user's pantry, or only what `recipe` can use. It is empty without a household."""
     if not hasattr(user, "membership"):
         return {}
-    rows = (
-        get_active_items(user.membership.household)
-        .filter(product__isnull=False)
-        .order_by("name", "id")
-        .values_list(
-            *("id", "name", "unit", "quantity", "pack_quantity", "pack_unit"),
-            *("product", "product__generic_product", "product__generic_product__generic_product"),
-        )
+    items = get_active_items(user.membership.household).filter(product__isnull=False)
+    if recipe is not None:
+        items = items.filter(build_ingredient_filter(recipe))
+    rows = items.order_by("name", "id").values_list(
+        "id", "name", "unit", "quantity", "pack_quantity", "pack_unit", *PRODUCT_PATHS
     )
     stock: dict[UUID, list[StockItem]] = defaultdict(list)
     for item_id, name, unit, quantity, pack_quantity, pack_unit, *product_ids in rows:

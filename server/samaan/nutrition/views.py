@@ -59,7 +59,7 @@ class RecipeDetailView(APIView):
     def get(self, request: Request, recipe_id: str) -> Response:
         recipe = get_recipe(recipe_id)
         servings = validate_query(RecipeQuerySerializer, request).get("servings", recipe.servings)
-        return Response(build_recipe_detail(recipe, servings, get_stock(get_user(request))))
+        return Response(build_recipe_detail(recipe, servings, get_stock(get_user(request), recipe)))
 
 
 class NutritionDayView(APIView):
