@@ -32,7 +32,9 @@ def select_expenses_naming(participant_id: UUID) -> QuerySet[Expense]:
 
 def transfer_expenses(guest: Participant, member_id: UUID) -> None:
     guest_expenses = select_expenses_naming(guest.id).filter(household_id=guest.household_id)
-    shared_expenses = guest_expenses & select_expenses_naming(member_id)
+    # Without the ids, PostgreSQL scans every household's expenses to find the first.
+    guest_expense_ids = list(guest_expenses.values_list("id", flat=True))
+    shared_expenses = select_expenses_naming(member_id).filter(id__in=guest_expense_ids)
     if shared_expense := shared_expenses.filter(deleted_at=None).first():
         raise SharedRecordError(describe_expense(shared_expense))
 
