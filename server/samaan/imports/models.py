@@ -10,5 +10,5 @@ class ImportedFile(models.Model):
     household = models.ForeignKey(Household, on_delete=models.CASCADE)
     # The ids of the file's expenses and settlements.
     row_ids = ArrayField(models.UUIDField())
-    # See splitwise/person_keys.py.
-    sample_by_person_key = models.JSONField()
+    # [key, sample] pairs in column order. See splitwise/person_keys.py.
+    person_samples = models.JSONField()

@@ -28,7 +28,7 @@ class Migration(migrations.Migration):
                         base_field=models.UUIDField(), size=None
                     ),
                 ),
-                ("sample_by_person_key", models.JSONField()),
+                ("person_samples", models.JSONField()),
                 (
                     "household",
                     models.ForeignKey(

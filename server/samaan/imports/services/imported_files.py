@@ -28,7 +28,9 @@ def get_id_namespace(ledger: Ledger) -> UUID:
 
 def get_person_keys(household: Household, export: SplitwiseExport) -> list[str]:
     earlier_files = ImportedFile.objects.filter(household=household).order_by("-id")
-    earlier_samples = list(earlier_files.values_list("sample_by_person_key", flat=True))
+    earlier_samples = [
+        dict(pairs) for pairs in earlier_files.values_list("person_samples", flat=True)
+    ]
     return assign_person_keys(household.id, export, earlier_samples)
 
 
@@ -47,5 +49,5 @@ def record_imported_file(household: Household, row_ids: set[UUID], samples: Samp
             reject_outdated_rows(set(earlier_file.row_ids) - row_ids)
             earlier_file.delete()
     ImportedFile.objects.create(
-        household=household, row_ids=list(row_ids), sample_by_person_key=samples
+        household=household, row_ids=list(row_ids), person_samples=list(samples.items())
     )

@@ -6,6 +6,7 @@ is recognised by a sample of their column.
 
 from collections.abc import Iterator, Sequence
 from itertools import islice
+from operator import itemgetter
 from typing import NamedTuple
 from uuid import UUID, uuid5
 
@@ -39,16 +40,17 @@ def reuse_earlier_keys(
 ) -> KeyAssignment:
     """Give each earlier key that is now missing to a new column that has most of its sample."""
     earlier_key_by_key = {key: key for key in column_by_key if key in earlier_samples}
-    missing_keys = earlier_samples.keys() - column_by_key.keys()
+    missing_keys = [key for key in earlier_samples if key not in column_by_key]
     # A short sample can be part of several columns, so the longer ones choose first.
-    for missing_key in sorted(missing_keys, key=lambda key: (-len(earlier_samples[key]), key)):
+    # People whose samples are equal keep the order of their columns.
+    for missing_key in sorted(missing_keys, key=lambda key: -len(earlier_samples[key])):
         sample = set(earlier_samples[missing_key])
         overlaps = [
-            (len(column & sample), key)
+            (key, len(column & sample))
             for key, column in column_by_key.items()
             if key not in earlier_key_by_key
         ]
-        overlap, best_key = max(overlaps, default=(0, ""))
+        best_key, overlap = max(overlaps, key=itemgetter(1), default=("", 0))
         if overlap > len(sample) / 2:
             earlier_key_by_key[best_key] = missing_key
 

@@ -79,6 +79,19 @@ def test_renamed_guest_keeps_one_balance(owner_client, import_text):
     assert list_balances(owner_client) == FOOTER_BALANCES
 
 
+def test_renamed_guests_with_equal_histories_keep_their_columns(owner_client, import_text):
+    header = "Date,Description,Category,Cost,Currency,P1,P2,P3,P4,P5,P6"
+    equal_row = "2026-03-04,Dinner,General,60,INR,50,-10,-10,-10,-10,-10"
+    unequal_row = "2026-03-05,Tea,General,15,INR,15,-1,-2,-3,-4,-5"
+    import_text(f"{header}\n{equal_row}", participantIds=["guest"] * 6)
+
+    renamed_header = header.replace(",P", ",Person ")
+    import_text(f"{renamed_header}\n{equal_row}\n{unequal_row}", participantIds=["guest"] * 6)
+
+    balances = [guest["balancePaise"] for guest in owner_client.get("/guests").json()]
+    assert balances == [6500, -1100, -1200, -1300, -1400, -1500]
+
+
 def test_merged_guest_can_be_imported_as_a_new_guest(owner_client, household, import_text):
     import_text(build_export_text(ROWS[0]))
     [guest] = owner_client.get("/guests").json()
