@@ -30,7 +30,7 @@ test('Bills', async ({ page }) => {
   await openBillsTab(page, await signInDemoOwner());
   await captureAtText(page, /^spent/, 'bills');
 
-  await page.getByRole('button', { name: /^\w+ \d{4}/ }).click();
+  await pressButton(page, /^Choose a month/);
   await captureAtText(page, 'Choose a month', 'month-sheet');
   await pressButton(page, 'Close');
 
@@ -46,7 +46,7 @@ test('Bills', async ({ page }) => {
   await captureAtText(page, 'No bills match', 'search-no-results');
 });
 
-test('Expense Detail and Edit', async ({ page }) => {
+test('Expense Detail and Edit', async ({ page, context }) => {
   await openBillsTab(page, await signInDemoOwner());
   await pressButton(page, 'Search bills');
   await pressFirstMatch(page, 'DMart');
@@ -64,16 +64,43 @@ test('Expense Detail and Edit', async ({ page }) => {
   await captureAtText(page, 'Percents must total 100', 'form-percent');
   await pressFirstMatch(page, 'Paid by');
   await captureScreen(page, 'expenses/form-payer');
+  await page.keyboard.press('Escape');
+  await context.setOffline(true);
+  await captureAtText(page, 'Saving an edit', 'form-offline');
 });
 
-test('Bills while loading and after an error', async ({ page }) => {
-  await page.route(LEDGER_URLS, () => undefined);
-  await openBillsTab(page, await signInDemoOwner());
-  await captureScreen(page, 'expenses/bills-loading');
+test('Bills and Search without their data', async ({ page, context }) => {
+  const user = await signInDemoOwner();
+  await captureRequestStates(page, LEDGER_URLS, 'expenses/bills', () => openBillsTab(page, user));
+  await captureRequestStates(page, LEDGER_URLS, 'expenses/search', () =>
+    pressButton(page, 'Search bills'),
+  );
+  await context.setOffline(true);
+  await page.getByRole('textbox', { name: 'Search bills' }).fill('paneer');
+  await captureAtText(page, "You're offline", 'search-offline');
+});
 
-  await page.route(LEDGER_URLS, (route) => route.fulfill({ status: 500 }));
-  await openBillsTab(page, await signInDemoOwner());
-  await captureAtText(page, "Couldn't load your bills", 'bills-error');
+test('Expense Detail without its data', async ({ page, context }) => {
+  const [ananya] = await createMembers(...MEMBER_NAMES);
+  await addExpense(ananya);
+  await openBillsTab(page, ananya);
+  await captureRequestStates(page, /\/expenses\/[\da-f-]{36}/, 'expenses/detail', () =>
+    pressFirstMatch(page, 'Electricity'),
+  );
+  await pressButton(page, 'Back');
+  await context.setOffline(true);
+  await pressFirstMatch(page, 'Electricity');
+  await captureAtText(page, "You're offline", 'detail-offline');
+});
+
+test('Recently deleted after its last expense is restored', async ({ page }) => {
+  const [ananya] = await createMembers(...MEMBER_NAMES);
+  const { id } = await addExpense(ananya);
+  await deleteExpense({ client: ananya.client, path: { id } });
+  await openBillsTab(page, ananya);
+  await pressButton(page, 'Recently deleted');
+  await pressButton(page, 'Restore Electricity');
+  await captureAtText(page, 'Nothing deleted', 'deleted-empty');
 });
 
 test('A new expense, queued offline and then rejected', async ({ page, context }) => {
@@ -93,6 +120,9 @@ test('A new expense, queued offline and then rejected', async ({ page, context }
   await captureAtText(page, 'Pending', 'bills-offline');
 
   await expect(page.getByRole('status')).toBeHidden();
+  await pressFirstMatch(page, 'Water cans');
+  await captureAtText(page, 'Waiting to sync', 'detail-pending');
+  await pressButton(page, 'Back');
   await removeMember({ client: ananya.client, path: { userId: rohan.userId } });
   await context.setOffline(false);
   await pressFirstMatch(page, "1 change wasn't saved");

@@ -2,6 +2,8 @@ import { expect, type Page, type Route, test } from '@playwright/test';
 
 import { updateHousehold } from '../../mobile/src/api/generated';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/interactions';
+import { captureRequestStates } from '../support/requestStates';
 import { createMembers, openApp, signInDemoOwner } from '../support/users';
 
 async function captureSheet(page: Page, buttonName: string, name: string) {
@@ -18,10 +20,15 @@ test('More and Household', async ({ page, context }) => {
 
   await page.getByRole('button', { name: 'Members and invite' }).click();
   await captureScreen(page, 'household/household');
-  await captureSheet(page, 'Remove Meera Iyer', 'household/remove-member');
+
   await captureSheet(page, 'Rename', 'household/rename');
   await captureSheet(page, 'Transfer ownership', 'household/transfer');
-  await captureSheet(page, 'Leave household', 'household/leave');
+  await pressButton(page, 'Kabir: Has joined');
+  await page.getByRole('radio', { name: 'Rohan' }).click();
+  await captureScreen(page, 'household/merge-guest');
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'household/guests');
+  await page.getByText('Invite code').scrollIntoViewIfNeeded();
 
   await context.setOffline(true);
   await captureScreen(page, 'household/offline');
@@ -43,6 +50,9 @@ test('twelve members with long names', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Members and invite' }).click();
   await captureScreen(page, 'household/household-long-names');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Your account');
+  await captureScreen(page, 'settings/long-name');
 });
 
 test('Settings', async ({ page }) => {
@@ -58,6 +68,14 @@ test('Settings', async ({ page }) => {
     await captureScreen(page, `settings/${name.toLowerCase()}`);
     await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
+});
+
+test('Credits without its photos', async ({ page }) => {
+  await openApp(page, await signInDemoOwner());
+  await pressButton(page, 'Your account');
+  await captureRequestStates(page, /\/catalog\/credits/, 'settings/credits', () =>
+    pressButton(page, /^Credits/),
+  );
 });
 
 test('the tabs in Hindi', async ({ page }) => {

@@ -2,13 +2,22 @@ import { expect, test } from '@playwright/test';
 
 import { createRecurringExpense, removeMember } from '../../mobile/src/api/generated';
 import { captureScreen } from '../support/captureScreen';
-import { buildExpenseRequest, getToday, openRecurringBills } from '../support/expenses';
+import {
+  buildExpenseRequest,
+  getToday,
+  openBillsTab,
+  openRecurringBills,
+} from '../support/expenses';
+import { captureRequestStates } from '../support/requestStates';
 import { createMembers, signInDemoOwner } from '../support/users';
 
-test('Recurring bills', async ({ page }) => {
+test('Recurring bills', async ({ page, context }) => {
   await openRecurringBills(page, await signInDemoOwner());
   await expect(page.getByText('Your share is')).toBeVisible();
   await captureScreen(page, 'recurring/list');
+  await context.setOffline(true);
+  await captureScreen(page, 'recurring/offline');
+  await context.setOffline(false);
 
   await page.getByRole('button', { name: /Rent.*next on/ }).click();
   await captureScreen(page, 'recurring/form-edit');
@@ -18,14 +27,9 @@ test('Recurring bills', async ({ page }) => {
 
 test('Recurring bills while loading and after an error', async ({ page }) => {
   const [ananya] = await createMembers('Ananya Rao');
-  await page.route('**/recurring-expenses', () => undefined);
-  await openRecurringBills(page, ananya);
-  await captureScreen(page, 'recurring/loading');
-
-  await page.route('**/recurring-expenses', (route) => route.fulfill({ status: 500 }));
-  await openRecurringBills(page, ananya);
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'recurring/error');
+  await captureRequestStates(page, /\/recurring-expenses/, 'recurring/list', () =>
+    openRecurringBills(page, ananya),
+  );
 });
 
 test('The first recurring bill', async ({ page }) => {
@@ -63,4 +67,7 @@ test('A bill that a departure paused, a long title and the largest amount', asyn
 
   await page.getByRole('button', { name: 'Paused because Rohan left' }).click();
   await captureScreen(page, 'recurring/form-former-member');
+  await openBillsTab(page, ananya);
+  await expect(page.getByText('Electricity is paused')).toBeVisible();
+  await captureScreen(page, 'recurring/paused-banner');
 });

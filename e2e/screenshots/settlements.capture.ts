@@ -1,8 +1,9 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { updateCurrentUser } from '../../mobile/src/api/generated';
 import { captureScreen } from '../support/captureScreen';
-import { openBillsTab } from '../support/expenses';
+import { openHousehold } from '../support/household';
+import { pressButton } from '../support/interactions';
 import { captureRequestStates } from '../support/requestStates';
 import {
   createMembersWithBalances,
@@ -11,12 +12,7 @@ import {
   readDialogAfterPressing,
   recordPayment,
 } from '../support/settlements';
-import { signInDemoOwner } from '../support/users';
-
-async function openInsights(page: Page): Promise<void> {
-  await openBillsTab(page, await signInDemoOwner());
-  await page.getByRole('button', { name: 'Insights' }).click();
-}
+import { openApp, signInDemoOwner } from '../support/users';
 
 test('Settle Up in the demo household', async ({ page, context }) => {
   await openSettleUp(page, await signInDemoOwner());
@@ -27,6 +23,9 @@ test('Settle Up in the demo household', async ({ page, context }) => {
   await captureScreen(page, 'settlements/offline');
   await context.setOffline(false);
 
+  await pressButton(page, 'Record a different payment');
+  await captureScreen(page, 'settlements/unplanned');
+  await pressButton(page, 'Close');
   await page.getByText('Undo').first().click();
   await captureScreen(page, 'settlements/undo');
 });
@@ -80,28 +79,12 @@ test('Settle Up without its history', async ({ page }) => {
   );
 });
 
-test('Insights', async ({ page, context }) => {
-  await openInsights(page);
-  await expect(page.getByText('By category')).toBeVisible();
-  await captureScreen(page, 'insights/household');
-
-  await page.getByRole('radio', { name: /₹/ }).nth(4).click();
-  await page.getByRole('radio', { name: 'My share' }).click();
-  await captureScreen(page, 'insights/my-share');
-
-  await page.getByRole('button', { name: 'Export as CSV' }).click();
-  await captureScreen(page, 'insights/export');
-  await page.getByRole('button', { name: 'Close' }).click();
-
-  await page.getByRole('button', { name: 'Next month' }).click({ clickCount: 2 });
-  await expect(page.getByText(/^No spending in/)).toBeVisible();
-  await captureScreen(page, 'insights/empty');
-
-  await context.setOffline(true);
-  await page.getByRole('button', { name: 'Next month' }).click();
-  await captureScreen(page, 'insights/offline');
-});
-
-test('Insights without its data', async ({ page }) => {
-  await captureRequestStates(page, /\/insights/, 'insights/month', () => openInsights(page));
+test('Settle Up without its balances', async ({ page }) => {
+  await openApp(page, await signInDemoOwner());
+  await openHousehold(page);
+  await pressButton(page, /^Leave household/);
+  await expect(page.getByRole('button', { name: 'Share statement' })).toBeEnabled();
+  await captureRequestStates(page, /\/balances/, 'settlements/plan', () =>
+    pressButton(page, 'Settle Up: Flat 402'),
+  );
 });

@@ -2,9 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { addExpense } from '../support/expenses';
+import { pressButton } from '../support/interactions';
 import { captureRequestStates } from '../support/requestStates';
 import { addTrip, getPlannedPayments, openTripsTab } from '../support/settlements';
-import { chooseCsvFile, mapName, openImport, SPLITWISE_EXPORT } from '../support/splitwise';
 import { createMembers, signInDemoOwner } from '../support/users';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Srinivasan';
@@ -21,6 +21,9 @@ test('Trips of the demo household', async ({ page, context }) => {
   await page.getByRole('button', { name: /^Goa/ }).click();
   await expect(page.getByRole('button', { name: 'Settle Up' })).toBeVisible();
   await captureScreen(page, 'trips/detail');
+  await context.setOffline(true);
+  await captureScreen(page, 'trips/detail-offline');
+  await context.setOffline(false);
 
   await page.getByRole('button', { name: 'Settle Up' }).click();
   await expect(getPlannedPayments(page).first()).toBeVisible();
@@ -31,6 +34,9 @@ test('Trips without their balances', async ({ page }) => {
   const user = await signInDemoOwner();
   await captureRequestStates(page, /\/trips\/summaries/, 'trips/list', () =>
     openTripsTab(page, user),
+  );
+  await captureRequestStates(page, /\/(expenses|balances)\?/, 'trips/detail', () =>
+    pressButton(page, /^Goa/),
   );
 });
 
@@ -80,41 +86,12 @@ test('Long names, twelve people and the largest amount', async ({ page }) => {
   await page.getByText('On now').click();
   await expect(page.getByRole('button', { name: 'Settle Up' })).toBeVisible();
   await captureScreen(page, 'trips/extreme-detail');
+  await pressButton(page, 'Edit trip');
+  await page.getByRole('textbox', { name: 'Add a guest' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trips/extreme-form');
+  await pressButton(page, 'Close');
 
   await page.getByRole('button', { name: 'Settle Up' }).click();
   await expect(getPlannedPayments(page)).toHaveCount(11);
   await captureScreen(page, 'trips/extreme-settle-up');
-});
-
-test('Import from Splitwise', async ({ page, context }) => {
-  const [ananya] = await createMembers('Ananya Rao', 'Rohan Mehta', 'Meera Iyer');
-  await addTrip(ananya);
-  await openImport(page, ananya);
-  await captureScreen(page, 'splitwise/instructions');
-
-  await chooseCsvFile(page, SPLITWISE_EXPORT.replace('1500.00,INR', '1500.00,USD'));
-  await expect(page.getByText(/^Row 4/)).toBeVisible();
-  await captureScreen(page, 'splitwise/invalid-row');
-
-  await context.setOffline(true);
-  await chooseCsvFile(page);
-  await captureScreen(page, 'splitwise/offline');
-  await context.setOffline(false);
-
-  await chooseCsvFile(page, SPLITWISE_EXPORT.replace('Meeru', LONG_NAME));
-  await expect(page.getByText('Who is who?')).toBeVisible();
-  await captureScreen(page, 'splitwise/unmapped-name');
-
-  await chooseCsvFile(page);
-  await mapName(page, 'Meeru', 'Meera');
-  await captureScreen(page, 'splitwise/preview');
-
-  await page.getByRole('button', { name: 'Import 3 expenses' }).click();
-  await expect(page.getByRole('button', { name: 'Settle Up' })).toBeVisible();
-  await captureScreen(page, 'splitwise/result');
-});
-
-test('An import whose preview fails', async ({ page }) => {
-  await openImport(page, await signInDemoOwner());
-  await captureRequestStates(page, /\/imports\//, 'splitwise/preview', () => chooseCsvFile(page));
 });

@@ -37,6 +37,13 @@ export async function addTrip(
   return (await createTrip({ client: user.client, body })).data;
 }
 
+/** Adds a trip on which the first member paid ₹3,000 for each member and two guests. */
+export async function addTripWithExpense(user: TestUser): Promise<void> {
+  const { id: tripId, participantIds } = await addTrip(user, { guestNames: ['Kabir', 'Zoya'] });
+  const shares = participantIds.map((participantId) => ({ participantId }));
+  await addExpense(user, { tripId, shares, amountPaise: 300_000 * shares.length });
+}
+
 export async function openSettleUp(page: Page, user: TestUser): Promise<void> {
   await openBillsTab(page, user);
   await page.getByRole('button', { name: 'Settle Up' }).click();

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import {
+  createExpense,
   getBalances,
   getExpense,
   listExpenses,
@@ -14,6 +15,7 @@ import {
   openBillsTab,
   openRecurringBills,
 } from '../support/expenses';
+import { pressButton } from '../support/interactions';
 import { createMembers } from '../support/users';
 
 const MEMBER_NAMES = ['Ananya Rao', 'Rohan Mehta', 'Meera Iyer'];
@@ -85,6 +87,29 @@ test('an expense whose response was lost is saved once', async ({ page }) => {
 
   const { data } = await listExpenses({ client: ananya.client });
   expect(data.count).toBe(1);
+});
+
+test('a pending expense that the server already has can be corrected', async ({
+  page,
+  context,
+}) => {
+  const [ananya] = await createMembers(...MEMBER_NAMES);
+  await openBillsTab(page, ananya);
+  await fillNewExpense(page, 'Auto fare', '1800');
+  await page.route('**/expenses', async (route) => {
+    await context.setOffline(true);
+    await createExpense({ client: ananya.client, body: route.request().postDataJSON() });
+    await route.abort();
+  });
+  await pressButton(page, 'Save');
+
+  await pressButton(page, /^Auto fare.*Pending/);
+  await pressButton(page, 'Edit expense');
+  await page.getByLabel('Amount').fill('180');
+  await pressButton(page, 'Save');
+  await context.setOffline(false);
+
+  await expect(page.getByText('Amount: ₹1,800.00 to ₹180.00')).toBeVisible();
 });
 
 test('Undo brings a deleted expense back to the list', async ({ page }) => {

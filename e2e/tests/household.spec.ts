@@ -1,12 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { getCurrentHousehold, removeMember } from '../../mobile/src/api/generated';
+import { openHousehold } from '../support/household';
 import { createMembers, createUser, openApp } from '../support/users';
-
-async function openHouseholdScreen(page: Page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Household' }).click();
-}
 
 test('acceptance check 1: a new household has an empty pantry and an invite code', async ({
   page,
@@ -19,7 +15,7 @@ test('acceptance check 1: a new household has an empty pantry and an invite code
   await page.getByRole('button', { name: 'Create household' }).click();
 
   await expect(page.getByText('Your pantry is empty — scan a bill to start')).toBeVisible();
-  await openHouseholdScreen(page);
+  await openHousehold(page);
   await expect(page.getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/)).toBeVisible();
 });
 
@@ -39,7 +35,7 @@ test('an invite code joins its household', async ({ page }) => {
 test("a removed member's open app goes to Household Setup", async ({ page }) => {
   const [owner, member] = await createMembers('Ananya Rao', 'Rohan Mehta');
   await openApp(page, member);
-  await openHouseholdScreen(page);
+  await openHousehold(page);
 
   await removeMember({ client: owner.client, path: { userId: member.userId } });
 

@@ -14,11 +14,16 @@ import { type AmountCaption, CaptionedAmount } from './CaptionedAmount';
 import { ExpenseTypeTile } from './expenseTypes';
 import { getPersonOptions } from './personOptions';
 
-const MAX_PAYER_NAME_LENGTH = 10;
+const MAX_PAYER_NAME_LENGTH = 14;
+const MAX_UNBROKEN_PHRASE_LENGTH = 15;
 
-/** No-break spaces let the text wrap only between two phrases. */
+/** No-break spaces keep a short phrase on one line when the text wraps. */
 function joinPhrases(...phrases: string[]): string {
-  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00a0')).join(' · ');
+  return phrases
+    .map((phrase) =>
+      phrase.length > MAX_UNBROKEN_PHRASE_LENGTH ? phrase : phrase.replaceAll(' ', '\u00a0'),
+    )
+    .join(' · ');
 }
 
 function describeOwnShare(

@@ -3,10 +3,9 @@ import type { Person } from '@/lib/domain/people';
 import { buildStatement } from '@/lib/domain/statement';
 import { formatFinalStatement } from '@/lib/format/payments';
 import { usePeople } from '@/lib/hooks/usePeople';
+import { useShareText } from '@/lib/hooks/useShareText';
 import { useToday } from '@/lib/hooks/useToday';
 import { useReplica } from '@/sync/hooks';
-
-import { useShareText } from './useShareText';
 
 /** `statement` is undefined until `query` has loaded. */
 export function useFinalStatement({ id, name }: Person) {

@@ -18,14 +18,17 @@ export function getFirstName(name: string): string {
   return name.trim().split(/\s+/)[0] ?? name;
 }
 
+export function isDeletedAccount({ status, userId }: Participant): boolean {
+  return status === 'former' && userId === null;
+}
+
 /** Returns everyone in the order of joining, which is also the default order of a split. */
 export function buildPeople(participants: Participant[], userId: string, t: TFunction): Person[] {
   const countByFirstName = countBy(participants, ({ name }) => getFirstName(name));
 
   return sortBy(participants, ['createdAt', 'id']).map((participant, colorIndex) => {
     const isCurrentUser = participant.userId === userId;
-    const isDeletedAccount = participant.status === 'former' && participant.userId === null;
-    const name = isDeletedAccount ? t('common.formerMember') : participant.name;
+    const name = isDeletedAccount(participant) ? t('common.formerMember') : participant.name;
     const firstName = getFirstName(name);
     const shortName = participant.userId && countByFirstName[firstName] === 1 ? firstName : name;
     const label = isCurrentUser ? t('common.you') : shortName;

@@ -135,7 +135,7 @@ test('the month sheet jumps to a month of another year', async () => {
   mockExpenses();
   await renderTab('Bills');
 
-  await pressButton(/^\w+ \d{4}/);
+  await pressButton(/^Choose a month/);
   await pressButton('Previous year');
   await userEvent.press(screen.getByRole('radio', { name: 'Mar' }));
 

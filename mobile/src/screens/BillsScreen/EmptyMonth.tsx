@@ -6,6 +6,7 @@ import { Button } from '@/components/Shared/Button';
 import { RowCard } from '@/components/Shared/Card';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { MenuRow } from '@/components/Shared/MenuRow';
+import { TextLink } from '@/components/Shared/TextLink';
 import { formatIsoMonth, formatMonth, formatMonthName } from '@/lib/format/date';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -56,6 +57,13 @@ export function EmptyMonth({ month, onSelectMonth }: EmptyMonthProps) {
 
   return (
     <>
+      {latestDate ? (
+        <TextLink
+          icon="calendar-clear-outline"
+          label={t('expenses.month.latest', { month: formatMonth(latestDate) })}
+          onPress={() => onSelectMonth(formatIsoMonth(latestDate))}
+        />
+      ) : null}
       <EmptyState
         illustration="emptyBills"
         title={t('expenses.month.emptyTitle', { month: formatMonthName(month) })}
@@ -73,16 +81,6 @@ export function EmptyMonth({ month, onSelectMonth }: EmptyMonthProps) {
         />
       </EmptyState>
       {allExpenses?.count === 0 && <FirstSteps />}
-      {latestDate ? (
-        <RowCard>
-          <MenuRow
-            icon="calendar-clear-outline"
-            title={t('expenses.month.latest')}
-            subtitle={formatMonth(latestDate)}
-            onPress={() => onSelectMonth(formatIsoMonth(latestDate))}
-          />
-        </RowCard>
-      ) : null}
     </>
   );
 }

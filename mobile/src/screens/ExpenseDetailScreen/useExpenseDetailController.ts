@@ -5,8 +5,8 @@ import { useExpenseQuery } from '@/api/expenses';
 import { deleteExpense } from '@/api/generated';
 import { useCanDelete } from '@/components/Expenses/ledgerHooks';
 import { useRestoreExpense } from '@/components/Expenses/useRestoreExpense';
-import { useConfirmation } from '@/components/Household/useConfirmation';
 import { useShowSnackbar } from '@/context/SnackbarContext';
+import { useConfirmation } from '@/lib/hooks/useConfirmation';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 export function useExpenseDetailController(expenseId: string) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useExpenseQuery } from '@/api/expenses';
 import type { Expense } from '@/api/generated';
 import { SaveFooter } from '@/components/Expenses/TermsForm/SaveFooter';
-import { OfflineBanner } from '@/components/Household/OfflineBanner';
+import { OfflineBanner } from '@/components/Shared/Banner/OfflineBanner';
 import { DiscardSheet } from '@/components/Shared/DiscardGuard';
 import { CloseButton, Header } from '@/components/Shared/Header';
 import { QueryBoundary } from '@/components/Shared/QueryBoundary';

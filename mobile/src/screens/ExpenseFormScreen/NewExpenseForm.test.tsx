@@ -175,6 +175,15 @@ test('with shared money, a note replaces the split', async () => {
   expect(screen.queryByRole('radio', { name: 'Equal' })).toBeNull();
 });
 
+test('an expense of another month says where it was saved', async () => {
+  await renderFilledForm();
+  fireEvent(screen.UNSAFE_getByProps({ title: 'Date' }), 'change', '2020-03-14');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Expense saved under March 2020')).toBeOnTheScreen();
+});
+
 test('tapping Save twice creates one expense', async () => {
   await renderFilledForm();
   const saveButton = screen.getByRole('button', { name: 'Save' });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { leaveHousehold, removeMember } from '@/api/generated';
-import { useConfirmation } from '@/components/Household/useConfirmation';
 import { useFinalStatement } from '@/components/Household/useFinalStatement';
 import { useSessionStore } from '@/context/SessionContext';
 import { useShowSnackbar } from '@/context/SnackbarContext';
+import { useConfirmation } from '@/lib/hooks/useConfirmation';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { useStackNavigation } from '@/navigation/useStackNavigation';

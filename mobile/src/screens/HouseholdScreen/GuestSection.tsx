@@ -4,7 +4,6 @@ import { type Guest, mergeGuest } from '@/api/generated';
 import { useGuestsQuery } from '@/api/guests';
 import { buildPersonOption } from '@/components/Expenses/PersonField';
 import { getPersonOptions } from '@/components/Expenses/personOptions';
-import { useConfirmation } from '@/components/Household/useConfirmation';
 import { Avatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
@@ -14,6 +13,7 @@ import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { TextLink } from '@/components/Shared/TextLink';
 import type { Person } from '@/lib/domain/people';
 import { formatMoney } from '@/lib/format/money';
+import { useConfirmation } from '@/lib/hooks/useConfirmation';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSheet } from '@/lib/hooks/useSheet';
 

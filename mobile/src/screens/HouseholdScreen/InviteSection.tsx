@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { OfflineBanner } from '@/components/Household/OfflineBanner';
+import { OfflineBanner } from '@/components/Shared/Banner/OfflineBanner';
 import { Button } from '@/components/Shared/Button';
 import { Figure, Hero } from '@/components/Shared/Hero';
 import { Columns } from '@/components/Shared/Stack';

@@ -6,12 +6,12 @@ import {
   transferOwnership,
   updateHousehold,
 } from '@/api/generated';
-import { useConfirmation } from '@/components/Household/useConfirmation';
-import { useShareText } from '@/components/Household/useShareText';
 import { useShowError } from '@/context/SnackbarContext';
 import { buildInviteLink } from '@/lib/domain/inviteCode';
 import type { Person } from '@/lib/domain/people';
+import { useConfirmation } from '@/lib/hooks/useConfirmation';
 import { usePeople } from '@/lib/hooks/usePeople';
+import { useShareText } from '@/lib/hooks/useShareText';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { useHouseholdMutation, useRefreshHousehold, useReplica } from '@/sync/hooks';

@@ -73,7 +73,7 @@ test('a bill that names a former member cannot be resumed', async () => {
 test('removing the former member resumes the bill', async () => {
   await renderRentAfterMeeraLeft();
 
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Meera' }));
+  await pressButton('Remove their share');
 
   expect(await saveEdit()).toMatchObject({
     isPaused: false,

@@ -19,11 +19,11 @@ import {
   buildTermsValues,
   termsSchema,
 } from '@/components/Expenses/TermsForm/terms';
-import { useConfirmation } from '@/components/Household/useConfirmation';
 import { useDiscardGuard } from '@/components/Shared/DiscardGuard';
 import { useShowSnackbar } from '@/context/SnackbarContext';
 import { showServerError } from '@/lib/forms/serverErrors';
 import { playHaptic } from '@/lib/haptics';
+import { useConfirmation } from '@/lib/hooks/useConfirmation';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useToday } from '@/lib/hooks/useToday';
 import { useStackNavigation } from '@/navigation/useStackNavigation';

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BalanceHero } from '@/components/Balances/BalanceHero';
-import { OfflineBanner } from '@/components/Household/OfflineBanner';
 import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
+import { OfflineBanner } from '@/components/Shared/Banner/OfflineBanner';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Stack } from '@/components/Shared/Stack';
 import { TextLink } from '@/components/Shared/TextLink';
-import type { Person } from '@/lib/domain/people';
+import { isDeletedAccount, type Person } from '@/lib/domain/people';
 import { useIsOnline } from '@/lib/hooks/useDeviceState';
 import { SPACING } from '@/lib/theme';
 
@@ -75,8 +75,11 @@ export function PlanSection({ controller, isTrip }: PlanSectionProps) {
       )}
       <Stack role="list">
         {plan.map((payment) => {
-          const CardComponent =
-            isTrip && payment.role === 'observer' ? CompactPaymentCard : PaymentCard;
+          // A deleted account can be neither reminded nor paid by UPI.
+          const isCompact =
+            (isTrip && payment.role === 'observer') ||
+            [payment.payer, payment.payee].some(isDeletedAccount);
+          const CardComponent = isCompact ? CompactPaymentCard : PaymentCard;
           return (
             <CardComponent
               key={`${payment.payer.id}/${payment.payee.id}`}

@@ -6,7 +6,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { Banner } from '@/components/Shared/Banner';
 import { Button } from '@/components/Shared/Button';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
-import { DiscardSheet } from '@/components/Shared/DiscardGuard';
+import { DiscardSheet, useSheetDiscardGuard } from '@/components/Shared/DiscardGuard';
 import { FormErrorBanner } from '@/components/Shared/Field';
 import { Sheet } from '@/components/Shared/Sheet';
 import type { ResolvedPayment } from '@/lib/domain/payments';
@@ -14,7 +14,6 @@ import type { Person } from '@/lib/domain/people';
 import { formatMoney } from '@/lib/format/money';
 import { describePayment } from '@/lib/format/payments';
 import { useIsOnline } from '@/lib/hooks/useDeviceState';
-import { useSheet } from '@/lib/hooks/useSheet';
 
 import { PartyFields } from './PartyFields';
 import { type SettlementDraft, useSettlementForm } from './useSettlementForm';
@@ -58,27 +57,18 @@ export function RecordPaymentSheet({
   const { t } = useTranslation();
   const isAfterPaymentApp = draft.origin === 'paymentApp';
   const isOnline = useIsOnline();
-  const discardSheet = useSheet();
   const form = useSettlementForm(draft, () => {
     onClose();
     onRecorded(draft.id);
   });
 
+  const discardGuard = useSheetDiscardGuard(form.isEdited, onClose);
+
   function requestClose(): void {
     // The sheet stays open while saving, since a failure is shown in it.
-    if (form.isSaving) {
-      return;
+    if (!form.isSaving) {
+      discardGuard.requestClose();
     }
-    if (form.isEdited) {
-      discardSheet.open();
-    } else {
-      onClose();
-    }
-  }
-
-  function discardChanges(): void {
-    discardSheet.close();
-    onClose();
   }
 
   const footer = (
@@ -135,9 +125,7 @@ export function RecordPaymentSheet({
         onConfirm={form.recordDuplicate}
         onClose={form.duplicateSheet.close}
       />
-      <DiscardSheet
-        guard={{ isOpen: discardSheet.isOpen, keepEditing: discardSheet.close, discardChanges }}
-      />
+      <DiscardSheet guard={discardGuard} />
     </Sheet>
   );
 }

@@ -9,7 +9,6 @@ import { flattenPages } from '@/api/pagination';
 import { useSettlementsQuery } from '@/api/settlements';
 import { useLedgerName } from '@/components/Balances/useLedgerName';
 import { useLedgerPeople } from '@/components/Expenses/ledgerHooks';
-import { useShareText } from '@/components/Household/useShareText';
 import {
   getBalancePaise,
   type ResolvedPayment,
@@ -19,6 +18,7 @@ import {
 import { formatMoney } from '@/lib/format/money';
 import { formatReminder, formatStatement } from '@/lib/format/payments';
 import { usePeople } from '@/lib/hooks/usePeople';
+import { useShareText } from '@/lib/hooks/useShareText';
 import { useSheet } from '@/lib/hooks/useSheet';
 import { useToday } from '@/lib/hooks/useToday';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Settlement, undoSettlement } from '@/api/generated';
-import { useConfirmation } from '@/components/Household/useConfirmation';
 import { useShowError, useShowSnackbar } from '@/context/SnackbarContext';
+import { useConfirmation } from '@/lib/hooks/useConfirmation';
 import { useHouseholdMutation } from '@/sync/hooks';
 
 function requestUndo({ id }: Pick<Settlement, 'id'>) {

@@ -33,7 +33,7 @@ export function MonthSwitcher({ month, onChange }: MonthProps) {
         onStep={(offset) => onChange(formatIsoMonth(dayjs(month).add(offset, 'month')))}
       >
         <Touchable
-          accessibilityHint={t('expenses.month.choose')}
+          aria-label={`${t('expenses.month.choose')}: ${formatMonth(month)}`}
           onPress={sheet.open}
           style={styles.month}
         >

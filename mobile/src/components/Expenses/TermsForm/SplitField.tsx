@@ -13,18 +13,19 @@ export function SplitField({ isMoneyShared }: { isMoneyShared: boolean }) {
   const { getPerson } = usePeople();
   const { amountPaise, split } = useTermsPreview();
   const { field } = useController<TermsValues, 'split'>({ name: 'split' });
-  const [initialMode] = useState(split.mode);
+
   const hasFormerMember = split.entries.some(
     (entry) => getPerson(entry.participantId).status === 'former',
   );
   // Such a split can block saving, so it must stay editable even when nobody owes anything.
-  const isCustomSplit = initialMode !== 'equal' || hasFormerMember;
+  const isCustomSplit = split.mode !== 'equal' || hasFormerMember;
+  const [wasCustomSplit] = useState(isCustomSplit);
   const createsDebts = !isMoneyShared && split.entries.length > 1;
 
   return (
     <>
       {isMoneyShared && <SharedMoneyNote />}
-      {(createsDebts || isCustomSplit) && (
+      {(createsDebts || isCustomSplit || wasCustomSplit) && (
         <SplitEditor amountPaise={amountPaise} value={split} onChange={field.onChange} />
       )}
     </>

@@ -4,7 +4,7 @@ import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormAmountInput } from '@/components/Expenses/AmountInput';
-import { PayerField } from '@/components/Expenses/PayerPicker';
+import { PersonField } from '@/components/Expenses/PersonField';
 import { Columns } from '@/components/Shared/Stack';
 import type { Person } from '@/lib/domain/people';
 import { usePeople } from '@/lib/hooks/usePeople';
@@ -45,7 +45,8 @@ export function TermsFields({ people, titlePlaceholder, dateField }: TermsFields
           control={control}
           name="payerId"
           render={({ field, fieldState }) => (
-            <PayerField
+            <PersonField
+              label={t('expenses.fields.payer')}
               people={payers}
               value={field.value}
               error={fieldState.error?.message}
