@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/interactions';
 import { openItem } from '../support/pantry';
+import { captureRequestStates } from '../support/requestStates';
 import { openAddMenuEntry } from '../support/scanning';
 import { createMembers, openApp } from '../support/users';
 

@@ -88,7 +88,7 @@ test('I cooked this', async ({ page, context }) => {
   await captureScreen(page, 'nutrition/recipe-list-offline');
 });
 
-test('loading and failure', async ({ page }) => {
+test('recipes while loading, after a failure and without results', async ({ page }) => {
   const [user] = await createMembers('Meera Iyer');
   await openNutrition(page, user);
 
@@ -104,6 +104,10 @@ test('loading and failure', async ({ page }) => {
   await captureRequestStates(page, /\/recipes\?/, 'nutrition/recipe-list', () =>
     pressButton(page, 'Search by name'),
   );
+});
+
+test('Nutrition while loading and after a failure', async ({ page }) => {
+  const [user] = await createMembers('Meera Iyer');
   await captureRequestStates(page, /\/nutrition\/today/, 'nutrition/today', () =>
     openNutrition(page, user),
   );

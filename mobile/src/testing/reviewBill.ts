@@ -19,6 +19,6 @@ export async function closeSheetWith(buttonName: string) {
 
 export async function saveAndGetExpense(): Promise<CreateExpenseRequest> {
   await pressButton(/^Save ₹/);
-  await screen.findByText('Expense saved');
+  await screen.findByText(/^Expense saved/);
   return getRequestBodies('post', '/expenses').at(-1);
 }

@@ -68,12 +68,14 @@ export interface DuplicateWarning {
 interface SaveExpenseOptions {
   /** The queued or rejected operation that holds an earlier version of the expense. */
   replacedId?: string;
+  /** Replaces the snackbar's message when the server has stored the expense. */
+  savedMessage?: string;
   onSaved: (body: CreateExpenseRequest) => void;
   onError: (error: unknown) => void;
 }
 
 /** Saves a new expense, through the outbox when the network fails. Render DuplicateBillSheet too. */
-export function useSaveExpense({ replacedId, onSaved, onError }: SaveExpenseOptions) {
+export function useSaveExpense({ replacedId, savedMessage, onSaved, onError }: SaveExpenseOptions) {
   const { t } = useTranslation();
   const syncEngine = useSyncEngine();
   const showSnackbar = useShowSnackbar();
@@ -87,7 +89,8 @@ export function useSaveExpense({ replacedId, onSaved, onError }: SaveExpenseOpti
     mutation.mutate(body, {
       onSuccess(outcome) {
         playHaptic('success');
-        showSnackbar({ message: t(`expenses.outcomes.${outcome}`) });
+        const message = outcome === 'saved' ? savedMessage : undefined;
+        showSnackbar({ message: message ?? t(`expenses.outcomes.${outcome}`) });
         onSaved(body);
       },
       onError(error) {

@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import type { StockEvent, Unit } from '@/api/generated';
 import { AppText } from '@/components/Shared/AppText';
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { Row } from '@/components/Shared/Row';
+import { getDaysSince } from '@/lib/domain/forecast';
 import type { Person } from '@/lib/domain/people';
 import { formatCompactDate, formatTime } from '@/lib/format/date';
 import { formatQuantity } from '@/lib/format/quantity';
@@ -33,7 +33,7 @@ function getMessageKey({ kind, source, countedQuantity }: StockEvent) {
 
 export function StockEventRow({ event, person, unit }: StockEventRowProps) {
   const { t } = useTranslation();
-  const ageDays = dayjs().diff(dayjs(event.at).startOf('day'), 'day');
+  const ageDays = getDaysSince(event.at);
   const recentDayNames = [t('itemDetail.today'), t('itemDetail.yesterday')];
 
   return (

@@ -1,12 +1,16 @@
 import { t } from 'i18next';
 
 import type { PantryItem } from '@/api/generated';
-import { getBestBeforeWarningDays, getDaysLeft, isLow, isRunningOut } from '@/lib/domain/forecast';
+import {
+  DAYS_PER_YEAR,
+  getBestBeforeWarningDays,
+  getDaysLeft,
+  isLow,
+  isRunningOut,
+} from '@/lib/domain/forecast';
 import { isPurchaseDue } from '@/lib/domain/purchaseInterval';
 import { formatShortDate } from '@/lib/format/date';
 import type { ColorName } from '@/lib/theme';
-
-const DAYS_PER_YEAR = 365;
 
 export interface StockNote {
   text: string;

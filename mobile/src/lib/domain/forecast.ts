@@ -1,8 +1,11 @@
+import dayjs from 'dayjs';
+
 import type { PantryItem } from '@/api/generated';
 
 export const LOW_DAYS = 3;
 const WARNING_DAYS = 7;
 const MAX_DAYS_LEFT = 36_500;
+export const DAYS_PER_YEAR = 365;
 export const MS_PER_DAY = 86_400_000;
 
 /** Returns the days from `today` to `date`, both ISO dates. It is negative for a past date. */
@@ -38,4 +41,9 @@ export function getBestBeforeWarningDays(item: PantryItem, today: string): numbe
   }
   const dayCount = getDaysUntil(item.bestBeforeDate, today);
   return dayCount <= LOW_DAYS ? dayCount : null;
+}
+
+/** Returns the calendar days from `instant` to now, in the phone's time zone. */
+export function getDaysSince(instant: string): number {
+  return dayjs().diff(dayjs(instant).startOf('day'), 'day');
 }

@@ -21,10 +21,13 @@ test('a 2-day item is not due on the day of its purchase', () => {
   expect(isPurchaseDue(item, TODAY)).toBe(false);
 });
 
-test('a daily rate takes precedence over the purchase interval', () => {
-  const item = buildItem({ nextPurchaseDate: TODAY, purchaseIntervalDays: 10, dailyRate: 0.1 });
+test.each([
+  ['logged use', 1, false],
+  ['stock checks', null, true],
+])('isPurchaseDue with a daily rate from %s', (_source, usualUseQuantity, expected) => {
+  const fields = { nextPurchaseDate: TODAY, purchaseIntervalDays: 10, dailyRate: 0.1 };
 
-  expect(isPurchaseDue(item, TODAY)).toBe(false);
+  expect(isPurchaseDue(buildItem({ ...fields, usualUseQuantity }), TODAY)).toBe(expected);
 });
 
 test.each([

@@ -23,12 +23,14 @@ export function getLastPurchaseDate(item: PantryItem): string {
 }
 
 /**
- * True when an item without a daily rate is about to be bought again, judging by its purchases.
+ * True when an item without a rate of logged use is about to be bought again.
  * An item that is overdue by more than one interval is assumed to be no longer bought.
  */
 export function isPurchaseDue(item: PantryItem, today: string): boolean {
-  const { dailyRate, nextPurchaseDate, purchaseIntervalDays } = item;
-  if (dailyRate || !nextPurchaseDate || !purchaseIntervalDays) {
+  const { dailyRate, usualUseQuantity, nextPurchaseDate, purchaseIntervalDays } = item;
+  // Stock checks alone give a rate too, but the quantity does not fall between them.
+  const hasLoggedRate = dailyRate !== null && usualUseQuantity !== null;
+  if (hasLoggedRate || !nextPurchaseDate || !purchaseIntervalDays) {
     return false;
   }
   const dayCount = getDaysUntil(nextPurchaseDate, today);

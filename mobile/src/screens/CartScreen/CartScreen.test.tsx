@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { mockReplica } from '@/testing/apiMock';
@@ -13,6 +14,15 @@ test('an empty cart has nothing to buy or order', async () => {
   await renderTab('Cart');
 
   expect(screen.getByText('Nothing to buy')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Order on…' })).not.toBeOnTheScreen();
+});
+
+test('ordering is not offered offline', async () => {
+  mockReplica({ cartLines: [FOIL_LINE] });
+  await renderTab('Cart');
+
+  await act(async () => onlineManager.setOnline(false));
+
   expect(screen.queryByRole('button', { name: 'Order on…' })).not.toBeOnTheScreen();
 });
 

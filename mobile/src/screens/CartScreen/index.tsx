@@ -13,6 +13,7 @@ import { IconButton } from '@/components/Shared/IconButton';
 import { ListBody, Screen } from '@/components/Shared/Screen';
 import { SyncBanner } from '@/components/Sync/SyncBanner';
 import { useSnackbarOffset } from '@/context/SnackbarContext';
+import { useIsOnline } from '@/lib/hooks/useDeviceState';
 import { TAB_BAR_HEIGHT } from '@/lib/theme';
 import { useRefreshHousehold } from '@/sync/hooks';
 
@@ -31,9 +32,10 @@ export function CartScreen() {
   const listRef = useRef<FlashListRef<CartListEntry>>(null);
   const controller = useCartController();
   const refreshHousehold = useRefreshHousehold();
+  const isOnline = useIsOnline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { entries, openLines, lineSheet, orderSheet } = controller;
-  const hasFooter = openLines.length > 0 && !isKeyboardVisible;
+  const hasFooter = openLines.length > 0 && isOnline && !isKeyboardVisible;
   useSnackbarOffset(useIsFocused() && hasFooter ? TAB_BAR_HEIGHT : 0);
 
   function scrollToSuggestions(): void {

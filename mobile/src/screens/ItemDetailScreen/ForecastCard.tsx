@@ -7,7 +7,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { Card } from '@/components/Shared/Card';
 import { Skeleton, SkeletonBlock } from '@/components/Shared/Skeleton';
 import { Inline, Stack } from '@/components/Shared/Stack';
-import { getDaysLeft } from '@/lib/domain/forecast';
+import { DAYS_PER_YEAR, getDaysLeft } from '@/lib/domain/forecast';
 import { formatWeekdayDate } from '@/lib/format/date';
 import { formatQuantity } from '@/lib/format/quantity';
 
@@ -42,7 +42,11 @@ function Forecast({ item, today }: ForecastProps) {
   const { dailyRate, nextPurchaseDate, purchaseIntervalDays } = item;
 
   if (dailyRate) {
-    const runOutDate = dayjs(today).add(getDaysLeft(item) ?? 0, 'day');
+    const daysLeft = getDaysLeft(item) ?? 0;
+    const runOutText =
+      daysLeft > DAYS_PER_YEAR
+        ? t('itemDetail.forecast.overOneYear')
+        : formatWeekdayDate(dayjs(today).add(daysLeft, 'day'));
     const amount = formatQuantity(
       Number(dailyRate.toPrecision(RATE_SIGNIFICANT_DIGITS)),
       item.unit,
@@ -51,7 +55,7 @@ function Forecast({ item, today }: ForecastProps) {
       <Inline justify="space-between" align="flex-start">
         <Statistic
           label={t('itemDetail.forecast.runsOut')}
-          value={item.quantity === 0 ? t('pantry.stock.finished') : formatWeekdayDate(runOutDate)}
+          value={item.quantity === 0 ? t('pantry.stock.finished') : runOutText}
         />
         <Statistic
           align="right"
@@ -104,7 +108,7 @@ export function ForecastCard({
   return (
     <Card style={styles.forecastCard}>
       <Forecast item={item} today={today} />
-      {events.length > 0 && <StockChart item={item} events={events} />}
+      {events.length > 1 && <StockChart item={item} events={events} />}
       {eventsQuery.isLoading && (
         <Skeleton>
           <SkeletonBlock height={STOCK_CHART_HEIGHT} />

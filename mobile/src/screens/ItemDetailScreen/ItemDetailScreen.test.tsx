@@ -27,6 +27,12 @@ test('the forecast gives the run-out date at the daily rate', async () => {
   expect(screen.getByText('1 pc a day')).toBeOnTheScreen();
 });
 
+test('a run-out date more than a year away is not named', async () => {
+  await renderItem({ quantity: 400, dailyRate: 1 });
+
+  expect(screen.getByText('In over a year')).toBeOnTheScreen();
+});
+
 test('on bills alone the forecast gives the next purchase', async () => {
   await renderItem({ nextPurchaseDate: getDateAfterDays(5), purchaseIntervalDays: 12 });
 
@@ -35,6 +41,9 @@ test('on bills alone the forecast gives the next purchase', async () => {
 });
 
 test('the chart has a text alternative', async () => {
+  const results = [buildStockEvent(), buildStockEvent({ id: 'earlier-event' })];
+  apiMock.onGet(HISTORY_URL).reply(200, { results, next: null });
+
   await renderItem();
 
   expect(await screen.findByRole('img', { name: /6 pc is left today/ })).toBeOnTheScreen();
@@ -45,6 +54,7 @@ test.each([
   [{ source: 'recipe' }, 'Rohan cooked with 2 pc'],
   [{ countedQuantity: 6 }, 'Rohan checked the stock'],
   [{ kind: 'correction' }, 'Rohan corrected the amount'],
+  [{ kind: 'correction', source: 'bill' }, 'Old stock finished'],
   [{ kind: 'purchase', source: 'bill', delta: 6, participantId: 'ananya' }, 'You bought 6 pc'],
 ] as const)('the event %j reads "%s"', async (fields, expectedText) => {
   apiMock.onGet(HISTORY_URL).reply(200, { results: [buildStockEvent(fields)], next: null });

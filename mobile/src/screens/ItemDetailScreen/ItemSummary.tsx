@@ -12,6 +12,8 @@ import type { ReplicaItem } from '@/sync/replica';
 
 import { useStyles } from './styles';
 
+/** The header truncates a longer name on a small phone. */
+const MAX_HEADER_NAME_LENGTH = 24;
 const IMAGE_SIZE = 136;
 const RESERVED_WIDTH = IMAGE_SIZE + SPACING.xl + 2 * SPACING.xl;
 
@@ -25,6 +27,9 @@ export function ItemSummary({ item }: { item: ReplicaItem }) {
     <Inline gap="xl" style={styles.summary}>
       <ProductImage imageUrl={item.imageUrl} category={item.category} size={IMAGE_SIZE} />
       <Stack gap="xs" align="flex-start" style={styles.flexible}>
+        {item.name.length > MAX_HEADER_NAME_LENGTH && (
+          <AppText variant="rowTitle">{item.name}</AppText>
+        )}
         <AppText color="secondary">
           {item.brand ? `${item.brand} · ${categoryName}` : categoryName}
         </AppText>

@@ -49,7 +49,7 @@ const ProductCard = memo(function ProductCard({ item, isInCart }: ProductCardPro
         style={{ width }}
       >
         <ProductImage imageUrl={item.imageUrl} category={item.category} size={width} />
-        <AppText variant="control" numberOfLines={1} style={styles.productName}>
+        <AppText variant="control" numberOfLines={2} style={styles.productName}>
           {item.name}
         </AppText>
         <AppText variant="detail" color="secondary">

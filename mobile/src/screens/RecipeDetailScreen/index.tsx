@@ -61,7 +61,11 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>) 
       footer={footer}
     >
       <ScrollBody onRefresh={refreshHousehold}>
-        <QueryBoundary query={recipeQuery} skeleton={<NutritionSkeleton />}>
+        <QueryBoundary
+          query={recipeQuery}
+          errorTitle={t('nutrition.recipe.loadFailed')}
+          skeleton={<NutritionSkeleton />}
+        >
           {(recipe) => (
             <>
               <RecipeHero recipe={recipe} nutrient={nutrient} />

@@ -2,7 +2,7 @@ import { createStyles, RADIUS, SPACING } from '@/lib/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   illustration: { width: 212, height: 212, alignSelf: 'center', marginBottom: -SPACING.lg },
-  photo: { width: '100%', height: 212, borderRadius: RADIUS.card },
+  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.card },
   badges: { flexWrap: 'wrap', marginBottom: SPACING.lg },
   nutrientCard: { gap: SPACING.md },
   nutrientGrid: {

@@ -119,7 +119,7 @@ test('a duplicate can be saved anyway', async () => {
   await pressButton('Save ₹408.00');
   await pressButton('Save anyway');
 
-  expect(await screen.findByText('Expense saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Expense saved, 2 items added to pantry')).toBeOnTheScreen();
 });
 
 test('a failed save is repeated with the same id and edits', async () => {

@@ -71,7 +71,9 @@ export function useReviewBillController({ bill, tripId }: StackParamList['Review
     }
   }, [isTotalDerived, resetField, subtotalPaise]);
 
+  const stockedCount = canStock ? lines.filter((line) => line.addToPantry).length : 0;
   const { saveExpense, isSaving, duplicateWarning } = useSaveExpense({
+    savedMessage: stockedCount > 0 ? t('review.saved', { count: stockedCount }) : undefined,
     onSaved() {
       const scanRoutes = takeRightWhile(
         navigation.getState().routes.slice(0, -1),

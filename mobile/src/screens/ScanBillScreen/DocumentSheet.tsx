@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Shared/Card';
 import { Footnote } from '@/components/Shared/Footnote';
-import { IconTile } from '@/components/Shared/IconTile';
-import { Row } from '@/components/Shared/Row';
+import { MenuRow } from '@/components/Shared/MenuRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import type { SheetState } from '@/lib/hooks/useSheet';
 
@@ -36,18 +35,16 @@ export function DocumentSheet({ sheet, onChoosePdf, onChooseText }: DocumentShee
       onClosed={runPendingAction}
     >
       <RowCard>
-        <Row
-          hasChevron
+        <MenuRow
           title={t('scan.bill.choosePdf')}
           subtitle={t('scan.bill.choosePdfHint')}
-          leading={<IconTile icon="document-attach-outline" />}
+          icon="document-attach-outline"
           onPress={() => closeWithAction(onChoosePdf)}
         />
-        <Row
-          hasChevron
+        <MenuRow
           title={t('scan.text.title')}
           subtitle={t('scan.text.summary')}
-          leading={<IconTile icon="chatbubble-ellipses-outline" />}
+          icon="chatbubble-ellipses-outline"
           onPress={() => closeWithAction(onChooseText)}
         />
       </RowCard>

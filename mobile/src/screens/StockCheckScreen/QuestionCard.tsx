@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import clamp from 'lodash/clamp';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -8,6 +7,7 @@ import type { PantryItem } from '@/api/generated';
 import { AppText } from '@/components/Shared/AppText';
 import { Card } from '@/components/Shared/Card';
 import { ProductImage } from '@/components/Shared/ProductImage';
+import { getDaysSince } from '@/lib/domain/forecast';
 import { formatQuantity } from '@/lib/format/quantity';
 
 import { useStyles } from './styles';
@@ -21,10 +21,7 @@ export function QuestionCard({ item }: { item: PantryItem }) {
   const styles = useStyles();
   const imageSize = clamp(useWindowDimensions().height - RESERVED_HEIGHT, 104, 200);
   const amount = formatQuantity(item.quantity, item.unit);
-  const ageDays = dayjs().diff(
-    dayjs(item.lastStockEventAt ?? item.updatedAt).startOf('day'),
-    'day',
-  );
+  const ageDays = getDaysSince(item.lastStockEventAt ?? item.updatedAt);
 
   return (
     <Animated.View entering={CARD_ENTRANCE} style={styles.question}>

@@ -24,10 +24,12 @@ const MAX_RESULT_COUNT = 20;
 
 interface ProductSearchProps {
   initialText: string;
+  /** An unmatched `initialText` rarely finds the product, so it starts selected for retyping. */
+  isMatched: boolean;
   onSelect: (option: ProductOption) => void;
 }
 
-function ProductSearch({ initialText, onSelect }: ProductSearchProps) {
+function ProductSearch({ initialText, isMatched, onSelect }: ProductSearchProps) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const { options, searchQuery } = useProductOptions(text, MAX_RESULT_COUNT);
@@ -43,7 +45,8 @@ function ProductSearch({ initialText, onSelect }: ProductSearchProps) {
         label={t('review.product.search')}
         placeholder={t('review.product.searchPlaceholder')}
         maxLength={MAX_BILL_LINE_NAME_LENGTH}
-        autoFocus={initialText === ''}
+        autoFocus={!isMatched}
+        selectTextOnFocus
         value={text}
         onChangeText={setText}
       />
@@ -105,7 +108,7 @@ export function ProductField({ onSelect }: { onSelect: (option: ProductOption | 
           )
         }
       >
-        <ProductSearch initialText={name} onSelect={selectOption} />
+        <ProductSearch initialText={name} isMatched={product !== null} onSelect={selectOption} />
       </Sheet>
     </>
   );
