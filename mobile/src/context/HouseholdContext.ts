@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '@/lib/hooks/useRequiredContext';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
-export interface HouseholdContextValue {
+interface HouseholdContextValue {
   syncEngine: SyncEngine;
   userId: string;
 }

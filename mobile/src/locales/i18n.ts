@@ -9,7 +9,7 @@ import { initReactI18next } from 'react-i18next';
 import * as english from './en';
 import * as hindi from './hi';
 
-export type Language = 'en' | 'hi';
+type Language = 'en' | 'hi';
 
 void i18next.use(initReactI18next).init({
   lng: 'en',

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 
 import { subscribeToApiErrors } from '@/api/http';
@@ -6,21 +7,31 @@ import { createQueryClient, subscribeToDeviceState } from '@/api/queryClient';
 import { HouseholdProvider } from '@/context/HouseholdProvider';
 import { useServices } from '@/context/ServicesContext';
 import { useSession, useSessionStore } from '@/context/SessionContext';
-import { SnackbarProvider } from '@/context/SnackbarContext';
+import { SnackbarProvider, useShowSnackbar } from '@/context/SnackbarContext';
 import { FirstSyncScreen } from '@/screens/FirstSyncScreen';
 import { HouseholdSetupScreen } from '@/screens/HouseholdSetupScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import type { Session } from '@/session/SessionStore';
 
 import { HouseholdNavigator } from './HouseholdNavigator';
+import { useHasLeftHousehold } from './useHasLeftHousehold';
 import { useLinkedInviteCode } from './useLinkedInviteCode';
 
 interface SessionScreensProps {
   session: Session | null;
+  hasLeftHousehold: boolean;
   linkedInviteCode: string | null;
 }
 
-function SessionScreens({ session, linkedInviteCode }: SessionScreensProps) {
+function SessionScreens({ session, hasLeftHousehold, linkedInviteCode }: SessionScreensProps) {
+  const showSnackbar = useShowSnackbar();
+
+  useEffect(() => {
+    if (hasLeftHousehold) {
+      showSnackbar({ message: t('sync.leftHousehold') });
+    }
+  }, [hasLeftHousehold, showSnackbar]);
+
   if (!session) {
     return <SignInScreen />;
   }
@@ -63,6 +74,7 @@ function SessionScope(props: SessionScreensProps) {
 export function RootNavigator() {
   const { handleApiError } = useSessionStore();
   const session = useSession();
+  const hasLeftHousehold = useHasLeftHousehold(session);
   const linkedInviteCode = useLinkedInviteCode();
   const { reminders } = useServices();
   const token = session?.token;
@@ -84,6 +96,7 @@ export function RootNavigator() {
       // The key discards all in-memory data when the user or the household changes.
       key={`${session?.userId}/${session?.householdId}`}
       session={session}
+      hasLeftHousehold={hasLeftHousehold}
       linkedInviteCode={linkedInviteCode}
     />
   );

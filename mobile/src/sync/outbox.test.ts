@@ -1,12 +1,11 @@
 import times from 'lodash/times';
 
-import { buildChanges } from '@/testing/fixtures';
+import { buildReplica } from '@/testing/replica';
 
 import { createEntry, selectBatch } from './outbox';
-import { mergeChanges } from './replica';
 
 function buildRenameEntry(name: string) {
-  return createEntry(mergeChanges(null, buildChanges()), {
+  return createEntry(buildReplica(), {
     type: 'update_item',
     payload: { id: 'eggs', name },
   });

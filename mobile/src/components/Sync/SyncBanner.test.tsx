@@ -1,26 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { getStorageKeys } from '@/lib/storage';
 import { createEntry } from '@/sync/outbox';
-import { mergeChanges } from '@/sync/replica';
-import { writeSyncResult } from '@/sync/syncStorage';
 import { apiMock } from '@/testing/apiMock';
-import { buildChanges, buildItem, HOUSEHOLD, SESSION } from '@/testing/fixtures';
+import { buildItem } from '@/testing/fixtures';
 import { pressButton } from '@/testing/interactions';
 import { buildUseOperation } from '@/testing/operations';
 import { getQueuedOperations, renderTab } from '@/testing/renderApp';
+import { buildReplica, storeReplica } from '@/testing/replica';
 
-const STORAGE_KEYS = getStorageKeys(SESSION.userId, HOUSEHOLD.id);
-const REPLICA = mergeChanges(null, buildChanges({ pantryItems: [buildItem()] }));
+const REPLICA = buildReplica({ pantryItems: [buildItem()] });
 
 describe('when requests time out', () => {
   beforeEach(async () => {
     apiMock.onPost('/sync').timeout();
-    await writeSyncResult(
-      STORAGE_KEYS,
-      { outbox: [createEntry(REPLICA, buildUseOperation())], rejections: [] },
-      REPLICA,
-    );
+    await storeReplica(REPLICA, { outbox: [createEntry(REPLICA, buildUseOperation())] });
     await renderTab('Pantry');
   });
 
@@ -42,7 +35,7 @@ describe('a rejected duplicate expense', () => {
       payload: { id: 'expense', title: 'DMart', amountPaise: 10_000 },
     });
     const error = { code: 'duplicate_bill', message: 'This bill is already saved.' };
-    await writeSyncResult(STORAGE_KEYS, { outbox: [], rejections: [{ entry, error }] }, REPLICA);
+    await storeReplica(REPLICA, { rejections: [{ entry, error }] });
     await renderTab('Pantry');
     await pressButton(/1 change wasn't saved/);
   });

@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import noop from 'lodash/noop';
 
-import { getStorageKeys } from '@/lib/storage';
 import { createEntry } from '@/sync/outbox';
-import { mergeChanges } from '@/sync/replica';
-import { writeSyncResult } from '@/sync/syncStorage';
-import { buildChanges, buildItem, HOUSEHOLD, SESSION } from '@/testing/fixtures';
+import { buildItem } from '@/testing/fixtures';
 import { pressButton } from '@/testing/interactions';
 import { buildUseOperation } from '@/testing/operations';
 import { getQueuedOperations, renderApp } from '@/testing/renderApp';
+import { buildReplica, storeReplica } from '@/testing/replica';
 
-const STORAGE_KEYS = getStorageKeys(SESSION.userId, HOUSEHOLD.id);
-const EMPTY_OUTBOX = { outbox: [], rejections: [] };
-const VALID_REPLICA = mergeChanges(null, buildChanges({ pantryItems: [buildItem()] }));
+const VALID_REPLICA = buildReplica({ pantryItems: [buildItem()] });
 /** usePeople throws for a replica that lacks the signed-in user. */
 const INVALID_REPLICA = { ...VALID_REPLICA, participants: {} };
 
@@ -20,10 +16,10 @@ const INVALID_REPLICA = { ...VALID_REPLICA, participants: {} };
 jest.spyOn(console, 'error').mockImplementation(noop);
 
 test('Restart renders the app again', async () => {
-  await writeSyncResult(STORAGE_KEYS, EMPTY_OUTBOX, INVALID_REPLICA);
+  await storeReplica(INVALID_REPLICA);
   await renderApp();
   await screen.findByText('Something went wrong');
-  await writeSyncResult(STORAGE_KEYS, EMPTY_OUTBOX, VALID_REPLICA);
+  await storeReplica(VALID_REPLICA);
 
   await pressButton('Restart Samaan');
 
@@ -31,7 +27,7 @@ test('Restart renders the app again', async () => {
 });
 
 test('Reload replaces the cached household', async () => {
-  await writeSyncResult(STORAGE_KEYS, EMPTY_OUTBOX, INVALID_REPLICA);
+  await storeReplica(INVALID_REPLICA);
   await renderApp();
 
   await pressButton('Reload my data');
@@ -41,7 +37,7 @@ test('Reload replaces the cached household', async () => {
 
 test('Reload keeps the pending changes', async () => {
   const outbox = [createEntry(VALID_REPLICA, buildUseOperation())];
-  await writeSyncResult(STORAGE_KEYS, { outbox, rejections: [] }, INVALID_REPLICA);
+  await storeReplica(INVALID_REPLICA, { outbox });
   await renderApp();
 
   await pressButton('Reload my data');

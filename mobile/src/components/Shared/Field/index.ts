@@ -1,5 +1,5 @@
 export { DateField } from './DateField';
-export { FieldError, FieldFrame } from './FieldFrame';
+export { FieldError } from './FieldFrame';
 export { FormErrorBanner } from './FormErrorBanner';
 export { FormMoneyField } from './FormMoneyField';
 export { PressableField } from './PressableField';

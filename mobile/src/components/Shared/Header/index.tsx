@@ -11,7 +11,7 @@ import { CHROME_MAX_FONT_SCALE } from '@/lib/theme';
 
 import { useStyles } from './styles';
 
-export function BackButton() {
+function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />;
