@@ -22,6 +22,8 @@ SLOPE_RADIUS = (8, 2.5)
 MIN_LEVEL_FRACTION = 0.85
 # A box's slope gains weight as its aspect ratio grows through this range.
 RELIABLE_ASPECT_RATIO_RANGE = (2, 10)
+# Far from every long box, the slope tends to 0.
+LEVEL_PRIOR_WEIGHT = 1e-3
 INTEGRATION_STEP_COUNT = 4
 ALIGNMENT_PASS_COUNT = 3
 # These three are in text heights. The padded boxes of one row may overlap slightly.
@@ -52,7 +54,7 @@ def estimate_slopes(boxes: Boxes, points: Values) -> Values:
     radius = measure_text_height(boxes) * np.array(SLOPE_RADIUS, dtype=np.float32)
     offsets = (points[:, None] - boxes.mean(axis=1)) / radius
     weights = reliabilities / (1 + (offsets**2).sum(axis=2)) ** 2
-    return np.asarray((weights * slopes).sum(axis=1) / (weights.sum(axis=1) + 1e-3))
+    return np.asarray((weights * slopes).sum(axis=1) / (weights.sum(axis=1) + LEVEL_PRIOR_WEIGHT))
 
 
 def align_columns(boxes: Boxes, center_ys: Values) -> Values:

@@ -4,9 +4,10 @@ from PIL import Image
 from samaan.bills.errors import UnreadableBillError, UnreadableReason
 from samaan.bills.limits import MAX_TEXT_BOX_COUNT
 from samaan.bills.ocr.boxes import Boxes, measure_boxes
+from samaan.bills.ocr.calibration import calibrate_page
 from samaan.bills.ocr.detection import detect_text_boxes
 from samaan.bills.ocr.dewarping import flatten_boxes
-from samaan.bills.ocr.recognition import RecognizedWord, calibrate_page, recognize_boxes
+from samaan.bills.ocr.recognition import RecognizedWord, recognize_boxes
 from samaan.bills.ocr.rendered_images import is_rendered
 from samaan.bills.ocr.strikethrough import erase_struck_out_text
 from samaan.bills.parser.words import Page, Word

@@ -4,7 +4,6 @@ import re
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from statistics import fmean, median
 
 import numpy as np
 from django.conf import settings
@@ -12,25 +11,18 @@ from django.conf import settings
 from samaan.bills.ocr.boxes import Boxes, Pixels, Values, crop_box, measure_boxes
 from samaan.bills.ocr.engines import CROP_HEIGHT, get_recognizer
 
-SAMPLE_COUNT = 4
-SAMPLE_ASPECT_RATIO = 5
-# Upright print scores above this and upside-down print well below it.
-UPRIGHT_CONFIDENCE = 0.88
-# Recognition time is proportional to a crop's width, so each page's crops are scaled to the
-# fewest of the model's output columns for a character that it still reads well.
-COLUMNS_PER_CHARACTER = 1.9
-WIDTH_FACTOR_RANGE = (0.6, 1.15)
 # A number with a character below this confidence is read again from a wider crop.
 RETRY_CONFIDENCE = 0.9
-# So is a short text with a mean confidence below this.
+# So is a short, condensed text with a mean confidence below this.
 RETRY_LABEL_CONFIDENCE = 0.85
 MAX_LABEL_WORD_COUNT = 4
+CONDENSED_WIDTH_FACTOR = 0.9
 RETRY_WIDENING = 1.4
 # In a denser crop the model skips characters without losing confidence.
 MIN_COLUMNS_PER_CHARACTER = 1.45
 # An amount or a date.
 NUMBER_PATTERN = re.compile(r"\D?\d{2,4}|\D{0,5}\d[\d,]*\.\d\d|\D{0,5}\d+[-/.]\w+[-/.]\d+")
-MAX_CROP_WIDTH = 2400
+CROP_WIDTH_RANGE = (16, 2400)
 
 
 @dataclass(frozen=True)
@@ -51,7 +43,7 @@ class RecognizedText:
 
 def recognize_box(image: Pixels, box: Values, width_factor: float) -> RecognizedText:
     (width,), (height,) = measure_boxes(box[None])
-    crop_width = int(np.clip(CROP_HEIGHT * width / height * width_factor, 16, MAX_CROP_WIDTH))
+    crop_width = int(np.clip(CROP_HEIGHT * width / height * width_factor, *CROP_WIDTH_RANGE))
     output = get_recognizer()(crop_box(image, box, crop_width, CROP_HEIGHT))
     details = output.word_results[0]
     column_count = details.line_txt_len
@@ -79,7 +71,9 @@ def recognize_with_retry(image: Pixels, box: Values, width_factor: float) -> Rec
     is_doubtful_label = (
         text.confidence < RETRY_LABEL_CONFIDENCE and 0 < len(text.words) <= MAX_LABEL_WORD_COUNT
     )
-    if not has_doubtful_number and not (is_doubtful_label and width_factor < 0.9):
+    if not has_doubtful_number and not (
+        is_doubtful_label and width_factor < CONDENSED_WIDTH_FACTOR
+    ):
         return text
     second_text = recognize_box(image, box, width_factor * RETRY_WIDENING)
     return max(text, second_text, key=lambda each: each.confidence)
@@ -88,27 +82,6 @@ def recognize_with_retry(image: Pixels, box: Values, width_factor: float) -> Rec
 def map_boxes(recognize: Callable[[Values], RecognizedText], boxes: Boxes) -> list[RecognizedText]:
     with ThreadPoolExecutor(settings.BILL_OCR_THREAD_COUNT) as executor:
         return list(executor.map(recognize, boxes))
-
-
-def read_sample(image: Pixels, boxes: Boxes) -> tuple[float, float]:
-    """Return the mean confidence of a few typical boxes, and the width factor that suits them."""
-    widths, heights = measure_boxes(boxes)
-    sample = boxes[np.argsort(abs(widths / heights - SAMPLE_ASPECT_RATIO))[:SAMPLE_COUNT]]
-    texts = map_boxes(lambda box: recognize_box(image, box, 1), sample)
-    columns = max(1, median(text.columns_per_character for text in texts))
-    width_factor = float(np.clip(COLUMNS_PER_CHARACTER / columns, *WIDTH_FACTOR_RANGE))
-    return fmean(text.confidence for text in texts), width_factor
-
-
-def calibrate_page(image: Pixels, boxes: Boxes) -> tuple[Boxes, float]:
-    """Return the boxes, turned by 180° if the page is upside down, and their width factor."""
-    confidence, width_factor = read_sample(image, boxes)
-    if confidence < UPRIGHT_CONFIDENCE:
-        turned_boxes = np.roll(boxes, 2, axis=1)
-        turned_confidence, turned_width_factor = read_sample(image, turned_boxes)
-        if turned_confidence > confidence:
-            return turned_boxes, turned_width_factor
-    return boxes, width_factor
 
 
 def recognize_boxes(image: Pixels, boxes: Boxes, width_factor: float) -> list[list[RecognizedWord]]:

@@ -13,7 +13,7 @@ MIN_INK_CONTRAST = 40
 # In pixels. The letters of smaller text run together like a line.
 MIN_BOX_HEIGHT = 18
 # These four are in box heights.
-LINE_TOP_RANGE = (0.35, 0.65)
+LINE_Y_RANGE = (0.35, 0.65)
 LINE_LENGTH_RANGE = (0.8, 5)
 MAX_LINE_THICKNESS = 0.1
 MAX_CHARACTER_EXTENT = 0.3
@@ -39,10 +39,10 @@ def is_line_through_text(ink: Mask, line_y: int) -> bool:
 
 
 def find_struck_out_span(ink: Mask) -> tuple[int, int] | None:
-    """Return the first and last column of the struck-out text in one box."""
+    """Return the start and end column of the struck-out text in one box."""
     height = len(ink)
     min_length, max_length = (height * length for length in LINE_LENGTH_RANGE)
-    min_y, max_y = (round(height * fraction) for fraction in LINE_TOP_RANGE)
+    min_y, max_y = (round(height * fraction) for fraction in LINE_Y_RANGE)
     spans = [
         (start, end)
         for line_y in range(min_y, max_y)

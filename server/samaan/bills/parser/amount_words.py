@@ -1,5 +1,6 @@
 """Reads an amount in words: "Rupees One Hundred Twenty-Five and Fifty Paise Only"."""
 
+from samaan.bills.parser.numbers import PAISE_PER_RUPEE
 from samaan.bills.parser.rows import Row
 from samaan.bills.parser.spelling import correct_spelling, split_letters
 
@@ -40,10 +41,10 @@ def parse_amount_words(tokens: list[str]) -> int:
         values = [VALUE_BY_WORD[token] for token in tokens[index:] if token in VALUE_BY_WORD]
         is_digit_by_digit = bool(values) and values[0] < 10
         paise = 10 * values[0] + sum(values[1:2]) if is_digit_by_digit else sum(values)
-        return 100 * evaluate_words(tokens[:index]) + paise
+        return PAISE_PER_RUPEE * evaluate_words(tokens[:index]) + paise
     separators = [index for index, token in enumerate(tokens) if token in {"and", *RUPEE_WORDS}]
     index = separators[-1] if separators and PAISE_WORDS & set(tokens) else len(tokens)
-    return 100 * evaluate_words(tokens[:index]) + evaluate_words(tokens[index:])
+    return PAISE_PER_RUPEE * evaluate_words(tokens[:index]) + evaluate_words(tokens[index:])
 
 
 def find_amount_in_words(rows: list[Row]) -> int | None:

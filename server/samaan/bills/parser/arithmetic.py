@@ -1,6 +1,7 @@
 """Checks that one amount follows from another: subtotal + taxes + fees − discounts = total."""
 
 from samaan.bills.parser.labels import ADJUSTMENT_LABELS, Label
+from samaan.bills.parser.numbers import PAISE_PER_RUPEE
 from samaan.bills.parser.summary import MAX_ROUNDING_PAISE, Entry
 
 MAX_ADJUSTMENT_COUNT = 8
@@ -26,16 +27,15 @@ def list_adjustment_sums(entries: list[Entry]) -> set[int]:
     """Return the sum of each subset: a printed tax or discount may already be in the prices."""
     sums = {0}
     unknown_amounts = [entry.number.paise for entry in entries if entry.label == Label.UNKNOWN]
-    for paise in [*list_adjustments(entries), *unknown_amounts[:MAX_UNKNOWN_COUNT]][
-        :MAX_ADJUSTMENT_COUNT
-    ]:
+    adjustments = list_adjustments(entries) + unknown_amounts[:MAX_UNKNOWN_COUNT]
+    for paise in adjustments[:MAX_ADJUSTMENT_COUNT]:
         sums |= {partial_sum + paise for partial_sum in sums}
     return sums
 
 
 def is_rounded_from(total_paise: int, exact_paise: int) -> bool:
     difference = abs(total_paise - exact_paise)
-    is_whole_rupees = total_paise % 100 == 0
+    is_whole_rupees = total_paise % PAISE_PER_RUPEE == 0
     return difference <= TOLERANCE_PAISE or (is_whole_rupees and difference < MAX_ROUNDING_PAISE)
 
 

@@ -4,16 +4,12 @@ import re
 from dataclasses import dataclass
 from decimal import Decimal
 
+from samaan.bills.parser.arithmetic import TOLERANCE_PAISE
 from samaan.bills.parser.header import Column, Header
 from samaan.bills.parser.items import Item
+from samaan.bills.parser.misread_prices import is_mrp_and_price, list_alternative_paise
 from samaan.bills.parser.names import repair_unit
-from samaan.bills.parser.numbers import (
-    Number,
-    convert_to_paise,
-    is_mrp_and_price,
-    list_alternative_paise,
-    parse_number,
-)
+from samaan.bills.parser.numbers import Number, convert_to_paise, parse_number
 from samaan.bills.parser.table_rows import MAX_TILL_FIGURE_COUNT
 from samaan.bills.parser.table_words import is_weight
 from samaan.bills.parser.words import Word
@@ -22,6 +18,7 @@ QUANTITY_PATTERN = re.compile(r"[\[|]?(\d{1,4}(?:\.\d{1,3})?|\.\d{1,3}|[lI])\.?(
 MAX_FIGURE_COUNT = 20
 # A larger count is accepted only when arithmetic confirms it.
 MAX_COUNT = 50
+WEIGHED_TOLERANCE_PAISE = 50
 
 
 @dataclass(frozen=True)
@@ -54,7 +51,8 @@ def list_quantities(words: list[Word]) -> list[BilledQuantity]:
 
 def is_product(quantity: Decimal, rate: Number, amount_paise: int) -> bool:
     """Tills round the amount of a weighed item, some to the rupee."""
-    tolerance_paise = 50 if quantity % 1 else min(int(quantity), 5)
+    is_weighed = quantity % 1 != 0
+    tolerance_paise = WEIGHED_TOLERANCE_PAISE if is_weighed else min(int(quantity), TOLERANCE_PAISE)
     return abs(convert_to_paise(quantity * rate.value) - amount_paise) <= tolerance_paise
 
 
@@ -77,7 +75,7 @@ def find_quantity(
             each for each in quantities if header.find_column(each.word) == Column.QUANTITY
         ]
     else:
-        positioned = [each for each in quantities if each.word.text in "123456789"]
+        positioned = [each for each in quantities if re.fullmatch(r"\d", each.word.text)]
     plausible = [each for each in quantities if is_weight(each.word)] or [
         each for each in positioned if each.value <= MAX_COUNT or each.suffix.isalpha()
     ]
@@ -123,7 +121,9 @@ def read_figures(item: Item, header: Header | None) -> Figures:
     if item.priced_row.is_amount_a_rate:
         return Figures(quantity, 1, [convert_to_paise(count * amount.value)], is_verified=False)
     readings = [amount.paise, *list_alternative_paise(amount)]
-    verified = [paise for paise in readings if any(is_product(count, r, paise) for r in rates)]
+    verified = [
+        paise for paise in readings if any(is_product(count, rate, paise) for rate in rates)
+    ]
     products = [convert_to_paise(count * rate.value) for rate in reversed(rates) if rate.value]
     options = [*verified, *readings, *products]
     return Figures(quantity, inferred_count or 1, list(dict.fromkeys(options)), bool(verified))

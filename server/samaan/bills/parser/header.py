@@ -8,7 +8,7 @@ from functools import cached_property
 from samaan.bills.parser.knowledge import load_data
 from samaan.bills.parser.labels import Label, classify_label
 from samaan.bills.parser.rows import Row
-from samaan.bills.parser.spelling import correct_spelling, split_letters
+from samaan.bills.parser.spelling import correct_spelling, restore_letters, split_letters
 from samaan.bills.parser.words import Word
 
 
@@ -99,7 +99,9 @@ def read_titles(row: Row) -> list[tuple[Column, Word]]:
     """Return the row's column titles, or nothing when it is mostly other text or has amounts."""
     if any(number.is_money for number in row.numbers) or len(row.numbers) > 1:
         return []
-    tokens = [(token, word) for word in row.words for token in split_letters(word.text)]
+    tokens = [
+        (token, word) for word in row.words for token in split_letters(restore_letters(word.text))
+    ]
     titles = [
         (column, word)
         for token, word in tokens

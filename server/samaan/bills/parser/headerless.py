@@ -80,16 +80,27 @@ def is_preamble(row: Row) -> bool:
     return has_date(row) or bool(PREAMBLE_PATTERN.search(row.text)) or len(read_titles(row)) > 1
 
 
+def is_misread_header(row: Row, first_item_row: TableRow) -> bool:
+    """A wrapped name ends before a till's figures, but its column titles extend over them."""
+    figures = first_item_row.figures
+    return first_item_row.has_name and len(figures) > 1 and row.right > figures[-1].center_x
+
+
+def find_first_priced_index(rows: list[TableRow]) -> int:
+    """Where most amounts have decimals or a currency sign, bare integers are not prices."""
+    amounts = {index: row.amount for index, row in enumerate(rows) if row.amount and not row.label}
+    money_indexes = [index for index, amount in amounts.items() if amount.is_money]
+    priced_indexes = money_indexes if len(money_indexes) >= len(amounts) / 2 else list(amounts)
+    return next((index for index in priced_indexes if not has_date(rows[index].row)), 0)
+
+
 def find_list_start(rows: list[TableRow]) -> int:
     """Return the index after the list's title, or else after the bill's date and numbers."""
     for index, row in enumerate(rows):
         if LIST_TITLE_PATTERN.search(row.row.text):
             return index + 1
-    amounts = {index: row.amount for index, row in enumerate(rows) if row.amount and not row.label}
-    money_indexes = [index for index, amount in amounts.items() if amount.is_money]
-    priced_indexes = money_indexes if 2 * len(money_indexes) >= len(amounts) else list(amounts)
-    first_index = next((index for index in priced_indexes if not has_date(rows[index].row)), 0)
-    return max(
-        (index + 1 for index, row in enumerate(rows[:first_index]) if is_preamble(row.row)),
-        default=0,
-    )
+    first_index = find_first_priced_index(rows)
+    for index in reversed(range(first_index)):
+        if is_preamble(rows[index].row) or is_misread_header(rows[index].row, rows[first_index]):
+            return index + 1
+    return 0

@@ -9,7 +9,7 @@ CODE_PATTERN = re.compile(
     r"""
     \(? \b(?:HSN|SAC|FSN|EAN|SKU) (?:/SAC)? (?:\ code)? [\s:.-]* (?:\d+\b|$|(?=\W)) \ ?\)?
     | \|?\ ? \b(?=[A-Z]*\d)B[0O][A-Z0-9]{8}\b (?=\ ?\(|$) .*  # Amazon's and the seller's ids
-    | \(? \b\d{7,}\b [)-]?
+    | \(? \b\d{7,}\b (?:\ ?/\ ?\d{4,8}\b)? [)-]?
     """,
     re.IGNORECASE | re.VERBOSE,
 )

@@ -6,6 +6,7 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from samaan.bills.parser.words import Word
 
+PAISE_PER_RUPEE = 100
 CURRENCY = r"(?:[₹$€£¥{?]|r[s5][.,:]?|inr|rm|रु\.?)"
 MISREAD_CURRENCY = r"[fzr] | t(?=[1-9]\d) | (?:r[a-z]?|s)[.,](?=\d+[.,]\d)"
 NUMBER_PATTERN = re.compile(
@@ -30,11 +31,11 @@ NUMBER_PATTERN = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 MISREAD_DECIMAL_PATTERN = re.compile(r"(?=.*\d.*\d)[\dOoDlISB]+\.[\dOoD]{2}|[1-9]\d*[Oo]+")
+# Accountants write a deduction as "(12.50)".
+BRACKETED_AMOUNT_PATTERN = re.compile(r"^\((₹?[\d,]+\.\d\d)\)$")
 DIGIT_BY_LOOKALIKE = str.maketrans("OoDlISB", "0001158")
 # Longer bare integers are PIN, HSN or phone numbers.
 MAX_BARE_DIGIT_COUNT = 5
-MAX_MRP_RATIO = 3
-RUPEE_SIGN_LOOKALIKES = "237"
 
 
 @dataclass(frozen=True, slots=True)
@@ -55,12 +56,12 @@ class Number:
 
 
 def convert_to_paise(rupees: Decimal) -> int:
-    return int((rupees * 100).to_integral_value(ROUND_HALF_UP))
+    return int((rupees * PAISE_PER_RUPEE).to_integral_value(ROUND_HALF_UP))
 
 
 def parse_number(word: Word) -> Number | None:
     """Return the number that `word` holds, or None for text, codes, dates and percentages."""
-    text = word.text
+    text = BRACKETED_AMOUNT_PATTERN.sub(r"-\1", word.text)
     if MISREAD_DECIMAL_PATTERN.fullmatch(text):
         text = text.translate(DIGIT_BY_LOOKALIKE)
     match = NUMBER_PATTERN.fullmatch(text)
@@ -80,31 +81,3 @@ def parse_number(word: Word) -> Number | None:
         has_decimals=bool(fraction),
         has_currency=has_currency,
     )
-
-
-def is_mrp_and_price(first: Decimal | int, second: Decimal | int) -> bool:
-    return first != second and first < MAX_MRP_RATIO * second and second < MAX_MRP_RATIO * first
-
-
-def find_merged_price(digits: str) -> int | None:
-    """Return the price in "6054", where OCR joined a struck-out MRP of 60 to a price of 54."""
-    for index in ((len(digits) + 1) // 2, len(digits) // 2):
-        first, second = int(digits[:index]), int(digits[index:])
-        if not digits[index:].startswith("0") and is_mrp_and_price(first, second):
-            return min(first, second)
-    return None
-
-
-def list_alternative_paise(number: Number) -> list[int]:
-    """Return what the amount is if OCR read "₹" as a digit, or lost a point or a space."""
-    if number.word.is_exact:
-        return []
-    digits = str(number.paise)
-    alternatives = []
-    if not number.has_currency and digits[0] in RUPEE_SIGN_LOOKALIKES and number.value >= 10:
-        alternatives.append(int(digits[1:]))
-    if not number.has_decimals and number.value >= 100:
-        alternatives.append(int(number.value))
-    if not number.has_decimals and number.value >= 1000:
-        alternatives.append(100 * (find_merged_price(digits[:-2]) or 0))
-    return [paise for paise in alternatives if paise or number.has_decimals]

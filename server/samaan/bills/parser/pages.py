@@ -74,7 +74,7 @@ def read_page(rows: list[Row], header: Header | None) -> Table:
     if header is None or is_reconciled(table):
         return table
     alternative = read_table(rows, None)
-    is_complete = 2 * len(alternative.lines) > len(table.lines) and has_total(alternative)
+    is_complete = len(alternative.lines) > len(table.lines) / 2 and has_total(alternative)
     return alternative if is_complete and is_reconciled(alternative) else table
 
 

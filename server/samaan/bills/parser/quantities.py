@@ -11,6 +11,7 @@ from samaan.catalog.units import MAX_QUANTITY, MIN_QUANTITY, PackSize, round_qua
 ONE_PIECE = PackSize(Decimal(1), Unit.PIECE)
 ONE_KILOGRAM = PackSize(Decimal(1), Unit.KILOGRAM)
 LARGER_UNITS: dict[str, Unit] = {Unit.GRAM: Unit.KILOGRAM, Unit.MILLILITRE: Unit.LITRE}
+LARGER_UNIT_RATIO = 1000
 SIZE_BY_PHRASE_PATTERN = {
     compile_phrases([phrase]): size for phrase, size in load_data("units")["size_phrases"].items()
 }
@@ -18,8 +19,8 @@ SIZE_BY_PHRASE_PATTERN = {
 
 def multiply_size(size: PackSize, count: Decimal) -> PackSize:
     quantity, unit = size.quantity * count, size.unit
-    if unit in LARGER_UNITS and quantity >= 1000:
-        quantity, unit = quantity / 1000, LARGER_UNITS[unit]
+    if unit in LARGER_UNITS and quantity >= LARGER_UNIT_RATIO:
+        quantity, unit = quantity / LARGER_UNIT_RATIO, LARGER_UNITS[unit]
     if not MIN_QUANTITY <= quantity <= MAX_QUANTITY:
         return ONE_PIECE
     return PackSize(round_quantity(quantity), unit)

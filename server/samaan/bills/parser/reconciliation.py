@@ -10,9 +10,10 @@ from samaan.bills.parser.arithmetic import is_derived_from, list_adjustments
 from samaan.bills.parser.labels import Label
 from samaan.bills.parser.lines import DraftLine
 from samaan.bills.parser.summary import Entry
-from samaan.bills.parser.totals import list_candidates
+from samaan.bills.parser.total_scores import list_candidates
 from samaan.catalog.choices import Unit
 
+# The cost of each change to a line. OCR's confidence in its price, from 0 to 1, is added.
 ALTERNATIVE_COST = 1
 VERIFIED_ALTERNATIVE_COST = 4
 OMISSION_COST = 2

@@ -5,7 +5,7 @@ from dataclasses import replace
 from statistics import median
 
 from samaan.bills.parser.dates import has_date
-from samaan.bills.parser.numbers import find_merged_price
+from samaan.bills.parser.misread_prices import find_merged_price
 from samaan.bills.parser.rows import Row
 from samaan.bills.parser.words import join_text
 

@@ -8,12 +8,21 @@ from rapidfuzz.distance import Levenshtein
 
 # Latin letters and the Indic scripts, whose vowel signs `\w` excludes.
 LETTERS_PATTERN = re.compile(r"[a-z\u00c0-\u024f\u0900-\u0963\u0970-\u0dff]+", re.IGNORECASE)
+# A digit among the letters of a word: "CG5T", "8ill", "Tota1".
+MISREAD_LETTER_PATTERN = re.compile(
+    r"\b[01568](?=[a-z]{3})|(?<=[a-z])[01568](?=[a-z])|(?<=[a-z]{3})[01](?![\w.,%])", re.IGNORECASE
+)
+LETTER_BY_LOOKALIKE = {"0": "o", "1": "l", "5": "s", "6": "g", "8": "b"}
 MIN_LENGTH_FOR_ONE_EDIT = 5
 MIN_LENGTH_FOR_TWO_EDITS = 8
 
 
 def split_letters(text: str) -> list[str]:
     return LETTERS_PATTERN.findall(text.lower())
+
+
+def restore_letters(text: str) -> str:
+    return MISREAD_LETTER_PATTERN.sub(lambda match: LETTER_BY_LOOKALIKE[match.group()], text)
 
 
 def correct_spelling(token: str, vocabulary: Sequence[str]) -> str:

@@ -9,6 +9,11 @@ from samaan.bills.parser.spelling import split_letters
 from samaan.bills.parser.words import Word, join_text
 
 MAX_ROUNDING_PAISE = 100
+# A larger amount labelled "Rounded" is the rounded total.
+MIN_ROUNDED_TOTAL_PAISE = 1000
+MAX_ITEM_COUNT = 50
+# A number before one of these is not an amount that was paid.
+NON_AMOUNT_SUFFIXES = {"free", "kg", "km", "am", "pm"}
 # How far below its label an amount may stand, in rows and in text heights.
 MAX_ROW_OFFSET = 3
 MAX_VERTICAL_OFFSET = 4
@@ -49,10 +54,14 @@ def classify_words(words: list[Word]) -> Label | None:
 
 def refine_label(label: Label, numbers: list[Number]) -> Label:
     amount = numbers[-1]
-    if label == Label.ROUNDING and amount.paise > 10 * MAX_ROUNDING_PAISE:
+    if label == Label.ROUNDING and amount.paise > MIN_ROUNDED_TOTAL_PAISE:
         return Label.GRAND_TOTAL
     # Some tills print the total at the end of the item count's row.
-    if label == Label.COUNT and amount.is_money and (len(numbers) > 1 or amount.value > 50):
+    if (
+        label == Label.COUNT
+        and amount.is_money
+        and (len(numbers) > 1 or amount.value > MAX_ITEM_COUNT)
+    ):
         return Label.SUBTOTAL
     return label
 
@@ -67,9 +76,9 @@ def read_entry(row: Row) -> Entry | None:
         numbers = numbers[:-1]
     trailing_text = join_text(trailing_words).lower()
     is_sentence = len(trailing_text) > 2 and trailing_text != "only" and not numbers[-1].is_money
-    if is_sentence or trailing_text in {"free", "kg", "km", "am", "pm"}:
+    if is_sentence or trailing_text in NON_AMOUNT_SUFFIXES:
         return None
-    for words, _ in segments[:-3:-1]:
+    for words, _ in reversed(segments[-2:]):
         if label := classify_words(words):
             # A count after a product's name belongs to that product.
             if label == Label.COUNT and not classify_words(segments[0][0]):
@@ -124,5 +133,6 @@ def read_entries(rows: list[Row]) -> list[Entry]:
         elif stacked := read_stacked_entries(row, rows[index + 1 : index + 1 + MAX_ROW_OFFSET]):
             entries += stacked
         elif row.numbers and row.numbers[-1].is_money and row.numbers[-1].word is row.words[-1]:
-            entries.append(Entry(Label.UNKNOWN, row.numbers[-1]))
+            amount = row.numbers[-1]
+            entries.append(Entry(Label.DISCOUNT if amount.is_negative else Label.UNKNOWN, amount))
     return entries

@@ -1,155 +1,16 @@
-"""Chooses an invoice's total among its printed amounts, by label, repetition and arithmetic."""
+"""Chooses an invoice's total, and completes one whose last rows are illegible or cut off."""
 
-from collections import defaultdict
-from dataclasses import dataclass
-from itertools import combinations
-
-from samaan.bills.parser.arithmetic import TOLERANCE_PAISE, is_derived_from, list_adjustments
+from samaan.bills.parser.arithmetic import list_adjustments
 from samaan.bills.parser.labels import Label
-from samaan.bills.parser.numbers import list_alternative_paise
+from samaan.bills.parser.numbers import PAISE_PER_RUPEE
 from samaan.bills.parser.summary import Entry
+from samaan.bills.parser.total_scores import MAX_ENTRY_COUNT, is_plausible, score_amounts
 
-SCORE_BY_LABEL = {
-    Label.GRAND_TOTAL: 5,
-    Label.TOTAL: 4,
-    Label.PAYMENT: 2.6,
-    Label.SUBTOTAL: 2.5,
-    Label.UNKNOWN: 0,
-}
 AMOUNT_IN_WORDS_SCORE = 3.5
-REPETITION_SCORE = 1.2
-MAX_REPETITION_COUNT = 2
-ARITHMETIC_SCORE = 3
-MISREADING_PENALTY = 2
-INTERMEDIATE_PENALTY = 6
-# Doubled when a printed amount confirms the sum of the lines.
-IMPLAUSIBLE_PENALTY = 1.8
-# Taxes, fees and discounts rarely change an amount by more than this.
-PLAUSIBLE_RATIO_RANGE = (0.55, 1.45)
-MAX_ENTRY_COUNT = 30
 
 
-@dataclass(frozen=True)
-class Candidate:
-    # Of its entry.
-    index: int
-    label: Label
-    paise: int
-    is_as_printed: bool
-
-    @property
-    def score(self) -> float:
-        return SCORE_BY_LABEL[self.label] - (0 if self.is_as_printed else MISREADING_PENALTY)
-
-
-def find_change_paise(entries_after_payment: list[Entry]) -> int:
-    """Return the change that follows a payment, and perhaps a restatement or rounding of it."""
-    for entry in entries_after_payment:
-        if entry.label == Label.CHANGE:
-            return entry.number.paise
-        if entry.label not in {Label.PAYMENT, Label.ROUNDING}:
-            break
-    return 0
-
-
-def list_candidates(entries: list[Entry]) -> list[Candidate]:
-    candidates = []
-    for index, entry in enumerate(entries[:MAX_ENTRY_COUNT]):
-        is_refund = entry.number.is_negative and entry.label in {Label.TOTAL, Label.UNKNOWN}
-        if entry.label not in SCORE_BY_LABEL or is_refund:
-            continue
-        paise = entry.number.paise
-        if entry.label == Label.PAYMENT:
-            paise -= find_change_paise(entries[index + 1 : index + 3])
-        candidates.append(Candidate(index, entry.label, paise, is_as_printed=True))
-        if entry.label != Label.UNKNOWN:
-            candidates += [
-                Candidate(index, entry.label, alternative, is_as_printed=False)
-                for alternative in list_alternative_paise(entry.number)
-            ]
-    return [candidate for candidate in candidates if candidate.paise > 0]
-
-
-def is_plausible(total_paise: int, base_paise: int) -> bool:
-    min_ratio, max_ratio = PLAUSIBLE_RATIO_RANGE
-    return min_ratio * base_paise < total_paise < max_ratio * base_paise
-
-
-def is_step(earlier: Candidate, later: Candidate, entries: list[Entry]) -> bool:
-    """Whether the entries between two different amounts lead from one to the other."""
-    between = entries[earlier.index + 1 : later.index]
-    if not (earlier.is_as_printed or later.is_as_printed):
-        return False
-    if later.label == Label.UNKNOWN and earlier.label in {Label.GRAND_TOTAL, Label.PAYMENT}:
-        return False
-    if Label.UNKNOWN in (earlier.label, later.label) and not is_plausible(
-        later.paise, earlier.paise
-    ):
-        return False
-    if abs(later.paise - earlier.paise) <= TOLERANCE_PAISE and later.paise % TOLERANCE_PAISE:
-        return False
-    is_more_final = SCORE_BY_LABEL[later.label] >= max(SCORE_BY_LABEL[earlier.label], 1)
-    if not is_more_final and not list_adjustments(between):
-        return False
-    return is_derived_from(later.paise, earlier.paise, between)
-
-
-def is_probable_step(earlier: Candidate, later: Candidate, entries: list[Entry]) -> bool:
-    """Whether `later` looks like the adjusted `earlier`, although an adjustment was misread."""
-    has_adjustments = bool(list_adjustments(entries[earlier.index + 1 : later.index]))
-    rank_change = SCORE_BY_LABEL[later.label] - SCORE_BY_LABEL[earlier.label]
-    is_repeated = any(entry.number.paise == earlier.paise for entry in entries[later.index :])
-    return (
-        later.is_as_printed
-        and later.label in {Label.TOTAL, Label.GRAND_TOTAL}
-        and (rank_change > 0 or (rank_change == 0 and has_adjustments))
-        and is_plausible(later.paise, earlier.paise)
-        and not is_repeated
-    )
-
-
-def trace_arithmetic(
-    candidates: list[Candidate], entries: list[Entry], line_sum_paise: int
-) -> tuple[set[int], set[int]]:
-    """Return the amounts that follow from earlier ones, and those that lead to later ones."""
-    derived = {
-        each.paise
-        for each in candidates
-        if line_sum_paise
-        and (each.label != Label.UNKNOWN or is_plausible(each.paise, line_sum_paise))
-        and is_derived_from(each.paise, line_sum_paise, entries[: each.index])
-    }
-    intermediate = set()
-    for earlier, later in combinations(candidates, 2):
-        if earlier.index == later.index or earlier.paise == later.paise:
-            continue
-        if is_step(earlier, later, entries):
-            derived.add(later.paise)
-            intermediate.add(earlier.paise)
-        elif is_probable_step(earlier, later, entries):
-            intermediate.add(earlier.paise)
-    return derived, intermediate
-
-
-def score_amounts(entries: list[Entry], line_sum_paise: int) -> dict[int, float]:
-    candidates = list_candidates(entries)
-    derived, intermediate = trace_arithmetic(candidates, entries, line_sum_paise)
-    mentions_by_paise = defaultdict(list)
-    for candidate in candidates:
-        mentions_by_paise[candidate.paise].append(candidate)
-
-    scores = {}
-    for paise, mentions in mentions_by_paise.items():
-        score = max(mention.score for mention in mentions)
-        if paise in derived:
-            score += ARITHMETIC_SCORE
-        elif score <= 0:
-            continue
-        elif line_sum_paise and not is_plausible(paise, line_sum_paise):
-            score -= IMPLAUSIBLE_PENALTY * (2 if line_sum_paise in derived else 1)
-        score += REPETITION_SCORE * min(len(mentions) - 1, MAX_REPETITION_COUNT)
-        scores[paise] = score - INTERMEDIATE_PENALTY * (paise in intermediate)
-    return scores
+def round_to_rupee(paise: int) -> int:
+    return (paise + PAISE_PER_RUPEE // 2) // PAISE_PER_RUPEE * PAISE_PER_RUPEE
 
 
 def add_adjustments(subtotal_paise: int, entries: list[Entry]) -> int:
@@ -159,7 +20,26 @@ def add_adjustments(subtotal_paise: int, entries: list[Entry]) -> int:
     is_taxed = any(
         entry.label == Label.TAX and entry.number.paise in adjustments for entry in entries
     )
-    return (total_paise + 50) // 100 * 100 if is_taxed else total_paise
+    return round_to_rupee(total_paise) if is_taxed else total_paise
+
+
+def complete_subtotal(subtotal_paise: int, later_entries: list[Entry]) -> int:
+    """Prefer a later amount in whole rupees, whose label was misread, to a computed total."""
+    computed_paise = add_adjustments(subtotal_paise, later_entries)
+    for entry in later_entries:
+        paise = entry.number.paise
+        # A smaller amount may be the taxable value.
+        is_large_enough = paise > computed_paise - PAISE_PER_RUPEE
+        is_candidate = entry.label == Label.UNKNOWN and paise % PAISE_PER_RUPEE == 0
+        if is_candidate and is_large_enough and is_plausible(paise, computed_paise):
+            return paise
+    return computed_paise
+
+
+def apply_rounding(total_paise: int, later_entries: list[Entry]) -> int:
+    roundings = list_adjustments([each for each in later_entries if each.label == Label.ROUNDING])
+    rounded_paise = total_paise + sum(roundings)
+    return total_paise if rounded_paise % PAISE_PER_RUPEE else rounded_paise
 
 
 def choose_total(entries: list[Entry], line_sum_paise: int, words_paise: int | None) -> int | None:
@@ -175,7 +55,5 @@ def choose_total(entries: list[Entry], line_sum_paise: int, words_paise: int | N
         return total_paise
     later_entries = entries[entries.index(mentions[0]) + 1 :]
     if mentions[0].label in {Label.SUBTOTAL, Label.UNKNOWN}:
-        return add_adjustments(total_paise, later_entries)
-    roundings = list_adjustments([each for each in later_entries if each.label == Label.ROUNDING])
-    rounded_paise = total_paise + sum(roundings)
-    return total_paise if rounded_paise % 100 else rounded_paise
+        return complete_subtotal(total_paise, later_entries)
+    return apply_rounding(total_paise, later_entries)

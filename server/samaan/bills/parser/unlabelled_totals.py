@@ -46,9 +46,8 @@ def find_service_amount(rows: list[Row]) -> int:
     min_height = PROMINENCE_RATIO * median(row.height for row in rows)
     headlines = [row.words[0] for row in rows if len(row.words) == 1 and row.height >= min_height]
     candidates = [amount for amount in amounts if amount.is_money] or amounts
-    return (
-        (find_product(numbers) if len(numbers) <= MAX_NUMBER_COUNT else 0)
-        or choose_prominent_amount([each for each in candidates if each.word in headlines])
-        or next((amount.paise for amount in amounts if amount.is_money), 0)
-        or (amounts[0].paise if len(numbers) == len(amounts) == 1 else 0)
-    )
+    if len(numbers) <= MAX_NUMBER_COUNT and (product_paise := find_product(numbers)):
+        return product_paise
+    if headline_amounts := [amount for amount in candidates if amount.word in headlines]:
+        return choose_prominent_amount(headline_amounts)
+    return next((amount.paise for amount in amounts if amount.is_money or len(numbers) == 1), 0)

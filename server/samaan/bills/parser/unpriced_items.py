@@ -7,6 +7,9 @@ from samaan.bills.parser.header import Column, Header
 from samaan.bills.parser.table_rows import MAX_TILL_FIGURE_COUNT, TableRow
 from samaan.bills.parser.table_words import is_unit
 
+# In text heights.
+MAX_LEVEL_OFFSET = 0.8
+
 
 def is_wide(row: TableRow) -> bool:
     return len(row.row.numbers) > MAX_TILL_FIGURE_COUNT
@@ -25,11 +28,8 @@ def resolve_row(row: TableRow, header: Header) -> TableRow | None:
     column = header.find_column(number.word)
     if column == Column.QUANTITY and index == len(words) - 1 and row.has_name:
         return None
-    if (
-        not (column == Column.RATE or is_wide(row))
-        or not number.has_decimals
-        or number.word.is_exact
-    ):
+    is_rate = number.has_decimals and (column == Column.RATE or is_wide(row))
+    if not is_rate or number.word.is_exact:
         return row
     figures = words[find_figures_start(words, number, header) : index + 1]
     name_words = [word for word in row.name_words if word.left < figures[0].left]
@@ -40,7 +40,7 @@ def resolve_row(row: TableRow, header: Header) -> TableRow | None:
 
 def is_priced_by(row: TableRow, neighbour: TableRow) -> bool:
     """Whether `neighbour` holds the amount that `row` lacks."""
-    is_level = abs(row.row.center_y - neighbour.row.center_y) < 0.8 * row.row.height
+    is_level = abs(row.row.center_y - neighbour.row.center_y) < MAX_LEVEL_OFFSET * row.row.height
     is_other_half = row.has_name != neighbour.has_name and not is_wide(neighbour)
     return neighbour.amount is not None and (is_level or is_other_half)
 
