@@ -4,8 +4,8 @@ import numpy as np
 
 from samaan.bills.ocr.boxes import Boxes, Values, measure_text_height
 
-# Horizontal drift for each unit of height. The smallest come first, so that they win a tie.
-SLANTS = sorted(np.linspace(-0.15, 0.15, 61).tolist(), key=abs)
+# Horizontal drift for each unit of height.
+SLANTS = np.linspace(-0.15, 0.15, 61)
 # In text heights.
 ALIGNMENT_TOLERANCE = 0.3
 MIN_EDGE_POINT_COUNT = 6
@@ -20,8 +20,10 @@ def count_aligned_pairs(points: Values, slant: float, tolerance: float) -> int:
 
 def estimate_slant(points: Values, tolerance: float) -> float:
     """Return the slant along which the most `points` line up."""
-    counts = [count_aligned_pairs(points, slant, tolerance) for slant in SLANTS]
-    return float(SLANTS[np.argmax(counts)]) if max(counts) > MIN_ALIGNMENT_GAIN * counts[0] else 0
+    counts = np.array([count_aligned_pairs(points, slant, tolerance) for slant in SLANTS])
+    if counts.max() <= MIN_ALIGNMENT_GAIN * count_aligned_pairs(points, 0, tolerance):
+        return 0
+    return float(np.median(SLANTS[counts == counts.max()]))
 
 
 def straighten_columns(boxes: Boxes) -> Boxes:

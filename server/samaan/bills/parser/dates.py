@@ -99,7 +99,9 @@ def list_scored_dates(
         for pattern in patterns:
             for match in pattern.finditer(MISREAD_ZERO_PATTERN.sub("0", row.text)):
                 if parsed_date := parse_date(match, today):
-                    yield parsed_date, score_context(find_label(match, row, row_above), row)
+                    score = score_context(find_label(match, row, row_above), row)
+                    # A month's name leaves no doubt about the order of day and month.
+                    yield parsed_date, score + (not match["month"].isdigit())
 
 
 def has_date(row: Row) -> bool:

@@ -30,6 +30,7 @@ LEADING_COUNT_PATTERN = re.compile(
 SIZE_END = r"(?=[\])]?(?:$| x \d| \d units?| Qty))"
 UNIT_BY_MISREADING = {
     re.compile(rf"(?<=\d) ?[I|]{SIZE_END}|(?<=[ (][125]) ?1{SIZE_END}"): " l",
+    re.compile(rf"(?<=\d) ?m[iI1]{SIZE_END}"): " ml",
     re.compile(rf"(?<=\d\d[05])[69]{SIZE_END}|(?<=[A-Z]-\d[05]0)$"): "g",
 }
 

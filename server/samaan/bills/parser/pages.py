@@ -8,7 +8,7 @@ from samaan.bills.parser.header import Header, find_header
 from samaan.bills.parser.labels import TOTAL_LABELS
 from samaan.bills.parser.reconciliation import choose_prices
 from samaan.bills.parser.rows import Row
-from samaan.bills.parser.screenshots import repair_screenshot_rows
+from samaan.bills.parser.screenshots import is_payment_confirmation, repair_screenshot_rows
 from samaan.bills.parser.summary import read_entries
 from samaan.bills.parser.table import Table, read_table
 
@@ -70,6 +70,8 @@ def is_reconciled(table: Table) -> bool:
 
 def read_page(rows: list[Row], header: Header | None) -> Table:
     """Read the page by its header, unless only a reading without that header adds up."""
+    if header is None and is_payment_confirmation(rows):
+        return Table([], [], rows)
     table = read_table(rows, header)
     if header is None or is_reconciled(table):
         return table

@@ -1,4 +1,4 @@
-"""Removes what an app's screen adds to a bill: the status bar, badges and struck-out prices."""
+"""Handles what is particular to an app's screen, such as its status bar and badges."""
 
 import re
 from dataclasses import replace
@@ -46,3 +46,8 @@ def repair_screenshot_rows(rows: list[Row]) -> list[Row]:
     has_status_bar = bool(rows) and STATUS_BAR_PATTERN.match(rows[0].text) and not has_date(rows[0])
     content_rows = rows[1:] if has_status_bar else rows
     return split_merged_prices([row for row in map(remove_badge, content_rows) if row])
+
+
+def is_payment_confirmation(rows: list[Row]) -> bool:
+    """A UPI app's screen has no items, and repeats its amount beside the account."""
+    return any(row.text.lower() == "paid to" for row in rows)

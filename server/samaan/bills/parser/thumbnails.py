@@ -43,10 +43,11 @@ def remove_thumbnail_words(row: TableRow, name_left: float) -> TableRow:
 
 def is_heading(row: TableRow, page_left: float, name_left: float, tolerance: float) -> bool:
     """A heading starts at the page's margin, where a thumbnail has padding."""
-    # A thumbnail's text may run into the name without a gap.
-    lefts = [part.left for part in (row.row.words if row.amount else row.row.cells)]
-    is_aligned = any(abs(left - name_left) <= tolerance for left in lefts)
-    return row.has_name and row.row.left < page_left + tolerance and not is_aligned
+    if not row.has_name or row.row.left > page_left + tolerance:
+        return False
+    if row.amount:
+        return any(word.left < name_left - tolerance < word.right for word in row.name_words)
+    return not any(abs(cell.left - name_left) <= tolerance for cell in row.row.cells)
 
 
 def remove_side_text(rows: list[TableRow], page_left: float) -> list[TableRow]:

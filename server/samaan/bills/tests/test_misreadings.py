@@ -105,3 +105,33 @@ def test_one_misread_digit_is_corrected_by_the_subtotal():
 
 def test_litre_read_as_a_digit_is_restored():
     assert summarize_lines(parse_misread(SCREENSHOT, "1 l x", "1 1 x")) == SCREENSHOT_LINES
+
+
+def test_digit_read_for_a_letter_keeps_the_label():
+    bill = parse_misread(SCREENSHOT, "Bill total", "8ill tota1")
+
+    assert bill.total_paise == 27_800
+
+
+def test_garbled_header_is_no_part_of_the_first_name():
+    text = RECEIPT.replace("Item ", "Ilcn ").replace("Qty", "Olv").replace("Rate", "Bale")
+
+    assert parse_misread(text).lines[0].name == "Sugar 1kg"
+
+
+def test_heading_at_the_margin_is_no_part_of_a_name():
+    text = SCREENSHOT.replace("₹45\n", "₹45\nHow was your delivery?\n")
+
+    assert summarize_lines(parse_misread(text)) == SCREENSHOT_LINES
+
+
+def test_savings_badge_is_not_a_price():
+    text = SCREENSHOT.replace("Brown Bread", "Brown Bread         Saved ₹5")
+
+    assert summarize_lines(parse_misread(text)) == SCREENSHOT_LINES
+
+
+def test_battery_level_is_not_a_price():
+    text = SCREENSHOT.replace("3 items in this order", "7:15                     VoLTE     80")
+
+    assert summarize_lines(parse_misread(text)) == SCREENSHOT_LINES

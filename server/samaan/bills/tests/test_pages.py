@@ -1,7 +1,7 @@
 import pytest
 
 from samaan.bills.tests.long_receipt import PRICES_PAISE, ROWS
-from samaan.bills.tests.parsing import list_prices, parse_text
+from samaan.bills.tests.parsing import list_prices, parse_text, summarize_lines
 
 
 def create_invoice(number, name, rupees):
@@ -77,3 +77,14 @@ def test_invoices_that_subdivide_a_ride_are_not_added():
     )
 
     assert bill.total_paise == 25_000
+
+
+def test_page_without_a_header_uses_the_columns_of_the_previous_page():
+    bill = parse_text(
+        "Sr   Item          Qty      MRP   Discount    Amount\n"
+        "1    Sugar 1kg       1    50.00       2.00     48.00",
+        "2    Poha 500g       3    40.00      15.00    105.00\n"
+        "     Total                                    153.00",
+    )
+
+    assert summarize_lines(bill)[1] == ["Poha 500g", "1.5 kg", 10_500]

@@ -45,6 +45,18 @@ def test_cut_off_total_is_computed_from_the_subtotal_and_tax():
     assert bill.total_paise == 42_000
 
 
+def test_bracketed_amount_is_a_deduction():
+    bill = parse_text(
+        f"{ITEMS}Sub Total                     400.00\nDineout                      (60.00)"
+    )
+
+    assert bill.total_paise == 34_000
+
+
+def test_only_number_of_a_rent_message_is_its_total():
+    assert parse_text("Is mahine ka kiraya 12000 mil gaya").total_paise == 1_200_000
+
+
 def test_bill_without_a_total_has_the_unreconciled_sum_of_its_lines():
     bill = parse_text(ITEMS)
 
