@@ -3,6 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import type { ExtractedBill } from '../../mobile/src/api/generated';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/interactions';
+import { captureRequestStates } from '../support/requestStates';
 import { openAddMenuEntry, saveBill, submitBillText, waitForReviewBill } from '../support/scanning';
 import { createMembers, openApp, signInDemoOwner, type TestUser } from '../support/users';
 
@@ -119,6 +120,19 @@ test('Review Bill with its photo', async ({ page }) => {
   await pressButton(page, 'View the bill');
   await pressButton(page, 'Zoom in');
   await captureScreen(page, 'scan/review-photo-zoomed');
+});
+
+test('Review Bill while saving, after a failure and offline', async ({ page, context }) => {
+  const [owner] = await createMembers('Ananya Rao');
+  await openReviewBill(page, owner, getDiscountedBill);
+  await captureRequestStates(page, /\/expenses$/, 'scan/review', () =>
+    pressButton(page, /^Save ₹/),
+  );
+
+  await context.setOffline(true);
+  await pressButton(page, /₹285\.00/);
+  await pressButton(page, /Matched product/);
+  await captureScreen(page, 'scan/review-product-picker-offline');
 });
 
 test('Review Bill with a duplicate', async ({ page }) => {

@@ -31,8 +31,8 @@ test.each([
 });
 
 test.each([
-  ['half of its interval has passed', { nextPurchaseDate: '2027-01-28' }, true],
-  ['less than half of its interval has passed', { nextPurchaseDate: '2027-01-29' }, false],
+  ['half of its interval has passed', { lastPurchaseDate: '2027-01-08' }, true],
+  ['less than half of its interval has passed', { lastPurchaseDate: '2027-01-09' }, false],
   ['a use was logged yesterday', { usualUseQuantity: 1 }, false],
   [
     'no use has been logged for 10 days',
@@ -42,7 +42,7 @@ test.each([
 ])('isProbablyFinished of a 20-day item when %s', (_description, fields, expected) => {
   const item = buildItem({
     purchaseIntervalDays: 20,
-    nextPurchaseDate: TODAY,
+    lastPurchaseDate: '2026-12-29',
     lastStockEventAt: '2027-01-17T12:00:00',
     ...fields,
   });
@@ -54,7 +54,7 @@ test.each([
   ['2027-01-13', true],
   ['2027-01-14', false],
 ])('isProbablyFinished of an item that was bought once, on %s, is %s', (date, expected) => {
-  const item = buildItem({ lastStockEventAt: `${date}T12:00:00` });
+  const item = buildItem({ lastPurchaseDate: date, lastStockEventAt: `${date}T12:00:00` });
 
   expect(isProbablyFinished(item, TODAY)).toBe(expected);
 });

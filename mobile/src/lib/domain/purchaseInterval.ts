@@ -1,6 +1,4 @@
 // Rules for items whose use nobody logs, so that only their purchases are known.
-import dayjs from 'dayjs';
-
 import type { PantryItem } from '@/api/generated';
 import { formatIsoDate } from '@/lib/format/date';
 
@@ -9,18 +7,6 @@ import { getDaysUntil, LOW_DAYS } from './forecast';
 /** Assumed for an item that has been bought once. */
 const DEFAULT_INTERVAL_DAYS = 10;
 const MIN_UNLOGGED_DAYS = 7;
-
-function getLastEventDate({ lastStockEventAt, updatedAt }: PantryItem): string {
-  return formatIsoDate(lastStockEventAt ?? updatedAt);
-}
-
-/** Returns an ISO date. Without a purchase interval, it is that of the last stock event. */
-export function getLastPurchaseDate(item: PantryItem): string {
-  const { nextPurchaseDate, purchaseIntervalDays } = item;
-  return nextPurchaseDate && purchaseIntervalDays
-    ? formatIsoDate(dayjs(nextPurchaseDate).subtract(purchaseIntervalDays, 'day'))
-    : getLastEventDate(item);
-}
 
 /**
  * True when an item without a rate of logged use is about to be bought again.
@@ -41,11 +27,15 @@ export function isPurchaseDue(item: PantryItem, today: string): boolean {
 
 /** True when buying `item` again on `purchaseDate` implies that its recorded stock has run out. */
 export function isProbablyFinished(item: PantryItem, purchaseDate: string): boolean {
-  const intervalDays = item.purchaseIntervalDays ?? DEFAULT_INTERVAL_DAYS;
-  if (item.usualUseQuantity === null) {
-    return getDaysUntil(purchaseDate, getLastPurchaseDate(item)) >= intervalDays / 2;
+  const { lastPurchaseDate, lastStockEventAt, purchaseIntervalDays, usualUseQuantity } = item;
+  if (!lastPurchaseDate || !lastStockEventAt) {
+    return false;
+  }
+  const minDayCount = (purchaseIntervalDays ?? DEFAULT_INTERVAL_DAYS) / 2;
+  if (usualUseQuantity === null) {
+    return getDaysUntil(purchaseDate, lastPurchaseDate) >= minDayCount;
   }
   // The recorded stock is right for as long as someone logs use.
-  const unloggedDayCount = getDaysUntil(purchaseDate, getLastEventDate(item));
-  return unloggedDayCount >= Math.max(intervalDays / 2, MIN_UNLOGGED_DAYS);
+  const unloggedDayCount = getDaysUntil(purchaseDate, formatIsoDate(lastStockEventAt));
+  return unloggedDayCount >= Math.max(minDayCount, MIN_UNLOGGED_DAYS);
 }

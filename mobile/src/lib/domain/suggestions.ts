@@ -4,7 +4,6 @@ import type { PantryItem, Suggestion } from '@/api/generated';
 
 import type { NewCartLine } from './cart';
 import { getDaysLeft } from './forecast';
-import { getLastPurchaseDate } from './purchaseInterval';
 
 export interface SuggestedItem {
   suggestion: Suggestion;
@@ -13,7 +12,7 @@ export interface SuggestedItem {
 
 /** A weekly item is due within the week as soon as it is bought. */
 function isRepeatOfToday({ suggestion, item }: SuggestedItem, today: string): boolean {
-  return suggestion.reason === 'purchase_due' && getLastPurchaseDate(item) === today;
+  return suggestion.reason === 'purchase_due' && item.lastPurchaseDate === today;
 }
 
 /** Returns the suggestions to show, most urgent first. */

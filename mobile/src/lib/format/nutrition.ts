@@ -24,7 +24,7 @@ export function formatInteger(value: number): string {
 }
 
 export function getNutrientUnit(nutrient: Nutrient): string {
-  return nutrient === 'calories' ? t('nutrition.kcal') : t('common.units.g');
+  return nutrient === 'calories' ? t('nutrition.kcal') : t('nutrition.gram');
 }
 
 /** Formats as "1,900 kcal" or "22 g". */

@@ -77,7 +77,7 @@ test('the lines to buy come before the suggestions', async () => {
 
 test('a weekly item is not suggested again on the day of its purchase', async () => {
   mockReplica({
-    pantryItems: [buildItem({ purchaseIntervalDays: 7, nextPurchaseDate: getDateAfterDays(7) })],
+    pantryItems: [buildItem({ lastPurchaseDate: getDateAfterDays(0) })],
     suggestions: [buildSuggestion({ reason: 'purchase_due', purchaseIntervalDays: 7 })],
   });
 

@@ -7,7 +7,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { Card } from '@/components/Shared/Card';
 import { Skeleton, SkeletonBlock } from '@/components/Shared/Skeleton';
 import { Inline, Stack } from '@/components/Shared/Stack';
-import { DAYS_PER_YEAR, getDaysLeft } from '@/lib/domain/forecast';
+import { DAYS_PER_YEAR, getDaysLeft, getDaysSince } from '@/lib/domain/forecast';
 import { formatWeekdayDate } from '@/lib/format/date';
 import { formatQuantity } from '@/lib/format/quantity';
 
@@ -104,11 +104,12 @@ export function ForecastCard({
 }: ForecastProps & { eventsQuery: UseInfiniteQueryResult<StockEvent[]> }) {
   const styles = useStyles();
   const events = eventsQuery.data ?? [];
+  const hasTrend = events.length > 1 && events.some((event) => getDaysSince(event.at) > 0);
 
   return (
     <Card style={styles.forecastCard}>
       <Forecast item={item} today={today} />
-      {events.length > 1 && <StockChart item={item} events={events} />}
+      {hasTrend && <StockChart item={item} events={events} />}
       {eventsQuery.isLoading && (
         <Skeleton>
           <SkeletonBlock height={STOCK_CHART_HEIGHT} />

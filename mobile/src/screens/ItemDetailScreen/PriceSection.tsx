@@ -11,7 +11,7 @@ import { Card } from '@/components/Shared/Card';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import { formatDate, formatShortDate } from '@/lib/format/date';
 import { formatMoney } from '@/lib/format/money';
-import { useTheme } from '@/lib/theme';
+import { SPACING, useTheme } from '@/lib/theme';
 
 import { SectionStatus } from './SectionStatus';
 import { useCardContentWidth, useStyles } from './styles';
@@ -35,7 +35,7 @@ function PriceLabel({
   const isRecent = dayjs().diff(price.date, 'month') < RECENT_MONTH_COUNT;
 
   return (
-    <View accessible style={{ width }}>
+    <View accessible style={{ width, paddingHorizontal: SPACING.xs }}>
       <AppText variant="control" color={isLowest ? 'success' : 'text'} align="center">
         {formatMoney(price.unitPricePaise)}
       </AppText>
@@ -63,7 +63,7 @@ function PriceChart({ prices }: { prices: ItemPrice[] }) {
   const rangePaise = maxPaise - minPaise;
   const columnWidth = Math.max(
     visibleWidth / Math.min(prices.length, VISIBLE_COLUMN_COUNT),
-    formatMoney(maxPaise).length * PRICE_CHARACTER_WIDTH * fontScale,
+    formatMoney(maxPaise).length * PRICE_CHARACTER_WIDTH * fontScale + 2 * SPACING.xs,
   );
   const points = prices.map((price, index) => ({
     price,

@@ -100,7 +100,7 @@ export function MacroField({
               style={styles.gramInput}
             />
             <AppText variant="rowTitle" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
-              {t('common.units.g')}
+              {t('nutrition.gram')}
             </AppText>
           </Stepper>
         }

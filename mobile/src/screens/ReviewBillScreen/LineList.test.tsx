@@ -113,7 +113,7 @@ test('old stock can be marked finished', async () => {
 
 describe('with old stock that was bought a month before the bill', () => {
   beforeEach(async () => {
-    mockReplica({ pantryItems: [{ ...DAL_ITEM, lastStockEventAt: '2026-12-05T12:00:00Z' }] });
+    mockReplica({ pantryItems: [{ ...DAL_ITEM, lastPurchaseDate: '2026-12-05' }] });
     await renderSingleLine(DAL_MATCH);
   });
 

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SplitMode } from '@/api/generated';
-import { PayerField } from '@/components/Expenses/PayerPicker';
+import { PersonField } from '@/components/Expenses/PersonField';
 import { SharedMoneyNote } from '@/components/Expenses/SharedMoneyNote';
 import { SplitRows } from '@/components/Expenses/SplitEditor/SplitRows';
 import { AppText } from '@/components/Shared/AppText';
@@ -109,7 +109,8 @@ export function SplitSection({ controller }: ReviewSectionProps) {
   return (
     <Stack>
       <SectionHeader title={t('review.split.title')} />
-      <PayerField
+      <PersonField
+        label={t('expenses.fields.payer')}
         people={people}
         value={field.value}
         error={fieldState.error?.message}
