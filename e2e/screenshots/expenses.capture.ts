@@ -10,6 +10,7 @@ import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { addExpense, fillNewExpense, getParticipantIds, openBillsTab } from '../support/expenses';
 import { pressButton } from '../support/interactions';
+import { captureRequestStates } from '../support/requestStates';
 import { createMembers, signInDemoOwner } from '../support/users';
 
 const MEMBER_NAMES = ['Ananya Rao', 'Rohan Mehta', 'Meera Iyer'];
@@ -64,7 +65,7 @@ test('Expense Detail and Edit', async ({ page, context }) => {
   await captureAtText(page, 'Percents must total 100', 'form-percent');
   await pressFirstMatch(page, 'Paid by');
   await captureScreen(page, 'expenses/form-payer');
-  await page.keyboard.press('Escape');
+  await page.getByRole('radio', { name: 'You' }).click();
   await context.setOffline(true);
   await captureAtText(page, 'Saving an edit', 'form-offline');
 });

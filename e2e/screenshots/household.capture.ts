@@ -23,7 +23,7 @@ test('More and Household', async ({ page, context }) => {
 
   await captureSheet(page, 'Rename', 'household/rename');
   await captureSheet(page, 'Transfer ownership', 'household/transfer');
-  await pressButton(page, 'Kabir: Has joined');
+  await pressButton(page, 'Zoya: Has joined?');
   await page.getByRole('radio', { name: 'Rohan' }).click();
   await captureScreen(page, 'household/merge-guest');
   await pressButton(page, 'Cancel');

@@ -85,6 +85,6 @@ test('Settle Up without its balances', async ({ page }) => {
   await pressButton(page, /^Leave household/);
   await expect(page.getByRole('button', { name: 'Share statement' })).toBeEnabled();
   await captureRequestStates(page, /\/balances/, 'settlements/plan', () =>
-    pressButton(page, 'Settle Up: Flat 402'),
+    pressButton(page, 'Settle Up: Goa'),
   );
 });

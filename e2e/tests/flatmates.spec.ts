@@ -31,7 +31,7 @@ test('an imported guest who joins, travels and moves out has all of it on their 
 
   await joinHousehold({ client: (await createUser('Meera Iyer')).client, body: { inviteCode } });
   await openHousehold(page);
-  await pressButton(page, 'Meeru: Has joined');
+  await pressButton(page, 'Meeru: Has joined?');
   await page.getByRole('radio', { name: 'Meera' }).click();
   await pressButton(page, 'Yes, move the history');
   await addTripWithExpense(ananya);

@@ -66,7 +66,7 @@ export function DepartureSheet({
       ) : (
         <>
           <UnsentChangesBanner />
-          {children}
+
           {successor && (
             <RowCard>
               <Row
@@ -84,6 +84,7 @@ export function DepartureSheet({
               />
             </RowCard>
           )}
+          {children}
         </>
       )}
       <SuccessorSheet

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeBalance } from '@/components/Balances/describeBalance';
 import { CaptionedAmount } from '@/components/Expenses/CaptionedAmount';
+import { getPersonOptions } from '@/components/Expenses/personOptions';
 import { PersonAvatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
 import { EmptyState } from '@/components/Shared/EmptyState';
@@ -10,13 +11,13 @@ import { Row } from '@/components/Shared/Row';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
 import type { Person } from '@/lib/domain/people';
 import type { Statement, StatementSection } from '@/lib/domain/statement';
-import { describePayment } from '@/lib/format/payments';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 function LedgerSection({ tripId, ledgerName, balancePaise, payments }: StatementSection) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const label = t('expenses.balances.settleUp');
+  const direction = balancePaise > 0 ? 'from' : 'to';
 
   return (
     <>
@@ -30,11 +31,11 @@ function LedgerSection({ tripId, ledgerName, balancePaise, payments }: Statement
       />
       <RowCard>
         {payments.map((payment) => {
-          const otherParty = balancePaise > 0 ? payment.payer : payment.payee;
+          const otherParty = direction === 'from' ? payment.payer : payment.payee;
           return (
             <Row
               key={otherParty.id}
-              title={describePayment(payment, 'planned')}
+              title={t(`household.statement.${direction}`, getPersonOptions(otherParty))}
               leading={<PersonAvatar person={otherParty} size={40} />}
               trailing={<CaptionedAmount amountPaise={payment.amountPaise} />}
             />

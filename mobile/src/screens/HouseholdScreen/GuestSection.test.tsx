@@ -14,7 +14,7 @@ beforeEach(() => {
 
 async function mergeGuestIntoMeera() {
   await renderScreen('Household');
-  await pressButton('Meeru: Has joined');
+  await pressButton('Meeru: Has joined?');
   await userEvent.press(await screen.findByRole('radio', { name: 'Meera' }));
   await pressButton('Yes, move the history');
 }

@@ -4,45 +4,19 @@ import { type Guest, mergeGuest } from '@/api/generated';
 import { useGuestsQuery } from '@/api/guests';
 import { buildPersonOption } from '@/components/Expenses/PersonField';
 import { getPersonOptions } from '@/components/Expenses/personOptions';
-import { Avatar } from '@/components/Shared/Avatar';
 import { RowCard } from '@/components/Shared/Card';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
 import { OptionSheet } from '@/components/Shared/OptionSheet';
-import { Row } from '@/components/Shared/Row';
 import { SectionHeader } from '@/components/Shared/SectionHeader';
-import { TextLink } from '@/components/Shared/TextLink';
 import type { Person } from '@/lib/domain/people';
-import { formatMoney } from '@/lib/format/money';
 import { useConfirmation } from '@/lib/hooks/useConfirmation';
 import { usePeople } from '@/lib/hooks/usePeople';
 import { useSheet } from '@/lib/hooks/useSheet';
 
+import { GuestRow } from './GuestRow';
+
 function requestMerge({ guest, member }: { guest: Guest; member: Person }) {
   return mergeGuest({ path: { id: guest.id }, body: { participantId: member.id } });
-}
-
-function GuestRow({
-  guest: { name, balancePaise },
-  onMerge,
-}: {
-  guest: Guest;
-  onMerge: () => void;
-}) {
-  const { t } = useTranslation();
-  const label = t(usePeople().isOwner ? 'household.guests.hasJoined' : 'household.guests.isMe');
-  const direction = balancePaise > 0 ? 'isOwed' : 'owes';
-  const amount = formatMoney(Math.abs(balancePaise));
-
-  return (
-    <Row
-      title={name}
-      subtitle={balancePaise !== 0 && t(`household.guests.${direction}`, { amount })}
-      leading={<Avatar isOutlined name={name} colorIndex={0} size={40} />}
-      trailingControl={
-        <TextLink label={label} accessibilityLabel={`${name}: ${label}`} onPress={onMerge} />
-      }
-    />
-  );
 }
 
 /** Merges a guest who has joined into their member: any member for the owner, otherwise the user. */

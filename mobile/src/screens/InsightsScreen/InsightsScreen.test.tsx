@@ -81,7 +81,8 @@ test('the selected month can be exported', async () => {
   const { files } = await renderInsights();
   await pressButton('Export as CSV');
 
-  await pressButton('January 2027');
+  // The second match is the month switcher.
+  await userEvent.press(screen.getAllByRole('button', { name: 'January 2027' })[0]);
 
   await waitFor(() => expect(screen.queryByText('All months')).not.toBeOnTheScreen());
   expect(files.shareTextFile).toHaveBeenCalledWith(

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeOwnBalance } from '@/components/Balances/describeBalance';
 import { useFinalStatement } from '@/components/Household/useFinalStatement';
 import { RowCard } from '@/components/Shared/Card';
 import { IconTile } from '@/components/Shared/IconTile';
@@ -47,10 +48,8 @@ export function OpenBalances({ onNavigate }: { onNavigate: () => void }) {
       {statement.sections.map(({ tripId, ledgerName, balancePaise }) => (
         <Row
           key={tripId ?? 'household'}
-          title={t(`settings.deletion.${balancePaise < 0 ? 'youOwe' : 'youAreOwed'}`, {
-            amount: formatMoney(Math.abs(balancePaise)),
-          })}
-          subtitle={ledgerName}
+          title={ledgerName}
+          subtitle={`${describeOwnBalance(balancePaise)} ${formatMoney(Math.abs(balancePaise))}`}
           leading={
             <IconTile icon={tripId ? 'airplane-outline' : 'wallet-outline'} tone="warning" />
           }
