@@ -38,7 +38,9 @@ def remove_counted_components(rows: list[TableRow]) -> list[TableRow]:
 
 
 def is_indented_under(row: TableRow, parent: TableRow) -> bool:
-    """Whether `row` is indented although it would have fitted after the name of `parent`."""
+    """Whether `row` is indented past a count, or although it would have fitted after a name."""
+    if starts_with_count(parent) and len(parent.figures) == 1 and not row.figures:
+        return row.row.left > parent.row.words[0].right
     if not row.has_name or not parent.has_name:
         return False
     first_word, height = row.name_words[0], row.row.height
@@ -59,7 +61,6 @@ def remove_indented_lists(rows: list[TableRow]) -> list[TableRow]:
 
 
 def remove_combo_components(rows: list[TableRow]) -> list[TableRow]:
-    rows = remove_counted_components(rows)
     # A wide invoice may centre its names, which would look like indentation.
     is_till = all(len(row.figures) <= MAX_TILL_FIGURE_COUNT for row in rows)
-    return remove_indented_lists(rows) if is_till else rows
+    return remove_counted_components(remove_indented_lists(rows) if is_till else rows)

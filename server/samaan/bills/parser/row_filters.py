@@ -18,6 +18,8 @@ SECTION_TITLE_PATTERN = re.compile(
     r"|(bill|order|payment|price) (details|summary)",
     re.IGNORECASE,
 )
+# A free choice or instruction under a dish.
+MODIFIER_PATTERN = re.compile(r"\W*(add.?ons?\b|choice of|(note|remarks?) ?:)", re.IGNORECASE)
 # A misread price may make the sum of the items larger than their subtotal.
 MIN_SUBTOTAL_RATIO = 0.9
 
@@ -26,7 +28,8 @@ def is_annotation(row: TableRow) -> bool:
     is_tax_rate = "%" in row.name and not row.has_name
     is_empty = not row.name_words and not row.figures
     is_title = bool(SECTION_TITLE_PATTERN.fullmatch(row.row.text))
-    return row.label in ANNOTATION_LABELS or is_tax_rate or is_empty or is_title
+    is_modifier = bool(MODIFIER_PATTERN.match(row.row.text))
+    return row.label in ANNOTATION_LABELS or is_tax_rate or is_empty or is_title or is_modifier
 
 
 def remove_annotations(rows: list[TableRow]) -> list[TableRow]:

@@ -13,6 +13,8 @@ MISREAD_LETTER_PATTERN = re.compile(
     r"\b[01568](?=[a-z]{3})|(?<=[a-z])[01568](?=[a-z])|(?<=[a-z]{3})[01](?![\w.,%])", re.IGNORECASE
 )
 LETTER_BY_LOOKALIKE = {"0": "o", "1": "l", "5": "s", "6": "g", "8": "b"}
+# Faded print loses the tops of letters: "IUIAL".
+MISREAD_TOTAL_PATTERN = re.compile(r"(?:\b|(?<=sub))[til][ou][til]a[li]\b", re.IGNORECASE)
 MIN_LENGTH_FOR_ONE_EDIT = 5
 MIN_LENGTH_FOR_TWO_EDITS = 8
 
@@ -22,7 +24,8 @@ def split_letters(text: str) -> list[str]:
 
 
 def restore_letters(text: str) -> str:
-    return MISREAD_LETTER_PATTERN.sub(lambda match: LETTER_BY_LOOKALIKE[match.group()], text)
+    text = MISREAD_LETTER_PATTERN.sub(lambda match: LETTER_BY_LOOKALIKE[match.group()], text)
+    return MISREAD_TOTAL_PATTERN.sub("total", text)
 
 
 def correct_spelling(token: str, vocabulary: Sequence[str]) -> str:

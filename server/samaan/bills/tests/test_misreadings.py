@@ -135,3 +135,9 @@ def test_battery_level_is_not_a_price():
     text = SCREENSHOT.replace("3 items in this order", "7:15                     VoLTE     80")
 
     assert summarize_lines(parse_misread(text)) == SCREENSHOT_LINES
+
+
+def test_total_with_faded_letter_tops_is_read():
+    bill = parse_misread("TOTAL          28.00\nCASH           50.00", "TOTAL", "IUIAL")
+
+    assert bill.total_paise == 2800
