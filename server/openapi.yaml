@@ -2840,6 +2840,43 @@ components:
       - quantity
       - score
       - unit
+    FinishOldStockOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 64
+        type:
+          $ref: '#/components/schemas/FinishOldStockOperationTypeEnum'
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/FinishOldStockRequest'
+      required:
+      - id
+      - occurredAt
+      - payload
+      - type
+    FinishOldStockOperationTypeEnum:
+      enum:
+      - finish_old_stock
+      type: string
+    FinishOldStockRequest:
+      type: object
+      description: '`id` is that of a bought cart line.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        eventId:
+          type: string
+          format: uuid
+          description: The id of the new stock event, for undoing it.
+      required:
+      - eventId
+      - id
     Frequency:
       enum:
       - weekly
@@ -3307,6 +3344,7 @@ components:
       - $ref: '#/components/schemas/UpdateCartLineOperationRequest'
       - $ref: '#/components/schemas/DeleteCartLineOperationRequest'
       - $ref: '#/components/schemas/StockCartLineOperationRequest'
+      - $ref: '#/components/schemas/FinishOldStockOperationRequest'
       - $ref: '#/components/schemas/DismissSuggestionOperationRequest'
       - $ref: '#/components/schemas/CreateExpenseOperationRequest'
       - $ref: '#/components/schemas/DiscardExpenseOperationRequest'
@@ -3322,6 +3360,7 @@ components:
           update_cart_line: '#/components/schemas/UpdateCartLineOperationRequest'
           delete_cart_line: '#/components/schemas/DeleteCartLineOperationRequest'
           stock_cart_line: '#/components/schemas/StockCartLineOperationRequest'
+          finish_old_stock: '#/components/schemas/FinishOldStockOperationRequest'
           dismiss_suggestion: '#/components/schemas/DismissSuggestionOperationRequest'
           create_expense: '#/components/schemas/CreateExpenseOperationRequest'
           discard_expense: '#/components/schemas/DiscardExpenseOperationRequest'

@@ -77,6 +77,7 @@ function describeSubject(replica: Replica, draft: OperationDraft): OperationSubj
     case 'update_cart_line':
     case 'delete_cart_line':
     case 'stock_cart_line':
+    case 'finish_old_stock':
       return describeCartLine(replica, draft.payload.id);
     case 'create_expense':
       return { name: draft.payload.title };

@@ -9,6 +9,7 @@ from rest_framework.serializers import Serializer
 from samaan.pantry.serializers.cart import (
     CreateCartLineSerializer,
     DismissSuggestionSerializer,
+    FinishOldStockSerializer,
     StockCartLineSerializer,
     UpdateCartLineSerializer,
 )
@@ -21,6 +22,7 @@ from samaan.pantry.serializers.stock import CreateStockEventSerializer
 from samaan.pantry.services.cart import (
     create_cart_line,
     delete_cart_line,
+    finish_old_stock,
     stock_cart_line,
     update_cart_line,
 )
@@ -51,6 +53,7 @@ HANDLER_BY_OPERATION_TYPE = {
     "update_cart_line": OperationHandler(UpdateCartLineSerializer, update_cart_line),
     "delete_cart_line": OperationHandler(RowIdSerializer, delete_cart_line),
     "stock_cart_line": OperationHandler(StockCartLineSerializer, stock_cart_line),
+    "finish_old_stock": OperationHandler(FinishOldStockSerializer, finish_old_stock),
     "dismiss_suggestion": OperationHandler(DismissSuggestionSerializer, dismiss_suggestion),
     "create_expense": OperationHandler(QueuedExpenseSerializer, save_queued_expense),
     "discard_expense": OperationHandler(RowIdSerializer, discard_expense),

@@ -126,6 +126,7 @@ HOUSEHOLD_EXAMPLES = [
     build_operation("update_cart_line", id=RowId("cart_line"), name=TEXT, **QUANTITY),
     build_operation("delete_cart_line", id=RowId("cart_line")),
     build_operation("stock_cart_line", id=RowId("cart_line"), itemId=NewId("item")),
+    build_operation("finish_old_stock", id=RowId("cart_line"), eventId=NewId("stock_event")),
     build_operation("dismiss_suggestion", **ITEM),
     build_operation("create_expense", **EXPENSE),
     build_operation("discard_expense", id=RowId("expense")),

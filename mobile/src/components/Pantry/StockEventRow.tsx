@@ -19,11 +19,8 @@ function getMessageKey({ kind, source, countedQuantity }: StockEvent) {
   if (kind === 'purchase') {
     return source === 'manual' ? 'added' : 'bought';
   }
-  if (source === 'bill') {
-    return 'replaced';
-  }
   if (kind === 'correction') {
-    return 'corrected';
+    return source === 'manual' ? 'corrected' : 'replaced';
   }
   if (countedQuantity !== null) {
     return 'counted';

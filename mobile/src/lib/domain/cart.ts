@@ -62,7 +62,7 @@ export function convertToItemUnit({ quantity, unit }: Amount, item: PantryItem):
 export function findUnloggedStock(
   line: CartLine,
   itemById: Record<string, PantryItem>,
-): { item: PantryItem; quantity: number; boughtQuantity: number } | null {
+): { line: CartLine; item: PantryItem; quantity: number } | null {
   const item = line.itemId ? itemById[line.itemId] : undefined;
   if (
     !item ||
@@ -73,7 +73,7 @@ export function findUnloggedStock(
   }
   const boughtQuantity = convertToItemUnit(line, item) ?? item.quantity;
   const quantity = roundQuantity(item.quantity - boughtQuantity);
-  return quantity > 0 ? { item, quantity, boughtQuantity } : null;
+  return quantity > 0 ? { line, item, quantity } : null;
 }
 
 function estimateLinePaise(line: CartLine, item: PantryItem | undefined): number | null {

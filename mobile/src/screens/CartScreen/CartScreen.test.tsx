@@ -90,7 +90,7 @@ describe('after 12 eggs are bought', () => {
   const cartLines = [buildCartLine({ status: 'bought', boughtAt: '2027-01-05T10:00:00Z' })];
   const eggs = buildItem({ quantity: 18, lastStockEventAt: '2027-01-05T10:00:00Z' });
 
-  test('finishing the old stock leaves what was bought', async () => {
+  test('finishing the old stock names the bought line', async () => {
     mockReplica({ pantryItems: [eggs], cartLines });
     await renderTab('Cart');
 
@@ -98,8 +98,18 @@ describe('after 12 eggs are bought', () => {
     await pressButton('All finished');
 
     expect(await getQueuedOperations()).toMatchObject([
-      { payload: { itemId: 'eggs', kind: 'correction', countedQuantity: 12 } },
+      { type: 'finish_old_stock', payload: { id: cartLines[0].id } },
     ]);
+  });
+
+  test('the question closes before the answer has synced', async () => {
+    mockReplica({ pantryItems: [eggs], cartLines });
+    await renderTab('Cart');
+
+    await pressButton(/^Old stock finished/);
+    await pressButton('All finished');
+
+    expect(screen.queryByRole('button', { name: /^Old stock finished/ })).not.toBeOnTheScreen();
   });
 
   test.each([

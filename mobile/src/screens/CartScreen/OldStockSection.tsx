@@ -1,9 +1,9 @@
+import { randomUUID } from 'expo-crypto';
 import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
 
 import type { CartLine } from '@/api/generated';
 import { OldStockCard } from '@/components/Pantry/OldStockCard';
-import { buildStockChange } from '@/components/Pantry/stockOperations';
 import { useUndoableWrite } from '@/components/Pantry/useUndoableWrite';
 import { findUnloggedStock } from '@/lib/domain/cart';
 import { useReplica } from '@/sync/hooks';
@@ -19,16 +19,20 @@ export function OldStockSection({ boughtLines }: { boughtLines: CartLine[] }) {
   );
 
   function removeOldStock(itemIds: string[]): void {
-    // A count, unlike a delta, has one effect when two members send it.
-    const changes = entries
+    const finishedEntries = entries
       .filter(({ item }) => itemIds.includes(item.id))
-      .map(({ item, boughtQuantity }) =>
-        buildStockChange(item, { kind: 'correction', countedQuantity: boughtQuantity }),
-      );
-    if (changes.length > 0) {
+      .map((entry) => ({ ...entry, eventId: randomUUID() }));
+    if (finishedEntries.length > 0) {
       void writeWithUndo({
-        operations: changes.map((change) => change.operation),
-        undoOperations: changes.map((change) => change.undoOperation),
+        operations: finishedEntries.map(({ line, eventId }) => ({
+          type: 'finish_old_stock',
+          payload: { id: line.id, eventId },
+        })),
+        undoOperations: finishedEntries.map(({ item, quantity, eventId }) => ({
+          type: 'void_stock_event',
+          payload: { id: eventId },
+          reversal: { itemId: item.id, delta: quantity },
+        })),
         message: t('pantry.oldStock.removed'),
       });
     }

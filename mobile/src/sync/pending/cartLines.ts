@@ -2,7 +2,7 @@
 import type { CreateCartLineRequest, UpdateCartLineRequest } from '@/api/generated';
 import type { Replica, ReplicaCartLine } from '@/sync/replica';
 
-import { addStock, createItem } from './items';
+import { addStock, createItem, createStockEvent } from './items';
 
 function findOpenLine(
   draft: Replica,
@@ -88,4 +88,19 @@ export function stockCartLine(
     createItem(draft, { id: itemId, name, category, quantity, unit }, occurredAt, line.imageUrl);
   }
   draft.cartLines[line.id] = { ...line, itemId, isPending: true };
+}
+
+export function finishOldStock(
+  draft: Replica,
+  { itemId, quantity, unit }: ReplicaCartLine,
+  eventId: string,
+  occurredAt: string,
+): void {
+  if (itemId) {
+    createStockEvent(
+      draft,
+      { id: eventId, itemId, kind: 'correction', countedQuantity: quantity, unit },
+      occurredAt,
+    );
+  }
 }

@@ -1,12 +1,18 @@
 import type { OutboxEntry } from '@/sync/outbox';
 import type { Replica } from '@/sync/replica';
 
-import { createCartLine, findLine, stockCartLine, updateCartLine } from './cartLines';
+import {
+  createCartLine,
+  findLine,
+  finishOldStock,
+  stockCartLine,
+  updateCartLine,
+} from './cartLines';
 import { addStock, createItem, createStockEvent, deleteItem, updateItem } from './items';
 
 type CartLineEntry = Extract<
   OutboxEntry,
-  { type: 'update_cart_line' | 'delete_cart_line' | 'stock_cart_line' }
+  { type: 'update_cart_line' | 'delete_cart_line' | 'stock_cart_line' | 'finish_old_stock' }
 >;
 
 function applyCartLineEntry(draft: Replica, entry: CartLineEntry): void {
@@ -18,6 +24,8 @@ function applyCartLineEntry(draft: Replica, entry: CartLineEntry): void {
     updateCartLine(draft, line, entry.payload, entry.occurredAt);
   } else if (entry.type === 'stock_cart_line') {
     stockCartLine(draft, line, entry.payload.itemId, entry.occurredAt);
+  } else if (entry.type === 'finish_old_stock') {
+    finishOldStock(draft, line, entry.payload.eventId, entry.occurredAt);
   } else {
     delete draft.cartLines[line.id];
   }

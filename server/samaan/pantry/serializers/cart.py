@@ -32,5 +32,11 @@ class StockCartLineSerializer(RowIdSerializer):
     )
 
 
+class FinishOldStockSerializer(RowIdSerializer):
+    """`id` is that of a bought cart line."""
+
+    event_id = serializers.UUIDField(help_text="The id of the new stock event, for undoing it.")
+
+
 class DismissSuggestionSerializer(serializers.Serializer[Any]):
     item_id = serializers.UUIDField()

@@ -1,7 +1,7 @@
 """Stocks the ticked lines of a saved bill."""
 
 from collections.abc import Collection, Iterable, Sequence
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
@@ -15,7 +15,7 @@ from samaan.pantry.services.bill_items import BillLine, resolve_line_items
 from samaan.pantry.services.cart import write_line_fields
 from samaan.pantry.services.event_log import save_events
 from samaan.pantry.services.rows import upsert_rows
-from samaan.pantry.services.stock import build_purchase_event
+from samaan.pantry.services.stock import build_old_stock_event, build_purchase_event
 from samaan.pantry.services.units import convert_for_item
 
 
@@ -26,6 +26,7 @@ def get_claimed_cart_events(
     events = StockEvent.objects.filter(
         pk__in=[line["cart_purchase_id"] for line in lines if line.get("cart_purchase_id")],
         item__household=household,
+        kind=StockEventKind.PURCHASE,
         source=StockEventSource.CART,
         is_voided=False,
     )
@@ -39,20 +40,8 @@ def build_finished_events(
     events = []
     for item in finished_items:
         purchase = min((event for event in purchases if event.item is item), key=attrgetter("at"))
-        if item.stock_event_count == 0 or purchase.is_initial_purchase:
-            continue
-        # At an equal time, a stored purchase would sort before the new count.
-        offset = timedelta.resolution if purchase.sort_index else timedelta()
-        events.append(
-            StockEvent(
-                item=item,
-                participant_id=actor.participant_id,
-                kind=StockEventKind.CORRECTION,
-                source=StockEventSource.BILL,
-                counted_quantity=Decimal(0),
-                at=purchase.at - offset,
-            )
-        )
+        if item.stock_event_count > 0 and not purchase.is_initial_purchase:
+            events.append(build_old_stock_event(actor, purchase))
     return events
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from samaan.catalog.selectors import classify_name
 from samaan.core.errors import ConflictError, NotFoundError
 from samaan.households.changes import HouseholdChange
-from samaan.households.idempotency import find_created_row
+from samaan.households.idempotency import DuplicateIdError, find_created_row
 from samaan.households.models import Membership
 from samaan.pantry.choices import CartLineStatus, StockEventSource
 from samaan.pantry.models import CartLine, PantryItem, StockEvent
@@ -20,7 +20,7 @@ from samaan.pantry.selectors.items import get_item, require_active_item
 from samaan.pantry.services.event_log import save_events
 from samaan.pantry.services.items import create_empty_item
 from samaan.pantry.services.rows import resolve_field_writes
-from samaan.pantry.services.stock import build_purchase_event
+from samaan.pantry.services.stock import build_old_stock_event, build_purchase_event
 from samaan.pantry.services.suggestions import save_items
 from samaan.pantry.services.units import convert_for_item
 
@@ -166,11 +166,30 @@ def delete_cart_line(change: HouseholdChange, actor: Membership, *, id: UUID) ->
     save_line(change, line, was_open=was_open)
 
 
-def stock_cart_line(change: HouseholdChange, actor: Membership, *, id: UUID, item_id: UUID) -> None:
-    """Stock a bought line that has no item into `item_id`, which is created if it is new."""
-    line = get_surviving_line(change.household, id)
+def get_bought_line(change: HouseholdChange, line_id: UUID) -> CartLine:
+    line = get_surviving_line(change.household, line_id)
     if line.status != CartLineStatus.BOUGHT:
         raise ConflictError(f"{line.name} isn't ticked as bought.", code="line_not_bought")
+    return line
+
+
+def finish_old_stock(
+    change: HouseholdChange, actor: Membership, *, id: UUID, event_id: UUID
+) -> None:
+    """Record that the item of a bought line had run out before that purchase."""
+    line = get_bought_line(change, id)
+    if StockEvent.objects.filter(pk=event_id).exists():
+        raise DuplicateIdError
+    if line.purchase_event is None or line.purchase_event.is_initial_purchase:
+        return
+    event = build_old_stock_event(actor, line.purchase_event)
+    event.id = event_id
+    save_line(change, line, event)
+
+
+def stock_cart_line(change: HouseholdChange, actor: Membership, *, id: UUID, item_id: UUID) -> None:
+    """Stock a bought line that has no item into `item_id`, which is created if it is new."""
+    line = get_bought_line(change, id)
     if line.item_id is not None:
         return
     item = find_created_row(change, PantryItem, item_id) or create_empty_item(

@@ -35,7 +35,8 @@ def apply_event(household: Household, state: StockState, event: StockEvent) -> S
     if event.counted_quantity is not None:
         difference = event.counted_quantity - state.quantity
         event.delta = min(difference, Decimal(0)) if is_use else difference
-        if event.source == StockEventSource.BILL and difference < 0:
+        is_old_stock_finished = event.source in (StockEventSource.BILL, StockEventSource.CART)
+        if is_old_stock_finished and difference < 0:
             state = exclude_days_since_last_use(state, local_date)
     elif is_use:
         state = remember_use_quantity(state, -event.delta)

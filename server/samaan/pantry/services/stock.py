@@ -1,5 +1,5 @@
 from collections.abc import Mapping, Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -25,6 +25,20 @@ def build_purchase_event(
         source=source,
         delta=quantity,
         at=change.occurred_at,
+    )
+
+
+def build_old_stock_event(actor: Membership, purchase: StockEvent) -> StockEvent:
+    """Return a count of zero that sorts just before `purchase`."""
+    # At an equal time, a stored purchase would sort before the new count.
+    offset = timedelta.resolution if purchase.sort_index else timedelta()
+    return StockEvent(
+        item=purchase.item,
+        participant_id=actor.participant_id,
+        kind=StockEventKind.CORRECTION,
+        source=purchase.source,
+        counted_quantity=Decimal(0),
+        at=purchase.at - offset,
     )
 
 

@@ -10,14 +10,6 @@ from samaan.pantry.tests.factories import (
 )
 
 
-@pytest.fixture
-def bought_line(owner, eggs):
-    """Six eggs, ticked two days ago."""
-    line = add_cart_line(owner, eggs, quantity=6, days_ago=2)
-    set_line_status(owner, line, "bought", days_ago=2)
-    return reload_row(line)
-
-
 def test_already_added_updates_the_cart_purchase_and_keeps_its_time(owner, eggs, bought_line):
     event = bought_line.purchase_event
 
