@@ -9,6 +9,7 @@ import type { Services } from '@/services/types';
 
 import { createBrowserServices } from './browser';
 import { preloadBundledImages } from './browser/bundledImages';
+import { openExternalLinksInNewTab } from './browser/externalLinks';
 import { TestLoginSheet } from './TestLoginSheet';
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
@@ -17,6 +18,7 @@ const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
 function createPlatformServices(): Services {
   if (Platform.OS === 'web') {
     preloadBundledImages();
+    openExternalLinksInNewTab();
     return createBrowserServices(`http://${window.location.hostname}:${API_PORT}`);
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
