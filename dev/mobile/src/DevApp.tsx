@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
@@ -29,29 +29,32 @@ function createPlatformServices(): Services {
 
 const platformServices = createPlatformServices();
 
-type ResolveIdToken = (idToken: string | null | Promise<string | null>) => void;
+type IdTokenResult = string | null | Promise<string | null>;
+type GetIdToken = () => IdTokenResult;
 
 /** The app, with a chooser of test logins in place of Google's account chooser. */
 export function DevApp() {
-  const loginSheet = useSheet<{ resolveIdToken: ResolveIdToken }>();
+  const loginSheet = useSheet<{ resolveIdToken: (idToken: IdTokenResult) => void }>();
+  const getSelectedIdToken = useRef<GetIdToken>(() => null);
   const [services] = useState<Services>(() => ({
     ...platformServices,
     requestGoogleIdToken: () =>
       new Promise((resolveIdToken) => loginSheet.open({ resolveIdToken })),
   }));
 
-  const finishLogin: ResolveIdToken = (idToken) => {
+  function finishLogin(getIdToken: GetIdToken): void {
+    getSelectedIdToken.current = getIdToken;
     loginSheet.close();
-    loginSheet.value?.resolveIdToken(idToken);
-  };
+  }
 
   return (
     <App services={services}>
       <TestLoginSheet
         isOpen={loginSheet.isOpen}
-        onClose={() => finishLogin(null)}
-        onSelectName={(name) => finishLogin(`dev:${name}`)}
-        onSelectGoogle={() => finishLogin(platformServices.requestGoogleIdToken())}
+        onClose={() => finishLogin(() => null)}
+        onClosed={() => loginSheet.value?.resolveIdToken(getSelectedIdToken.current())}
+        onSelectName={(name) => finishLogin(() => `dev:${name}`)}
+        onSelectGoogle={() => finishLogin(platformServices.requestGoogleIdToken)}
       />
     </App>
   );

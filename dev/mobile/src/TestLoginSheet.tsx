@@ -3,13 +3,11 @@ import { RowCard } from '@/components/Shared/Card';
 import { TextField } from '@/components/Shared/Field';
 import { IconTile } from '@/components/Shared/IconTile';
 import { Row } from '@/components/Shared/Row';
-import { Sheet } from '@/components/Shared/Sheet';
+import { Sheet, type SheetProps } from '@/components/Shared/Sheet';
 
 const DEMO_USER_NAMES = ['Ananya Rao', 'Rohan Mehta', 'Meera Iyer'];
 
-interface TestLoginSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
+interface TestLoginSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'onClosed'> {
   onSelectName: (name: string) => void;
   onSelectGoogle: () => void;
 }
@@ -19,13 +17,12 @@ function generateUserName(): string {
 }
 
 export function TestLoginSheet({
-  isOpen,
-  onClose,
   onSelectName,
   onSelectGoogle,
+  ...sheetProps
 }: TestLoginSheetProps) {
   return (
-    <Sheet title="Test logins" isOpen={isOpen} onClose={onClose}>
+    <Sheet title="Test logins" {...sheetProps}>
       <RowCard>
         {DEMO_USER_NAMES.map((name, index) => (
           <Row
