@@ -28,6 +28,22 @@ export function FieldError({ message }: { message: string | undefined }) {
   );
 }
 
+/** Render these outside a pressable field, whose label would hide them from a screen reader. */
+export function FieldNotes({ error, hint }: Omit<FieldProps, 'label'>) {
+  const styles = useStyles();
+
+  return (
+    <>
+      <FieldError message={error} />
+      {hint ? (
+        <AppText variant="detail" color="secondary" style={styles.note}>
+          {hint}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
 /** The label, underline, error and hint around a control. */
 export function FieldFrame({
   label,
@@ -46,12 +62,7 @@ export function FieldFrame({
       <View style={[styles.control, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {children}
       </View>
-      <FieldError message={error} />
-      {hint ? (
-        <AppText variant="detail" color="secondary" style={styles.note}>
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldNotes error={error} hint={hint} />
     </View>
   );
 }

@@ -1,16 +1,22 @@
+import { View } from 'react-native';
+
 import { Touchable } from '@/components/Shared/Touchable';
 
-import { FieldValue, type FieldValueProps } from './FieldFrame';
+import { FieldNotes, FieldValue, type FieldValueProps } from './FieldFrame';
 
 /** A field that opens a sheet or a picker. */
-export function PressableField({ onPress, ...props }: FieldValueProps & { onPress: () => void }) {
+export function PressableField({
+  error,
+  hint,
+  onPress,
+  ...props
+}: FieldValueProps & { onPress: () => void }) {
   return (
-    <Touchable
-      aria-label={`${props.label}: ${props.valueText}`}
-      accessibilityHint={props.error}
-      onPress={onPress}
-    >
-      <FieldValue {...props} />
-    </Touchable>
+    <View>
+      <Touchable aria-label={`${props.label}: ${props.valueText}`} onPress={onPress}>
+        <FieldValue {...props} />
+      </Touchable>
+      <FieldNotes error={error} hint={hint} />
+    </View>
   );
 }
