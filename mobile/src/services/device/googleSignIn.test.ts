@@ -1,4 +1,5 @@
 import { exchangeCodeAsync } from 'expo-auth-session';
+import { Platform } from 'react-native';
 
 import { requestGoogleIdToken } from './googleSignIn';
 
@@ -11,6 +12,7 @@ jest.mock('expo-auth-session', () => ({
 }));
 
 beforeEach(() => {
+  process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID = 'android-client-id';
   process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = 'ios-client-id';
   mockPromptAsync.mockResolvedValue({ type: 'success', params: { code: 'code' } });
 });
@@ -19,7 +21,7 @@ test('the authorization code is exchanged with its PKCE verifier', async () => {
   await requestGoogleIdToken();
 
   expect(jest.mocked(exchangeCodeAsync).mock.calls[0][0]).toEqual({
-    clientId: 'ios-client-id',
+    clientId: `${Platform.OS}-client-id`,
     code: 'code',
     redirectUri: 'app.samaan.mobile:/oauthredirect',
     extraParams: { code_verifier: 'verifier' },
