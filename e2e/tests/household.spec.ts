@@ -11,6 +11,8 @@ test('acceptance check 1: a new household has an empty pantry and an invite code
 
   await page.getByRole('button', { name: 'Continue with Google' }).click();
   await page.getByRole('button', { name: 'New user' }).click();
+  // The closing sheet traps the focus, which would drop the typed text.
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.getByLabel('Household name').fill('Home');
   await page.getByRole('button', { name: 'Create household' }).click();
 

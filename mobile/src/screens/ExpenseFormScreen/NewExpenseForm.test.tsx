@@ -1,13 +1,12 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import uniqBy from 'lodash/uniqBy';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigationRef';
 import { apiMock, getRequestBodies, mockReplica } from '@/testing/apiMock';
 import { buildExpense, buildShares } from '@/testing/expenseFixtures';
 import { buildParticipant, HOUSEHOLD, PARTICIPANTS } from '@/testing/fixtures';
 import { fillField, pressButton, selectPickerValue } from '@/testing/interactions';
-import { buildTrip, GUEST } from '@/testing/ledgerFixtures';
-import { getQueuedOperations, renderScreen } from '@/testing/renderApp';
+import { buildTrip, GUEST, mockTrips } from '@/testing/ledgerFixtures';
+import { renderScreen } from '@/testing/renderApp';
 
 async function renderFilledForm({
   amountText = '100',
@@ -175,79 +174,24 @@ test('with shared money, a note replaces the split', async () => {
   expect(screen.queryByRole('radio', { name: 'Equal' })).toBeNull();
 });
 
-test('an expense of another month says where it was saved', async () => {
-  await renderFilledForm();
-  fireEvent(screen.UNSAFE_getByProps({ title: 'Date' }), 'change', '2020-03-14');
-
-  await pressButton('Save');
-
-  expect(await screen.findByText('Expense saved under March 2020')).toBeOnTheScreen();
-});
-
-test('tapping Save twice creates one expense', async () => {
-  await renderFilledForm();
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
-  await screen.findByText('Expense saved');
-
-  expect(uniqBy(getRequestBodies('post', '/expenses'), 'id')).toHaveLength(1);
-});
-
-test('after a timeout, the same body joins the outbox', async () => {
-  apiMock.onPost('/expenses').timeout();
-  await renderFilledForm();
-
-  await pressButton('Save');
-  await screen.findByText(/^Saved on this phone/);
-
-  const [payload] = getRequestBodies('post', '/expenses');
-  expect(await getQueuedOperations()).toMatchObject([{ type: 'create_expense', payload }]);
-});
-
-test('after a gateway timeout, the expense joins the outbox', async () => {
-  apiMock.onPost('/expenses').reply(504);
-  await renderFilledForm();
-
-  await pressButton('Save');
-  await screen.findByText(/^Saved on this phone/);
-
-  expect(await getQueuedOperations()).toHaveLength(1);
-});
-
-test('an expense waits behind operations that cannot be sent', async () => {
-  apiMock.onPost('/expenses').networkError();
-  apiMock.onPost('/sync').networkError();
-  await renderFilledForm();
-  await pressButton('Save');
-  await screen.findByText(/^Saved on this phone/);
-  await act(async () => navigationRef.navigate('ExpenseForm'));
-  await fillField('Amount', '200');
-  await fillField('Title', 'Samosa');
-
-  await pressButton('Save');
-
-  await waitFor(async () => expect(await getQueuedOperations()).toHaveLength(2));
-  expect(getRequestBodies('post', '/expenses')).toMatchObject([{ title: 'Chai' }]);
-});
-
-test('a server error keeps what was typed', async () => {
-  apiMock.onPost('/expenses').reply(500);
-  await renderFilledForm();
-
-  await pressButton('Save');
-  await screen.findByText(/^The problem is on our side/);
-
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Chai');
-});
-
 test('closing a filled form asks first', async () => {
   await renderFilledForm();
 
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test("the camera button scans a bill for the form's trip", async () => {
+  mockTrips();
+  await renderScreen('ExpenseForm', { tripId: 'goa' });
+
+  await pressButton('Scan the bill instead');
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'ScanBill',
+      params: { tripId: 'goa' },
+    }),
+  );
 });

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, mockReplica } from '@/testing/apiMock';
-import { buildItem } from '@/testing/fixtures';
+import { buildItem, SESSION } from '@/testing/fixtures';
 import { pressButton } from '@/testing/interactions';
 import { mockOpenLedgers } from '@/testing/ledgerFixtures';
 import { renderScreen } from '@/testing/renderApp';
@@ -59,12 +59,17 @@ test('a malformed UPI ID gets a field message', async () => {
 });
 
 test("signing out deletes the user's cache", async () => {
-  await renderScreen('Settings');
+  // An earlier test's throttled persister can still write to the default household's keys.
+  const householdId = 'signed-out';
+  const getCacheKeys = async () =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.includes(householdId));
+  await renderScreen('Settings', undefined, { session: { ...SESSION, householdId } });
+  await waitFor(async () => expect(await getCacheKeys()).not.toEqual([]));
 
   await pressButton('Sign out');
   await pressButton('Sign out of this phone');
 
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']));
+  await waitFor(async () => expect(await getCacheKeys()).toEqual([]));
 });
 
 test('a failed deletion is shown in the sheet', async () => {
