@@ -21,7 +21,7 @@ export interface TestUser {
   userName: string;
 }
 
-export async function signInUser(userName: string): Promise<TestUser> {
+async function signInUser(userName: string): Promise<TestUser> {
   const client = createClient({ baseURL: API_URL, proxy: false, throwOnError: true });
   const { data } = await createSession({ client, body: { idToken: `dev:${userName}` } });
   client.setConfig({ headers: { Authorization: `Bearer ${data.token}` } });

@@ -28,13 +28,7 @@ interface AmountInputProps extends Pick<
 }
 
 /** A screen's large figure as a field for a rupee amount. */
-export function AmountInput({
-  label,
-  value,
-  onChangeText,
-  error,
-  ...inputProps
-}: AmountInputProps) {
+function AmountInput({ label, value, onChangeText, error, ...inputProps }: AmountInputProps) {
   const styles = useStyles();
   const [status, setStatus] = useState<'blurred' | 'focused' | 'edited'>('blurred');
   const text = status === 'edited' ? value : value.replace(/\.00$/, '');
