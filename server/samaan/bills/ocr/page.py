@@ -3,8 +3,8 @@ from PIL import Image
 
 from samaan.bills.errors import UnreadableBillError, UnreadableReason
 from samaan.bills.limits import MAX_TEXT_BOX_COUNT
-from samaan.bills.ocr.boxes import Boxes, measure_boxes
-from samaan.bills.ocr.calibration import calibrate_page
+from samaan.bills.ocr.boxes import Boxes, Pixels, measure_boxes
+from samaan.bills.ocr.calibration import Calibration, calibrate_page
 from samaan.bills.ocr.detection import detect_text_boxes
 from samaan.bills.ocr.dewarping import flatten_boxes
 from samaan.bills.ocr.recognition import RecognizedWord, recognize_boxes
@@ -16,6 +16,15 @@ from samaan.bills.parser.words import Page, Word
 TEXT_HEIGHT_FRACTION = 0.75
 # A confidence of 1 marks text that was not read by OCR.
 MAX_CONFIDENCE = 0.999
+
+
+def recognize_page(image: Pixels, calibration: Calibration) -> list[list[RecognizedWord]]:
+    """Return the words of each box."""
+    indexes = range(len(calibration.boxes))
+    unread_indexes = [index for index in indexes if index not in calibration.words_by_index]
+    words = recognize_boxes(image, calibration.boxes[unread_indexes], calibration.width_factor)
+    words_by_index = calibration.words_by_index | dict(zip(unread_indexes, words, strict=True))
+    return [words_by_index[index] for index in indexes]
 
 
 def position_words(boxes: Boxes, words_by_box: list[list[RecognizedWord]]) -> Page:
@@ -47,9 +56,10 @@ def read_page_image(page_image: Image.Image) -> Page:
         raise UnreadableBillError(
             "This picture has too much text to be a bill.", UnreadableReason.TOO_MUCH_TEXT
         )
-    boxes, width_factor = calibrate_page(image, boxes)
-    if is_rendered(image, boxes):
-        image, flat_boxes = erase_struck_out_text(image, boxes), boxes
-    else:
-        flat_boxes = flatten_boxes(boxes)
-    return position_words(flat_boxes, recognize_boxes(image, boxes, width_factor))
+    is_flat = is_rendered(image, boxes)
+    if is_flat:
+        image = erase_struck_out_text(image, boxes)
+    calibration = calibrate_page(image, boxes)
+    if calibration.is_upside_down or not is_flat:
+        boxes = flatten_boxes(calibration.boxes)
+    return position_words(boxes, recognize_page(image, calibration))

@@ -7,7 +7,6 @@ from samaan.bills.ocr.boxes import (
     MAX_LEVEL_SLOPE,
     Boxes,
     Pixels,
-    get_width_vectors,
     measure_long_box_slopes,
 )
 
@@ -28,8 +27,7 @@ def is_pdf_page(image: Pixels) -> bool:
 
 
 def is_rendered(image: Pixels, boxes: Boxes) -> bool:
-    """Whether `image` is an upright screenshot or PDF page."""
+    """Whether `image` is a screenshot or a PDF page."""
     slopes = measure_long_box_slopes(boxes)
     is_level = len(slopes) > 0 and np.median(slopes) < MAX_LEVEL_SLOPE
-    is_upright = get_width_vectors(boxes)[:, 0].sum() > 0
-    return bool(is_level and is_upright) and has_uniform_background(image)
+    return bool(is_level) and has_uniform_background(image)
