@@ -9,6 +9,7 @@ from samaan.catalog.index import CatalogIndex
 from samaan.catalog.matching.lexicon import Role, get_lexicon
 from samaan.catalog.matching.matcher import MATCH_THRESHOLD, Match
 from samaan.catalog.matching.query import Position, Term
+from samaan.catalog.matching.scoring import CONFLICT_FACTOR
 from samaan.catalog.models import CatalogProduct
 
 NEIGHBOUR_COUNT = 10
@@ -43,15 +44,23 @@ def find_hints(terms: list[Term]) -> list[tuple[Role, str]]:
 
 def is_plausible_category(category: str, brand_category: str) -> bool:
     """The fruit in "Tropicana Apple" and the toffee in "Lakmé Toffee" are only flavours."""
+    if brand_category == Category.PERSONAL_CARE:
+        return category == brand_category
     if brand_category in NON_FOOD_CATEGORIES:
         return category in NON_FOOD_CATEGORIES
     if category == Category.SPICES:
-        return brand_category not in (Category.BEVERAGES, Category.SNACKS)
+        return brand_category in (Category.SPICES, Category.STAPLES)
     return category != Category.PRODUCE or brand_category == Category.PRODUCE
 
 
+def may_have_unknown_brand(terms: list[Term]) -> bool:
+    if any(term.role is Role.BRAND for term in terms):
+        return False
+    return any(term.is_unknown_word and term.position is Position.BEFORE_HEAD for term in terms)
+
+
 def list_plausible_categories(terms: list[Term]) -> set[str]:
-    """Return the categories that the brand in `terms` may sell in, or all without a brand."""
+    """Return the categories that no brand or other word in `terms` rules out."""
     brand_category = next((hint for role, hint in find_hints(terms) if role is Role.BRAND), None)
     excluded_categories = {
         get_lexicon().excluded_category_by_token.get(term.token) for term in terms
@@ -64,15 +73,26 @@ def list_plausible_categories(terms: list[Term]) -> set[str]:
     }
 
 
+def get_category_factors(terms: list[Term]) -> dict[str, float]:
+    """Return what the score of a product is multiplied by, for each category."""
+    plausible_categories = list_plausible_categories(terms)
+    factor_by_category = {
+        category: 1 if category in plausible_categories else IMPLAUSIBLE_CATEGORY_FACTOR
+        for category in Category.values
+    }
+    # After a brand, a fruit or vegetable is usually a flavour or a scent.
+    if may_have_unknown_brand(terms):
+        factor_by_category[Category.PRODUCE] *= CONFLICT_FACTOR
+    return factor_by_category
+
+
 def find_nearest_products(index: CatalogIndex, terms: list[Term]) -> list[Match[UUID]]:
     matches = index.matcher.match_terms(terms, NEIGHBOUR_COUNT)
-    categories = list_plausible_categories(terms)
-    adjusted_matches = (
-        match
-        if index.product_by_id[match.key].category in categories
-        else Match(match.key, round(match.score * IMPLAUSIBLE_CATEGORY_FACTOR, 3))
-        for match in matches
-    )
+    factor_by_category = get_category_factors(terms)
+    adjusted_matches = []
+    for match in matches:
+        factor = factor_by_category[index.product_by_id[match.key].category]
+        adjusted_matches.append(Match(match.key, round(match.score * factor, 3)))
     return sorted(adjusted_matches, key=lambda match: -match.score)
 
 

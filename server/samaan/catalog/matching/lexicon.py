@@ -121,7 +121,7 @@ def get_lexicon() -> Lexicon:
         if category != "any"
     }
     role_by_token = dict.fromkeys(category_by_token, Role.UNKNOWN) | role_by_token
-    exclusions = read_phrase_groups("brand_exclusions.toml")
+    exclusions = read_phrase_groups("category_exclusions.toml")
     return Lexicon(
         role_by_token=role_by_token,
         category_by_token=category_by_token,

@@ -57,7 +57,8 @@ class Matcher(Generic[Key]):
 
     def add_candidate(self, candidate: Candidate[Key]) -> None:
         names = [self.get_roles(name) for name in candidate.names]
-        tokens = frozenset(self.get_roles(candidate.brand)).union(*names)
+        brand_tokens = frozenset(self.get_roles(candidate.brand))
+        tokens = brand_tokens.union(*names)
         has_flavours = Role.FLAVOURED_FORM in names[0].values()
         if generic_profile := self.profile_by_key.get(candidate.generic_key):
             tokens |= generic_profile.tokens
@@ -66,9 +67,21 @@ class Matcher(Generic[Key]):
         self.keys.append(candidate.key)
         self.profile_by_key[candidate.key] = profile
         for name_index, role_by_token in enumerate(names):
-            self.add_name(profile, role_by_token, is_alias=name_index > 0)
+            is_short_name = (
+                profile.has_brand and brand_tokens <= role_by_token.keys() < names[0].keys()
+            )
+            self.add_name(
+                profile, role_by_token, is_alias=name_index > 0, is_short_name=is_short_name
+            )
 
-    def add_name(self, profile: Profile, role_by_token: dict[str, Role], *, is_alias: bool) -> None:
+    def add_name(
+        self,
+        profile: Profile,
+        role_by_token: dict[str, Role],
+        *,
+        is_alias: bool,
+        is_short_name: bool,
+    ) -> None:
         total_weight = sum(WEIGHT_BY_ROLE[role] for role in role_by_token.values())
         name = IndexedName(
             profile,
@@ -80,6 +93,7 @@ class Matcher(Generic[Key]):
                 if role != Role.DESCRIPTOR or len(token) == 1
             ),
             is_alias,
+            is_short_name,
         )
         for token in role_by_token:
             self.names_by_token[token].append(name)

@@ -3,14 +3,21 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import Enum, auto
-from itertools import chain
+from itertools import chain, takewhile
 
 from samaan.catalog.matching.lexicon import Lexicon, Role, join_compounds
-from samaan.catalog.matching.spelling import AMBIGUOUS_SIMILARITY, MIN_TOKEN_LENGTH, SpellingIndex
+from samaan.catalog.matching.spelling import (
+    AMBIGUOUS_SIMILARITY,
+    MIN_TOKEN_LENGTH,
+    MIN_UNAMBIGUOUS_LENGTH,
+    SpellingIndex,
+)
 from samaan.catalog.matching.tokens import (
+    MAX_TEXT_LENGTH,
     Phrase,
     normalize_word,
     split_segments,
+    split_tokens,
 )
 
 WEIGHT_BY_ROLE = {
@@ -20,7 +27,7 @@ WEIGHT_BY_ROLE = {
     Role.NOUN: 1.0,
     Role.BRAND: 1.0,
     Role.MODIFIER: 0.4,
-    Role.UNKNOWN: 0.22,
+    Role.UNKNOWN: 0.26,
     Role.DESCRIPTOR: 0.03,
 }
 DECISIVE_ROLES = frozenset({Role.FLAVOURED_FORM, Role.PREPARED_FORM})
@@ -51,6 +58,11 @@ class Term:
     role: Role
     weight: float
     position: Position = Position.BEFORE_HEAD
+
+    @property
+    def is_unknown_word(self) -> bool:
+        """Shorter unknown tokens are usually till codes, such as "tp" or "fcm"."""
+        return self.role is Role.UNKNOWN and len(self.token) >= MIN_UNAMBIGUOUS_LENGTH
 
 
 def set_position(terms: Iterable[Term], position: Position) -> None:
@@ -144,15 +156,25 @@ class QueryParser:
         tokens = self.join_split_tokens(join_compounds(parts, self.lexicon.compounds))
         return [self.create_term(token) for token in tokens]
 
+    def starts_with_brand(self, text: str) -> bool:
+        tokens = join_compounds(split_tokens(text), self.lexicon.compounds)
+        return bool(tokens) and self.lexicon.get_role(tokens[0]) is Role.BRAND
+
+    def remove_later_products(self, text: str) -> str:
+        """Return the first product of a combo: the text before " + " or " & BRAND"."""
+        first_part, *later_parts = text[:MAX_TEXT_LENGTH].partition(" + ")[0].split(" & ")
+        own_parts = takewhile(lambda part: not self.starts_with_brand(part), later_parts)
+        return " & ".join([first_part, *own_parts])
+
     def parse_terms(self, text: str) -> list[Term]:
         """Return one term for each distinct token of `text`."""
-        phrases, remark = split_segments(text)
+        phrases, remark = split_segments(self.remove_later_products(text))
         segments = [self.parse_segment(phrase) for phrase in phrases]
-        # The empty segment keeps the remark from being the subtitle.
-        segments += [[], self.parse_segment(remark)]
         assign_positions(segments)
+        remark_terms = self.parse_segment(remark)
+        set_position(remark_terms, Position.REMARK)
         term_by_token: dict[str, Term] = {}
-        for term in chain.from_iterable(segments):
+        for term in chain(*segments, remark_terms):
             if term.position is Position.HEAD or term.token not in term_by_token:
                 term_by_token[term.token] = term
         return list(term_by_token.values())

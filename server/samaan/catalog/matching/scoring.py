@@ -25,9 +25,15 @@ SEARCH_SYNONYM_SIMILARITY = 0.6
 SEARCH_COVERAGE_WEIGHT = 0.15
 # Alone, each names the usual product of its kind. With any other word it names another: argan oil.
 BROAD_NOUNS = frozenset(
-    {"beverage", "chip", "chutney", "cleaner", "crisp", "dip", "drink", "juice", "ladoo", "masala"}
-    | {"nut", "oil", "pad", "pickle", "sauce", "seasoning", "snack", "syrup", "vegetable", "wipe"}
+    {"achar", "balm", "batter", "battery", "bean", "beverage", "bleach", "bulb", "bun", "chana"}
+    | {"chip", "chutney", "cleaner", "cleanser", "coil", "corn", "crisp", "dip", "drink"}
+    | {"essence", "freshener", "glove", "glucose", "juice", "keema", "keerai", "ladoo", "malt"}
+    | {"masala", "melon", "millet", "mixer", "napkin", "nut", "oil", "pad", "paratha", "pepper"}
+    | {"pickle", "sauce", "scrubber", "seasoning", "snack", "soda", "spf", "spice", "sponge"}
+    | {"sprout", "syrup", "vegetable", "water", "wax", "wipe", "yam"}
 )
+# Each makes a branded product a separate one: Pepsi Zero is not Pepsi.
+VARIANT_WORDS = frozenset({"diet", "junior", "kid", "lite", "protein", "women", "zero"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -48,21 +54,36 @@ class IndexedName:
     share_by_token: dict[str, float]
     required_tokens: frozenset[str]
     is_alias: bool
+    # A branded alias that only omits words of the display name: "Colgate", "Dettol Liquid".
+    is_short_name: bool
+
+
+def may_name_sibling_product(term: Term, name: IndexedName) -> bool:
+    """Return whether `term` may name another product of the candidate's brand."""
+    if term.token in VARIANT_WORDS:
+        return True
+    return name.is_short_name and term.is_unknown_word and term.position is not Position.SUBTITLE
 
 
 def is_conflict(term: Term, name: IndexedName) -> bool:
     """Return whether `term`, which the candidate lacks, makes the query a different product."""
     profile = name.profile
+    if term.token in DEPENDENT_FORMS and term.position is Position.AFTER_HEAD:
+        # Masala noodles are noodles, but noodles masala is not.
+        return True
+    if term.token == "flavour" and term.position is Position.AFTER_HEAD:
+        # Mango flavour is not mango.
+        return not (profile.has_brand or profile.has_flavours)
     if term.role is Role.DESCRIPTOR or term.position is Position.REMARK:
         return False
     if term.role is Role.BRAND:
         return profile.has_brand
     if name.required_tokens <= BROAD_NOUNS:
         return True
+    if profile.has_brand and may_name_sibling_product(term, name):
+        return True
     if profile.has_flavours:
-        # Masala noodles are noodles, but noodles masala is not.
-        is_derivative = term.position is Position.AFTER_HEAD and term.token in DEPENDENT_FORMS
-        return is_derivative or term.role in DECISIVE_ROLES
+        return term.role in DECISIVE_ROLES
     if term.role is Role.UNKNOWN:
         # It may be the real head noun, as in "onion chopper".
         return term.position is Position.AFTER_HEAD and not profile.has_brand

@@ -16,17 +16,17 @@ WORD_PATTERN = re.compile(r"(?:[^\W_]|[\u0900-\u0963\u0970-\u0dff])+")
 # Apostrophes, Latin diacritics, the nukta and zero-width joiners.
 IGNORED_CHARACTER_PATTERN = re.compile(r"['’`\u0300-\u036f\u093c\u200c\u200d]")
 PRICE_PATTERN = re.compile(r"\b(?:rs|mrp|hsn)[\s.:-]*\d+")
-# "Sugar free" and "no onion" name what the product does not contain.
+# "Sugar free" and "no onion" name what the product does not contain. "Zero" is kept,
+# because it tells Coke Zero from Coke.
 NEGATION_PATTERN = re.compile(
-    r"\b(?:no|zero|without)(?: added)? (?:sugar|maida|onion|garlic|palm oil|preservatives?)\b"
+    r"(?:\bno|\bwithout|(?<=zero))(?: added)? "
+    r"(?:sugar|maida|onion|garlic|palm oil|preservatives?)\b"
     r"|(?<=.)\b(?:sugar|gluten|grain|pesticide|chemical|alcohol|oil|soap|dairy|sulphur)"
     r"[ -](?:free|less)\b"
 )
 BRACKETED_TEXT_PATTERN = re.compile(r"\([^()]*\)")
 SEGMENT_SEPARATOR_PATTERN = re.compile(r"[(),|\[\]/]|\s[-–]|[-–]\s")
-REMARK_PATTERN = re.compile(r"\s(?:with|for|in(?! \d))\s.*")
-# A combo is matched as its first product.
-COMBO_SEPARATOR = " + "
+REMARK_PATTERN = re.compile(r"\s(?:with|for|by|in(?! \d))\s.*")
 
 
 @cache
@@ -74,7 +74,7 @@ def split_segments(text: str) -> tuple[list[Phrase], Phrase]:
 
     "Ginger (Adrak) Tea - Strong with Tulsi" gives [ginger tea, strong, adrak] and "tulsi".
     """
-    text, _, _ = fold_text(text).partition(COMBO_SEPARATOR)
+    text = fold_text(text)
     bracketed_parts = BRACKETED_TEXT_PATTERN.findall(text)
     text = BRACKETED_TEXT_PATTERN.sub(" ", text)
     remark = "".join(REMARK_PATTERN.findall(text))

@@ -19,6 +19,15 @@ pytestmark = pytest.mark.usefixtures("catalog")
         pytest.param("Vim Dishwash Gel - Lemon, with 2x Power", "vim-dishwash-gel", id="scent"),
         pytest.param("Premia Dhaniya 200 gm", "coriander-seeds", id="dry goods brand"),
         pytest.param("Apple - Red + Kiwi - Green", "apple", id="first product of a combo"),
+        pytest.param("Catch Ajwain & Everest Cumin Powder", "ajwain", id="combo of two brands"),
+        pytest.param("Parle Hide & Seek", "parle-hide-and-seek", id="ampersand within a name"),
+        pytest.param("Soan Papdi by Sharma Sweets", "soan-papdi", id="maker after the name"),
+        pytest.param("AMUL TAAZA TP 500ML", "amul-taaza-toned-milk", id="short name, till code"),
+        pytest.param("LIZOL CITRUS 500ML", "lizol-floor-cleaner", id="short name, scent"),
+        pytest.param("FV TOMATO", "tomato", id="till code before produce"),
+        pytest.param("Mirinda Zero Sugar Soft Drink", "soft-drink", id="variant of a brand"),
+        pytest.param("Dark Chocolate Muesli", "muesli", id="dark chocolate as a flavour"),
+        pytest.param("Baskati Rice", "rice", id="variety one letter from basmati"),
         pytest.param("Lay's Chile Limon Chips", "lays-potato-chips", id="uncatalogued flavour"),
     ],
 )
@@ -43,6 +52,17 @@ def test_line_without_a_catalog_product_stays_unmatched(name):
     [
         pytest.param("Rexona Shower Fresh", id="first word of shower gel"),
         pytest.param("Chheda's Peanuts", id="namkeen brand with a staple's name"),
+        pytest.param("Colgate Plax", id="short name with an unknown product line"),
+        pytest.param("Zingo Peach", id="fruit after an unknown brand"),
+        pytest.param("Weikfield Parsley", id="herb of a packaged brand"),
+        pytest.param("Blueberry - Dried", id="preserved fruit"),
+        pytest.param("Fresho Fennel", id="produce brand with a spice's name"),
+        pytest.param("Colorbar Pencil", id="cosmetics brand with a stationery name"),
+        pytest.param("Ensure Chocolate Flavour", id="only a flavour"),
+        pytest.param("Coconut Chutney Mix", id="mix for a product"),
+        pytest.param("Tiramisu with Cookies", id="product only in the remark"),
+        pytest.param("Ice Cream Scoop", id="utensil for a product"),
+        pytest.param("Proso Millet", id="unknown kind of a broad noun"),
     ],
 )
 def test_line_that_only_resembles_a_product_stays_unmatched(name):
