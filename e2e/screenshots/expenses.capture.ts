@@ -10,7 +10,7 @@ import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { addExpense, fillNewExpense, getParticipantIds, openBillsTab } from '../support/expenses';
 import { pressButton } from '../support/interactions';
-import { captureRequestStates } from '../support/requestStates';
+import { captureRequestStates, goOffline } from '../support/requestStates';
 import { createMembers, signInDemoOwner } from '../support/users';
 
 const MEMBER_NAMES = ['Ananya Rao', 'Rohan Mehta', 'Meera Iyer'];
@@ -81,7 +81,7 @@ test('Bills and Search without their data', async ({ page, context }) => {
   await captureAtText(page, "You're offline", 'search-offline');
 });
 
-test('Expense Detail without its data', async ({ page, context }) => {
+test('Expense Detail without its data', async ({ page }) => {
   const [ananya] = await createMembers(...MEMBER_NAMES);
   await addExpense(ananya);
   await openBillsTab(page, ananya);
@@ -89,7 +89,7 @@ test('Expense Detail without its data', async ({ page, context }) => {
     pressFirstMatch(page, 'Electricity'),
   );
   await pressButton(page, 'Back');
-  await context.setOffline(true);
+  await goOffline(page);
   await pressFirstMatch(page, 'Electricity');
   await captureAtText(page, "You're offline", 'detail-offline');
 });

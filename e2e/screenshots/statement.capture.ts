@@ -4,7 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { addExpense, getParticipantIds } from '../support/expenses';
 import { openHousehold } from '../support/household';
 import { pressButton } from '../support/interactions';
-import { captureRequestStates } from '../support/requestStates';
+import { captureRequestStates, goOffline } from '../support/requestStates';
 import { addTrip } from '../support/settlements';
 import { createMembers, openApp, signInDemoOwner } from '../support/users';
 
@@ -28,14 +28,14 @@ test('Removing a member and leaving', async ({ page }) => {
   await captureScreen(page, 'statement/leave');
 });
 
-test('A final statement without its data', async ({ page, context }) => {
+test('A final statement without its data', async ({ page }) => {
   await openApp(page, await signInDemoOwner());
   await openHousehold(page);
   await captureRequestStates(page, /\/balances/, 'statement/own', () =>
     pressButton(page, /^Leave household/),
   );
   await pressButton(page, 'Back');
-  await context.setOffline(true);
+  await goOffline(page);
   await pressButton(page, /^Leave household/);
   await captureScreen(page, 'statement/offline');
 });
