@@ -56,8 +56,9 @@ def get_stock(user: User, recipe: Recipe | None = None) -> Stock:
     stock: dict[UUID, list[StockItem]] = defaultdict(list)
     for item_id, name, unit, quantity, pack_quantity, pack_unit, *product_ids in rows:
         pack_size = PackSize(pack_quantity, pack_unit) if pack_quantity else None
+        item = StockItem(item_id, name, unit, quantity, pack_size)
         for product_id in filter(None, product_ids):
-            stock[product_id].append(StockItem(item_id, name, unit, quantity, pack_size))
+            stock[product_id].append(item)
     return stock
 
 
