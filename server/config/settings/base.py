@@ -39,6 +39,7 @@ ASGI_APPLICATION = "config.asgi.application"
 APPEND_SLASH = False
 
 DATABASES = {"default": env.db("DATABASE_URL", default="postgres://localhost/samaan")}
+DATABASES["default"]["ENGINE"] = "samaan.core.database_backend"
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
@@ -47,7 +48,6 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 }
 # JIT compilation costs our queries more than it saves, and the default page cost is a hard disk's.
 DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c random_page_cost=1.1")
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 USE_I18N = False
