@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError, FormTextField, SelectField } from '@/components/Shared/Field';
-import { Columns, Inline } from '@/components/Shared/Stack';
+import { Columns, Stack } from '@/components/Shared/Stack';
 import { getPackUnit, type StockTarget } from '@/lib/domain/packSize';
 import { UNITS } from '@/lib/domain/quantity';
 import { describeUnitMismatch, type UnitValues } from '@/lib/forms/packSize';
+import { useIsLargeText } from '@/lib/hooks/useIsLargeText';
 
 interface AmountFieldsProps {
   /** The existing item whose unit the amount must convert to. */
@@ -23,12 +24,13 @@ export function AmountFields({ target, onQuantityFocus, children }: AmountFields
   const { control } = useFormContext<UnitValues & { quantity: string }>();
   const { value: unit, onChange: setUnit } = useController({ control, name: 'unit' }).field;
   const packUnit = target && getPackUnit(unit, target.unit);
+  const isHorizontal = !useIsLargeText();
 
   return (
     <>
       <View>
-        <Inline gap="xl" align="flex-start">
-          <Columns gap="xl" style={styles.amount}>
+        <Stack gap="xl" style={isHorizontal && styles.row}>
+          <Columns gap="xl" style={isHorizontal && styles.amount}>
             <FormTextField
               control={control}
               name="quantity"
@@ -44,8 +46,8 @@ export function AmountFields({ target, onQuantityFocus, children }: AmountFields
               onChange={setUnit}
             />
           </Columns>
-          {children ? <View style={styles.extraColumn}>{children}</View> : null}
-        </Inline>
+          {children ? <View style={isHorizontal && styles.extraColumn}>{children}</View> : null}
+        </Stack>
         <FieldError message={target && describeUnitMismatch(unit, target)} />
       </View>
       {packUnit && (
@@ -65,4 +67,8 @@ export function AmountFields({ target, onQuantityFocus, children }: AmountFields
   );
 }
 
-const styles = StyleSheet.create({ amount: { flex: 3 }, extraColumn: { flex: 2 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  amount: { flex: 3 },
+  extraColumn: { flex: 2 },
+});

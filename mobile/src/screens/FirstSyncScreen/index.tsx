@@ -15,7 +15,7 @@ function PantrySkeleton() {
     <Skeleton>
       <SkeletonHero />
       <SkeletonBlock height={48} borderRadius={RADIUS.chip} />
-      <Columns>
+      <Columns isAlwaysHorizontal>
         <SkeletonBlock height={104} borderRadius={RADIUS.card} />
         <SkeletonBlock height={104} borderRadius={RADIUS.card} />
         <SkeletonBlock height={104} borderRadius={RADIUS.card} />

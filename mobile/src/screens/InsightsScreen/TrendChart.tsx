@@ -104,7 +104,7 @@ export function TrendChart({ trend, selectedMonth, previous, onSelectMonth }: Tr
         </Inline>
       )}
       <View>
-        <Columns role="radiogroup" gap="sm">
+        <Columns isAlwaysHorizontal role="radiogroup" gap="sm">
           {trend.map((total) => (
             <MonthBar
               key={total.month}

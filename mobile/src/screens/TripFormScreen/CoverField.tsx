@@ -21,7 +21,7 @@ export function CoverField() {
   }
 
   return (
-    <Columns role="radiogroup" aria-label={t('trips.form.cover')} gap="sm">
+    <Columns isAlwaysHorizontal role="radiogroup" aria-label={t('trips.form.cover')} gap="sm">
       {Object.values(TripCover).map((cover) => (
         <Touchable
           key={cover}

@@ -29,7 +29,7 @@ function FormerMemberError({ participantId }: { participantId: string }) {
     return <FieldError message={t('expenses.form.payerLeft', { name })} />;
   }
   return (
-    <Inline justify="space-between">
+    <Inline justify="space-between" style={styles.row}>
       <View style={styles.message}>
         <FieldError message={t('expenses.form.personLeft', { name })} />
       </View>
@@ -69,5 +69,8 @@ export function SaveFooter({ allowedPeople, isSaving, onSave }: SaveFooterProps)
   );
 }
 
-// The negative margin cancels the space that FieldError keeps below a field.
-const styles = StyleSheet.create({ message: { flex: 1, marginTop: -6 } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap' },
+  // The negative margin cancels the space that FieldError keeps below a field.
+  message: { flexShrink: 1, marginTop: -6 },
+});

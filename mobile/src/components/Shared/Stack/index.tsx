@@ -25,9 +25,14 @@ export function Inline({ gap = 'sm', align = 'center', style, ...props }: StackP
   return <Stack gap={gap} align={align} style={[styles.row, style]} {...props} />;
 }
 
+interface ColumnsProps extends StackProps {
+  /** For graphics, which do not grow with the text. */
+  isAlwaysHorizontal?: boolean;
+}
+
 /** Lays out children horizontally, at equal widths. With large text they are stacked. */
-export function Columns({ children, style, ...props }: StackProps) {
-  const isHorizontal = !useIsLargeText();
+export function Columns({ isAlwaysHorizontal, children, style, ...props }: ColumnsProps) {
+  const isHorizontal = !useIsLargeText() || isAlwaysHorizontal;
 
   return (
     <Stack style={[isHorizontal && styles.row, style]} {...props}>
