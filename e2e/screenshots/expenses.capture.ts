@@ -10,7 +10,7 @@ import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
 import { addExpense, fillNewExpense, getParticipantIds, openBillsTab } from '../support/expenses';
 import { pressButton } from '../support/interactions';
-import { captureRequestStates, goOffline } from '../support/requestStates';
+import { captureRequestStates } from '../support/requestStates';
 import { createMembers, signInDemoOwner } from '../support/users';
 
 const MEMBER_NAMES = ['Ananya Rao', 'Rohan Mehta', 'Meera Iyer'];
@@ -88,10 +88,24 @@ test('Expense Detail without its data', async ({ page }) => {
   await captureRequestStates(page, /\/expenses\/[\da-f-]{36}/, 'expenses/detail', () =>
     pressFirstMatch(page, 'Electricity'),
   );
-  await pressButton(page, 'Back');
-  await goOffline(page);
+});
+
+test('Expense Detail offline', async ({ page, context }) => {
+  const [ananya] = await createMembers(...MEMBER_NAMES);
+  await addExpense(ananya);
+  await openBillsTab(page, ananya);
+  await expect(page.getByText('Electricity')).toBeVisible();
+  await context.setOffline(true);
   await pressFirstMatch(page, 'Electricity');
   await captureAtText(page, "You're offline", 'detail-offline');
+});
+
+test('Recently deleted offline', async ({ page, context }) => {
+  await openBillsTab(page, await signInDemoOwner());
+  await pressButton(page, 'Recently deleted');
+  await context.setOffline(true);
+  await pressButton(page, /^Restore/);
+  await captureAtText(page, "You're offline", 'deleted-offline');
 });
 
 test('Recently deleted after its last expense is restored', async ({ page }) => {

@@ -4,7 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { addExpense, getParticipantIds } from '../support/expenses';
 import { openHousehold } from '../support/household';
 import { pressButton } from '../support/interactions';
-import { captureRequestStates, goOffline } from '../support/requestStates';
+import { captureRequestStates } from '../support/requestStates';
 import { addTrip } from '../support/settlements';
 import { createMembers, openApp, signInDemoOwner } from '../support/users';
 
@@ -34,8 +34,12 @@ test('A final statement without its data', async ({ page }) => {
   await captureRequestStates(page, /\/balances/, 'statement/own', () =>
     pressButton(page, /^Leave household/),
   );
-  await pressButton(page, 'Back');
-  await goOffline(page);
+});
+
+test('A final statement offline', async ({ page, context }) => {
+  await openApp(page, await signInDemoOwner());
+  await openHousehold(page);
+  await context.setOffline(true);
   await pressButton(page, /^Leave household/);
   await captureScreen(page, 'statement/offline');
 });

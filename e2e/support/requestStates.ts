@@ -19,9 +19,3 @@ export async function captureRequestStates(
   failRequests();
   await captureScreen(page, `${name}-error`);
 }
-
-/** Removes the routes first, because a route disables the cache that holds the illustrations. */
-export async function goOffline(page: Page): Promise<void> {
-  await page.unrouteAll();
-  await page.context().setOffline(true);
-}
