@@ -42,8 +42,10 @@ async def redis_channel_layer(settings):
 
 
 @pytest.fixture
-def celery_on_redis():
+def celery_on_redis(caplog):
     """A Celery app whose worker thread consumes a queue of its own from Redis."""
+    # start_worker changes the root logger's level, which caplog then restores after the test.
+    caplog.set_level("WARNING")
     app = Celery(broker=REDIS_URL, set_as_current=False)
     app.conf.task_default_queue = f"test-{uuid4()}"
     app.conf.worker_enable_remote_control = False
